@@ -1,0 +1,1 @@
+"""Admission rules as pure functions. `apps/mobile/src/domain` implements the same rules."""

@@ -1,0 +1,38 @@
+"""Length of stay, automatic check-out time and occupancy."""
+
+from collections.abc import Iterable
+from datetime import UTC, datetime, timedelta
+
+from loungeway.admission.types import FlightFacts, Stay
+
+DEFAULT_STAY_HOURS = 3
+DEPARTURE_GRACE = timedelta(minutes=15)
+
+
+def get_stay_until(check_in_at: datetime, max_stay_h: float | None) -> datetime:
+    """Return the end of the stay. `max_stay_h` is None for a visit without a contract."""
+    return check_in_at.astimezone(UTC) + timedelta(hours=max_stay_h or DEFAULT_STAY_HOURS)
+
+
+def get_auto_check_out_at(
+    stay_until: datetime, last_entry_at: datetime, flight: FlightFacts | None
+) -> datetime:
+    """Return the earlier of `stay_until` and the end of the grace after the flight departed.
+
+    A departure before `last_entry_at` is ignored: the customer was not on that flight.
+    """
+    if flight is None or flight.status != "departed" or flight.departure_time <= last_entry_at:
+        return stay_until
+    return min(stay_until, flight.departure_time + DEPARTURE_GRACE)
+
+
+def is_occupying(stay: Stay, now: datetime) -> bool:
+    return (
+        stay.state == "open"
+        and not stay.is_void
+        and now < get_auto_check_out_at(stay.stay_until, stay.last_entry_at, stay.flight)
+    )
+
+
+def count_occupancy(stays: Iterable[Stay], now: datetime) -> int:
+    return sum(1 + stay.guests_free + stay.guests_paid for stay in stays if is_occupying(stay, now))

@@ -1,0 +1,102 @@
+import {
+  type Candidate,
+  checkCabinOrTier,
+  checkDocType,
+  chooseCandidate,
+  findCandidates,
+  getLargestAllowance,
+  listTierOptions,
+} from "./contract-rules";
+import { findIssuer } from "./documents";
+import { canReenter, findDuplicate } from "./duplicates";
+import { checkAirport, checkDeparture } from "./flight-rules";
+import { getLocalDate } from "./local-time";
+import { getStayUntil } from "./occupancy";
+import {
+  checkCapacity,
+  checkGuestAllowance,
+  getPartySize,
+} from "./party-rules";
+import type {
+  AccessDocument,
+  AdmissionContext,
+  Evaluation,
+  Party,
+  Reason,
+} from "./types";
+import { checkVoucher } from "./voucher-rules";
+
+/** Returns the verdict for `document`, which `normalizeDocument` has processed. */
+export function evaluateAdmission(
+  document: AccessDocument,
+  party: Party,
+  context: AdmissionContext,
+  now: number,
+): Evaluation {
+  const { lounge } = context;
+  const today = getLocalDate(now, lounge.timezone);
+  const issuer = findIssuer(document, context.partners, context.voucher);
+  const candidates = findCandidates(document, issuer, context, today);
+  const bestCandidates = keepFewestReasons(document, candidates, context, now);
+  const candidate = chooseCandidate(bestCandidates, party.guestsFree);
+  const contract = candidate?.contract ?? null;
+  const guestAllowance = getLargestAllowance(bestCandidates);
+  const duplicate = findDuplicate(document, issuer, context, now);
+
+  const results: (Reason | null)[] = [
+    ...checkCandidate(document, candidate, context, now),
+    duplicate ? "duplicate" : null,
+    ...checkVoucher(document, context.voucher, today),
+    checkGuestAllowance(party.guestsFree, guestAllowance),
+    checkCapacity(context.occupancy, getPartySize(party), lounge.capacity),
+  ];
+  const reasons = results.filter((reason) => reason !== null);
+  return {
+    verdict: reasons.length > 0 ? "refuse" : "admit",
+    reasons,
+    contract,
+    partnerId: contract?.partnerId ?? issuer?.id ?? null,
+    guestAllowance,
+    tierOptions: listTierOptions(
+      document.docType,
+      candidates.map((item) => item.contract),
+    ),
+    duplicate,
+    canReenter: duplicate !== null && canReenter(duplicate, lounge.id, now),
+    stayUntil: getStayUntil(now, contract?.maxStayH ?? null),
+  };
+}
+
+/** Returns the failures of rules 1 to 5, whose outcome depends on the contract. */
+function checkCandidate(
+  document: AccessDocument,
+  candidate: Candidate | null,
+  context: AdmissionContext,
+  now: number,
+): Reason[] {
+  const results: (Reason | null)[] = [
+    candidate ? checkDocType(document, candidate.contract) : "noContract",
+    candidate ? checkCabinOrTier(document, candidate) : null,
+    checkAirport(document, context.lounge),
+    checkDeparture(
+      document,
+      context,
+      candidate?.contract.nextDayCutoffTime ?? null,
+      now,
+    ),
+  ];
+  return results.filter((reason) => reason !== null);
+}
+
+function keepFewestReasons(
+  document: AccessDocument,
+  candidates: readonly Candidate[],
+  context: AdmissionContext,
+  now: number,
+): Candidate[] {
+  const counts = candidates.map(
+    (item) => checkCandidate(document, item, context, now).length,
+  );
+  const fewest = Math.min(...counts);
+  return candidates.filter((_, index) => counts[index] === fewest);
+}
