@@ -1,0 +1,74 @@
+"""Checking and changing a user's password."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from loungeway.audit.models import AuditAction, AuditEntity
+from loungeway.audit.service import record_audit_entry
+from loungeway.auth.actor import Actor
+from loungeway.auth.errors import AccountDisabledError, WrongCredentialsError
+from loungeway.auth.passwords import hash_password, verify_password
+from loungeway.auth.schemas import Credentials, PasswordChange
+from loungeway.auth.sessions import end_user_sessions
+from loungeway.auth.throttle import begin_attempt, clear_attempts
+from loungeway.core.errors import InvalidFieldError
+from loungeway.core.queries import get_or_raise
+from loungeway.users.models import Invitation, User
+
+
+async def verify_credentials(
+    session: AsyncSession, credentials: Credentials, source: str, now: datetime
+) -> User:
+    """Return the active user with these credentials. Commits; call it before any write.
+
+    `source` identifies the guesser for throttling: a client address, or a signed-in user's id.
+    """
+    user = await session.scalar(select(User).where(User.email == credentials.email))
+    await begin_attempt(session, credentials.email, source, now)
+    is_correct = await verify_password(credentials.password, user.password_hash if user else None)
+    if user is None or not is_correct:
+        raise WrongCredentialsError("The email or password is incorrect")
+    await clear_attempts(session, credentials.email, source)
+    if not user.active:
+        raise AccountDisabledError(f"User {user.id} is disabled")
+    return user
+
+
+async def set_password(
+    session: AsyncSession,
+    user: User,
+    password: str,
+    now: datetime,
+    kept_session_id: UUID | None = None,
+) -> None:
+    """Store `password`, and end the user's other sessions and any outstanding code."""
+    user.password_hash = await hash_password(password)
+    await session.execute(delete(Invitation).where(Invitation.user_id == user.id))
+    await end_user_sessions(session, user.id, kept_session_id)
+    await record_audit_entry(
+        session,
+        AuditEntity.PASSWORD,
+        user.id,
+        AuditAction.UPDATE,
+        user_id=user.id,
+        at=now,
+        after={"name": user.name, "email": user.email},
+    )
+
+
+async def change_password(
+    session: AsyncSession, actor: Actor, change: PasswordChange, now: datetime
+) -> None:
+    user = await get_or_raise(session, User, actor.user_id)
+    credentials = Credentials(email=user.email, password=change.current_password)
+    try:
+        await verify_credentials(session, credentials, str(actor.user_id), now)
+    except WrongCredentialsError as error:
+        # A 401 would make the app end the session.
+        raise InvalidFieldError(
+            "currentPassword", "wrongPassword", "currentPassword is incorrect"
+        ) from error
+    await set_password(session, user, change.new_password, now, actor.session_id)

@@ -1,0 +1,51 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, EmailStr, Field
+
+from loungeway.auth.schemas import AccountEmail, CurrentUser, NewPassword
+from loungeway.core.schemas import ApiModel, Name, limit_text
+from loungeway.users.models import Role
+
+MAX_ASSIGNED_LOUNGES = 500
+
+NewEmail = Annotated[EmailStr, AfterValidator(str.lower)]
+
+
+class AdminInput(ApiModel):
+    email: NewEmail
+    name: Name
+    password: NewPassword
+
+
+class UserInput(ApiModel):
+    email: NewEmail
+    name: Name
+    role: Role
+    lounge_ids: list[UUID] = Field(max_length=MAX_ASSIGNED_LOUNGES)
+
+
+class UserActivation(ApiModel):
+    active: bool
+
+
+class InvitationAcceptance(ApiModel):
+    email: AccountEmail
+    code: Annotated[str, limit_text(40)]
+    password: NewPassword
+
+
+class InvitationStatus(ApiModel):
+    expires_at: datetime
+    sent_at: datetime | None = Field(description="Null when the e-mail could not be sent.")
+
+
+class UserProfile(CurrentUser):
+    active: bool
+    created_at: datetime
+
+
+class User(UserProfile):
+    has_password: bool
+    invitation: InvitationStatus | None
