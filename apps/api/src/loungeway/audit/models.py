@@ -49,6 +49,9 @@ class AuditEntry(Base):
     __table_args__ = (
         Index(None, "entity_id"),
         Index(None, "at", "id"),
+        Index(None, "entity", "at"),
+        Index(None, "action", "at"),
+        Index(None, "user_id", "at"),
         Index(
             "uq_audit_entries_voided_entry",
             "entity_id",
