@@ -207,9 +207,18 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_audit_entries_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
+    op.create_index(
+        op.f("ix_audit_entries_action_at"), "audit_entries", ["action", "at"], unique=False
+    )
     op.create_index(op.f("ix_audit_entries_at_id"), "audit_entries", ["at", "id"], unique=False)
     op.create_index(
+        op.f("ix_audit_entries_entity_at"), "audit_entries", ["entity", "at"], unique=False
+    )
+    op.create_index(
         op.f("ix_audit_entries_entity_id"), "audit_entries", ["entity_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_user_id_at"), "audit_entries", ["user_id", "at"], unique=False
     )
     op.create_index(
         "uq_audit_entries_voided_entry",
@@ -514,7 +523,7 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "normalize_search_text(customer_name || ' ' || doc_number || ' ' || coalesce(flight_no, ''))",
+                "' ' || normalize_search_text(customer_name || ' ' || doc_number || ' ' || coalesce(flight_no, ''))",
                 persisted=True,
             ),
             nullable=False,
@@ -551,11 +560,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_visits")),
     )
     op.create_index(
+        op.f("ix_visits_agent_id_check_in_at"), "visits", ["agent_id", "check_in_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_visits_billing_period_id_check_in_at_id"),
         "visits",
         ["billing_period_id", "check_in_at", "id"],
         unique=False,
     )
+    op.create_index(op.f("ix_visits_check_in_at_id"), "visits", ["check_in_at", "id"], unique=False)
     op.create_index(
         op.f("ix_visits_doc_number_flight_date"),
         "visits",
@@ -583,6 +596,12 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'open'"),
     )
     op.create_index(
+        op.f("ix_visits_partner_id_check_in_at"),
+        "visits",
+        ["partner_id", "check_in_at"],
+        unique=False,
+    )
+    op.create_index(
         "ix_visits_search_text",
         "visits",
         ["search_text"],
@@ -599,11 +618,14 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+    op.drop_index(op.f("ix_visits_partner_id_check_in_at"), table_name="visits")
     op.drop_index("ix_visits_open", table_name="visits", postgresql_where=sa.text("state = 'open'"))
     op.drop_index(op.f("ix_visits_lounge_id_check_in_at_id"), table_name="visits")
     op.drop_index("ix_visits_flagged", table_name="visits", postgresql_where=sa.text("flagged"))
     op.drop_index(op.f("ix_visits_doc_number_flight_date"), table_name="visits")
+    op.drop_index(op.f("ix_visits_check_in_at_id"), table_name="visits")
     op.drop_index(op.f("ix_visits_billing_period_id_check_in_at_id"), table_name="visits")
+    op.drop_index(op.f("ix_visits_agent_id_check_in_at"), table_name="visits")
     op.drop_table("visits")
     op.drop_index(op.f("ix_contract_lounges_lounge_id"), table_name="contract_lounges")
     op.drop_table("contract_lounges")
@@ -623,8 +645,11 @@ def downgrade() -> None:
         table_name="audit_entries",
         postgresql_where=sa.text("entity = 'auditEntry'"),
     )
+    op.drop_index(op.f("ix_audit_entries_user_id_at"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_entity_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_entity_at"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_at_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_action_at"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_table("users")
     op.drop_table("partners")
