@@ -27,8 +27,7 @@ def create_routed_app() -> FastAPI:
         version=version("loungeway"),
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     for router in ROUTERS:
         app.include_router(router)

@@ -1,9 +1,13 @@
 from loungeway.auth.router import router as auth_router
 from loungeway.core.health_router import router as health_router
+from loungeway.devices.router import router as devices_router
 from loungeway.lounges.router import router as lounges_router
+from loungeway.users.router import router as users_router
 
 ROUTERS = [
     health_router,
     auth_router,
     lounges_router,
+    users_router,
+    devices_router,
 ]

@@ -17,11 +17,15 @@ ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=30)
 
 
+def load_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), ALGORITHM)
+
+
 def encode_token(
     settings: Settings, audience: str, claims: Mapping[str, object], expires_at: datetime
 ) -> str:
     payload = {**claims, "aud": audience, "exp": int(expires_at.timestamp())}
-    return jwt.encode(payload, settings.jwt_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_key(settings), ALGORITHM)
 
 
 def decode_token(settings: Settings, audience: str, token: str, now: datetime) -> dict[str, Any]:
@@ -29,7 +33,7 @@ def decode_token(settings: Settings, audience: str, token: str, now: datetime) -
     try:
         claims = jwt.decode(
             token,
-            settings.jwt_secret.get_secret_value(),
+            load_key(settings),
             algorithms=[ALGORITHM],
             audience=audience,
             # PyJWT would compare `exp` with the system time instead of `now`.
