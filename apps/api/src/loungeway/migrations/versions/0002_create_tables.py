@@ -262,6 +262,11 @@ def upgrade() -> None:
         sa.Column("statement_number", sa.Text(), nullable=True),
         sa.Column("closed_by", sa.Uuid(), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "frozen_statement",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
         sa.CheckConstraint(
             "(state = 'closed') = (closed_at IS NOT NULL)",
             name=op.f("ck_billing_periods_closed_at"),
@@ -284,6 +289,7 @@ def upgrade() -> None:
         ),
         sa.UniqueConstraint("statement_number", name=op.f("uq_billing_periods_statement_number")),
     )
+    op.create_index(op.f("ix_billing_periods_month"), "billing_periods", ["month"], unique=False)
     op.create_table(
         "contracts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -517,6 +523,7 @@ def upgrade() -> None:
         sa.Column("visit_rate", sa.Numeric(precision=16, scale=4), nullable=True),
         sa.Column("guest_fee", sa.Numeric(precision=16, scale=4), nullable=True),
         sa.Column("currency", sa.Text(), nullable=True),
+        sa.Column("billing_month", sa.Text(), nullable=True),
         sa.Column("billing_period_id", sa.Uuid(), nullable=True),
         sa.Column("late", sa.Boolean(), nullable=False),
         sa.Column(
@@ -567,6 +574,17 @@ def upgrade() -> None:
         "visits",
         ["billing_period_id", "check_in_at", "id"],
         unique=False,
+        postgresql_include=[
+            "lounge_id",
+            "contract_id",
+            "visit_rate",
+            "guest_fee",
+            "guests_free",
+            "guests_paid",
+            "guest_fee_type",
+            "flagged",
+            "voided_at",
+        ],
     )
     op.create_index(op.f("ix_visits_check_in_at_id"), "visits", ["check_in_at", "id"], unique=False)
     op.create_index(
@@ -609,9 +627,46 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+    op.create_table(
+        "billing_adjustments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("billing_period_id", sa.Uuid(), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=4), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount <> 0", name=op.f("ck_billing_adjustments_nonzero_amount")),
+        sa.ForeignKeyConstraint(
+            ["billing_period_id"],
+            ["billing_periods.id"],
+            name=op.f("fk_billing_adjustments_billing_period_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_billing_adjustments_created_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_billing_adjustments_visit_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_billing_adjustments")),
+    )
+    op.create_index(
+        op.f("ix_billing_adjustments_billing_period_id"),
+        "billing_adjustments",
+        ["billing_period_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_billing_adjustments_visit_id"), "billing_adjustments", ["visit_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_billing_adjustments_visit_id"), table_name="billing_adjustments")
+    op.drop_index(
+        op.f("ix_billing_adjustments_billing_period_id"), table_name="billing_adjustments"
+    )
+    op.drop_table("billing_adjustments")
     op.drop_index(
         "ix_visits_search_text",
         table_name="visits",
@@ -624,7 +679,21 @@ def downgrade() -> None:
     op.drop_index("ix_visits_flagged", table_name="visits", postgresql_where=sa.text("flagged"))
     op.drop_index(op.f("ix_visits_doc_number_flight_date"), table_name="visits")
     op.drop_index(op.f("ix_visits_check_in_at_id"), table_name="visits")
-    op.drop_index(op.f("ix_visits_billing_period_id_check_in_at_id"), table_name="visits")
+    op.drop_index(
+        op.f("ix_visits_billing_period_id_check_in_at_id"),
+        table_name="visits",
+        postgresql_include=[
+            "lounge_id",
+            "contract_id",
+            "visit_rate",
+            "guest_fee",
+            "guests_free",
+            "guests_paid",
+            "guest_fee_type",
+            "flagged",
+            "voided_at",
+        ],
+    )
     op.drop_index(op.f("ix_visits_agent_id_check_in_at"), table_name="visits")
     op.drop_table("visits")
     op.drop_index(op.f("ix_contract_lounges_lounge_id"), table_name="contract_lounges")
@@ -637,6 +706,7 @@ def downgrade() -> None:
     op.drop_table("devices")
     op.drop_index(op.f("ix_contracts_partner_id"), table_name="contracts")
     op.drop_table("contracts")
+    op.drop_index(op.f("ix_billing_periods_month"), table_name="billing_periods")
     op.drop_table("billing_periods")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
