@@ -1,0 +1,26 @@
+/* global jest */
+require('expo-router/testing-library');
+const { configure } = require('@testing-library/react-native');
+
+// expo-router replaces Reanimated with a mock that lacks what the bottom sheet needs.
+jest.dontMock('react-native-reanimated');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+// FlashList renders no rows until it has measured its container.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewport = { x: 0, y: 0, width: 400, height: 900 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 64 }),
+  };
+});
+
+configure({ asyncUtilTimeout: 10_000 });

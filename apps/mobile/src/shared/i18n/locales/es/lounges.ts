@@ -1,0 +1,3 @@
+import type { lounges as english } from '../en/lounges';
+
+export const lounges: typeof english = {};

@@ -1,0 +1,3 @@
+import type { readers as english } from '../en/readers';
+
+export const readers: typeof english = {};

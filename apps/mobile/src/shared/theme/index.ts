@@ -1,0 +1,3 @@
+export { getContrastColor, getContrastRatio } from './color';
+export { useColors, useTheme } from './theme-context';
+export * from './tokens';
