@@ -1,12 +1,7 @@
 /** Rule 6: an earlier visit of the same customer on the same document, and re-entry. */
-import { isCard, isPaymentCard } from "./documents";
-import { isSameName } from "./names";
-import type {
-  AccessDocument,
-  AdmissionContext,
-  PartnerFacts,
-  PriorVisit,
-} from "./types";
+import { isCard, isPaymentCard } from './documents';
+import { isSameName } from './names';
+import type { AccessDocument, AdmissionContext, PartnerFacts, PriorVisit } from './types';
 
 /** Returns the latest duplicate, preferring one that allows re-entry. */
 export function findDuplicate(
@@ -23,33 +18,18 @@ export function findDuplicate(
         isAdmission(visit) &&
         isSameCustomer(document, issuer, visit),
     )
-    .sort(
-      (first, second) =>
-        Date.parse(second.checkInAt) - Date.parse(first.checkInAt),
-    );
+    .sort((first, second) => Date.parse(second.checkInAt) - Date.parse(first.checkInAt));
   return (
-    duplicates.find((visit) => canReenter(visit, context.lounge.id, now)) ??
-    duplicates[0] ??
-    null
+    duplicates.find((visit) => canReenter(visit, context.lounge.id, now)) ?? duplicates[0] ?? null
   );
 }
 
-export function canReenter(
-  visit: PriorVisit,
-  loungeId: string,
-  now: number,
-): boolean {
-  return (
-    isAdmission(visit) &&
-    visit.loungeId === loungeId &&
-    now < Date.parse(visit.stayUntil)
-  );
+export function canReenter(visit: PriorVisit, loungeId: string, now: number): boolean {
+  return isAdmission(visit) && visit.loungeId === loungeId && now < Date.parse(visit.stayUntil);
 }
 
-export function isAdmission(
-  visit: Pick<PriorVisit, "state" | "isVoid">,
-): boolean {
-  return visit.state !== "refused" && !visit.isVoid;
+export function isAdmission(visit: Pick<PriorVisit, 'state' | 'isVoid'>): boolean {
+  return visit.state !== 'refused' && visit.voidedAt === null;
 }
 
 function isSameCustomer(
@@ -61,8 +41,7 @@ function isSameCustomer(
     return isCard(visit.docType) && isSameCardholder(document, issuer, visit);
   }
   if (document.docType !== visit.docType) return false;
-  if (document.docType === "boardingPass")
-    return isSamePassenger(document, visit);
+  if (document.docType === 'boardingPass') return isSamePassenger(document, visit);
   return isSameName(document.customerName, visit.customerName);
 }
 
@@ -81,9 +60,8 @@ function isSameCardholder(
 
 function isSamePassenger(document: AccessDocument, visit: PriorVisit): boolean {
   if (document.flightNo !== visit.flightNo) return false;
-  const documentSequence = document.sequenceNumber?.replace(/^0+/, "");
-  const visitSequence = visit.sequenceNumber?.replace(/^0+/, "");
-  if (documentSequence && visitSequence)
-    return documentSequence === visitSequence;
+  const documentSequence = document.sequenceNumber?.replace(/^0+/, '');
+  const visitSequence = visit.sequenceNumber?.replace(/^0+/, '');
+  if (documentSequence && visitSequence) return documentSequence === visitSequence;
   return isSameName(document.customerName, visit.customerName);
 }

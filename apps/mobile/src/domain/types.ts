@@ -5,30 +5,25 @@
  */
 
 export const REASONS = [
-  "noContract",
-  "docTypeNotAccepted",
-  "cabinOrTierNotEligible",
-  "wrongAirport",
-  "flightNotToday",
-  "flightDeparted",
-  "departsTooSoon",
-  "duplicate",
-  "voucherUnknown",
-  "voucherVoid",
-  "voucherNotYetValid",
-  "voucherExpired",
-  "voucherUsedUp",
-  "guestAllowanceExceeded",
-  "loungeFull",
+  'noContract',
+  'docTypeNotAccepted',
+  'cabinOrTierNotEligible',
+  'wrongAirport',
+  'flightNotToday',
+  'flightDeparted',
+  'departsTooSoon',
+  'duplicate',
+  'voucherUnknown',
+  'voucherVoid',
+  'voucherNotYetValid',
+  'voucherExpired',
+  'voucherUsedUp',
+  'guestAllowanceExceeded',
+  'loungeFull',
 ] as const;
 export type Reason = (typeof REASONS)[number];
 
-export const DOC_TYPES = [
-  "boardingPass",
-  "loyaltyCard",
-  "membership",
-  "voucher",
-] as const;
+export const DOC_TYPES = ['boardingPass', 'loyaltyCard', 'membership', 'voucher'] as const;
 export type DocType = (typeof DOC_TYPES)[number];
 
 export type AccessDocument = {
@@ -112,7 +107,7 @@ export type PriorVisit = {
   flightDate: string;
   sequenceNumber: string | null;
   state: string;
-  isVoid: boolean;
+  voidedAt: string | null;
   checkInAt: string;
   stayUntil: string;
 };
@@ -120,7 +115,7 @@ export type PriorVisit = {
 /** The fields of a stored visit that occupancy reads. */
 export type Stay = Party & {
   state: string;
-  isVoid: boolean;
+  voidedAt: string | null;
   stayUntil: string;
   lastEntryAt: string;
 };
@@ -137,7 +132,7 @@ export type AdmissionContext = {
 };
 
 export type Evaluation = {
-  verdict: "admit" | "refuse";
+  verdict: 'admit' | 'refuse';
   reasons: Reason[];
   /** The contract to bill; on a refusal, the candidate with the fewest reasons. */
   contract: ContractFacts | null;

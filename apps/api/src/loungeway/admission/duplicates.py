@@ -32,7 +32,7 @@ def can_reenter(visit: PriorVisit, lounge_id: UUID, now: datetime) -> bool:
 
 
 def _is_admission(visit: PriorVisit) -> bool:
-    return visit.state != "refused" and not visit.is_void
+    return visit.state != "refused" and visit.voided_at is None
 
 
 def _is_same_customer(

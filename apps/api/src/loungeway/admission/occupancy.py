@@ -29,7 +29,7 @@ def get_auto_check_out_at(
 def is_occupying(stay: Stay, now: datetime) -> bool:
     return (
         stay.state == "open"
-        and not stay.is_void
+        and stay.voided_at is None
         and now < get_auto_check_out_at(stay.stay_until, stay.last_entry_at, stay.flight)
     )
 

@@ -123,7 +123,7 @@ class PriorVisit:
     flight_date: date
     sequence_number: str | None
     state: str
-    is_void: bool
+    voided_at: datetime | None
     check_in_at: datetime
     stay_until: datetime
 
@@ -133,7 +133,7 @@ class Stay:
     """The fields of a stored visit that occupancy reads."""
 
     state: str
-    is_void: bool
+    voided_at: datetime | None
     guests_free: int
     guests_paid: int
     stay_until: datetime
