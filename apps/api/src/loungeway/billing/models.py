@@ -1,6 +1,7 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
@@ -24,7 +25,7 @@ class BillingPeriod(Base):
 
     id: Mapped[UuidPrimaryKey]
     partner_id: Mapped[UUID] = mapped_column(ForeignKey("partners.id"))
-    month: Mapped[str]
+    month: Mapped[str] = mapped_column(index=True)
     currency: Mapped[str]
     state: Mapped[PeriodState] = mapped_column(
         create_enum_type(PeriodState), default=PeriodState.OPEN
@@ -36,3 +37,21 @@ class BillingPeriod(Base):
     statement_number: Mapped[str | None] = mapped_column(unique=True)
     closed_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     closed_at: Mapped[datetime | None]
+    # `schemas.Statement` as it was at closing, so that a later renaming does not change it.
+    # It is NULL, like the statement number, for a period that closed without any line.
+    frozen_statement: Mapped[dict[str, Any] | None]
+
+
+class BillingAdjustment(Base):
+    """A credit (negative amount) or debit line that settles a dispute about a closed visit."""
+
+    __tablename__ = "billing_adjustments"
+    __table_args__ = (CheckConstraint("amount <> 0", name="nonzero_amount"),)
+
+    id: Mapped[UuidPrimaryKey]
+    billing_period_id: Mapped[UUID] = mapped_column(ForeignKey("billing_periods.id"), index=True)
+    visit_id: Mapped[UUID] = mapped_column(ForeignKey("visits.id"), index=True)
+    amount: Mapped[Decimal]
+    reason: Mapped[str]
+    created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    created_at: Mapped[datetime]

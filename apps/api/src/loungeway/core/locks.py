@@ -15,6 +15,9 @@ class LockNamespace(IntEnum):
     PARTNER_BILLING = 3
     USERS = 4
     THROTTLE = 5
+    STATEMENT_NUMBER = 6
+    PARTNER_CODES = 7
+    VOUCHER_IMPORT = 8
 
 
 LOCK_EXCLUSIVE = text("SELECT pg_advisory_xact_lock(:namespace, hashtext(:key))")

@@ -45,8 +45,28 @@ class Visit(Base):
             "verdict <> 'overridden' OR override_reason IS NOT NULL", name="override_reason"
         ),
         Index(None, "lounge_id", "check_in_at", "id"),
+        Index(None, "check_in_at", "id"),
+        Index(None, "agent_id", "check_in_at"),
+        Index(None, "partner_id", "check_in_at"),
         Index(None, "doc_number", "flight_date"),
-        Index(None, "billing_period_id", "check_in_at", "id"),
+        # The included columns let billing sum a period with an index-only scan.
+        Index(
+            None,
+            "billing_period_id",
+            "check_in_at",
+            "id",
+            postgresql_include=[
+                "lounge_id",
+                "contract_id",
+                "visit_rate",
+                "guest_fee",
+                "guests_free",
+                "guests_paid",
+                "guest_fee_type",
+                "flagged",
+                "voided_at",
+            ],
+        ),
         Index("ix_visits_open", "lounge_id", postgresql_where=text("state = 'open'")),
         Index("ix_visits_flagged", "lounge_id", postgresql_where=text("flagged")),
         Index(
@@ -107,13 +127,16 @@ class Visit(Base):
     visit_rate: Mapped[Decimal | None]
     guest_fee: Mapped[Decimal | None]
     currency: Mapped[str | None]
+    # Also set for a flagged visit without a contract, which has no currency and so no period.
+    billing_month: Mapped[str | None]
     billing_period_id: Mapped[UUID | None] = mapped_column(ForeignKey("billing_periods.id"))
     # The visit arrived after its own month was closed.
     late: Mapped[bool] = mapped_column(default=False)
 
+    # The leading space lets `LIKE '% li%'` match the start of every word, the first included.
     search_text: Mapped[str] = mapped_column(
         Computed(
-            "normalize_search_text("
+            "' ' || normalize_search_text("
             "customer_name || ' ' || doc_number || ' ' || coalesce(flight_no, ''))",
             persisted=True,
         ),
