@@ -1,3 +1,106 @@
 import type { sync as english } from '../en/sync';
 
-export const sync: typeof english = {};
+export const sync: typeof english = {
+  title: 'Sincronización',
+  pendingBadge: 'Pendiente',
+  indicator: {
+    label: 'Sincronización: {{status}}',
+    storageFailure: 'No se puede guardar',
+    attention_one: '{{count}} requiere atención',
+    attention_other: '{{count}} requieren atención',
+    offline: 'Sin conexión',
+    offlinePending: 'Sin conexión · {{count}} por enviar',
+    pending: '{{count}} por enviar',
+    neverSynced: 'Sincronizando',
+    synced: 'Al día',
+  },
+  summary: {
+    synced: { title: 'Al día', message: 'Todo lo de este dispositivo ha llegado al servidor.' },
+    pending: { title: 'Enviando', message: 'Sigue atendiendo. No se perderá nada.' },
+    retrying: {
+      title: 'Esperando al servidor',
+      message: 'El servidor no acepta cambios ahora. Están a salvo aquí y se enviarán de nuevo.',
+    },
+    held: {
+      title: 'Esperando permiso',
+      message:
+        'Algunos cambios solo puede enviarlos alguien que trabaje en su sala. Están a salvo aquí hasta que inicie sesión.',
+    },
+    offline: {
+      title: 'Sin conexión',
+      message:
+        'Sigue atendiendo. Los cambios se guardan aquí y se envían cuando vuelva la conexión.',
+    },
+    neverSynced: {
+      title: 'Aún sin sincronizar',
+      message:
+        'Este dispositivo necesita conectarse una vez para descargar los contratos y vales de esta sala.',
+    },
+    attention: {
+      title: 'Hay cambios por revisar',
+      message:
+        'Se conservan en este dispositivo hasta que decidas. Lo demás se envía como siempre.',
+    },
+    storageFailure: {
+      title: 'Este dispositivo no puede guardar',
+      message: 'Puede que no quede espacio. Libera espacio o usa otro mostrador por ahora.',
+    },
+  },
+  lastSync: 'Última sincronización',
+  never: 'Nunca',
+  justNow: 'Ahora',
+  liveUpdates: 'Cambios en directo',
+  liveOn: 'Activos',
+  liveOff: 'Inactivos',
+  waitingToSend: 'Por enviar',
+  syncNow: 'Sincronizar ahora',
+  retry: 'Reintentar',
+  sections: { attention: 'Requiere atención', pending: 'Pendientes' },
+  empty: {
+    title: 'Nada pendiente',
+    message: 'Las entradas y salidas registradas sin conexión aparecen aquí hasta que se envían.',
+  },
+  writes: {
+    admitted: 'Admisión',
+    refused: 'Rechazo',
+    overridden: 'Excepción',
+    checkOut: 'Salida',
+    reopen: 'Reentrada',
+    addGuests: 'Invitado añadido',
+  },
+  otherLounge: 'Otra sala',
+  rejections: {
+    periodClosed: 'El mes de facturación de esta visita está cerrado.',
+    visitNotFound: 'El servidor no tiene esta visita. Reintenta primero su admisión.',
+    visitVoid: 'Un administrador anuló esta visita.',
+    visitNotOpen: 'El cliente ya no está en la sala.',
+    stayEnded: 'La estancia del cliente ya había terminado.',
+    invalidInput: 'El servidor no pudo aceptar estos datos.',
+    serverError: 'El servidor falló cinco veces con este cambio.',
+    other: 'El servidor no aceptó este cambio.',
+  },
+  discard: {
+    action: 'Descartar',
+    title: '¿Descartar este cambio?',
+    message:
+      '«{{write}}» de {{name}} se borrará de este dispositivo. No se registrará ni se facturará nunca.',
+  },
+  unreadable: {
+    title_one: 'No se puede leer {{count}} cambio guardado',
+    title_other: 'No se pueden leer {{count}} cambios guardados',
+    message:
+      'Los datos siguen en este dispositivo. No desinstales la aplicación y avisa a tu administrador.',
+  },
+  question: {
+    title: 'Termina una acción interrumpida',
+    explanation: 'La aplicación se cerró a las {{time}}, antes de que esto llegara al servidor.',
+    admitted: '¿Entró {{name}} en la sala?',
+    overridden: '¿Entró {{name}} en la sala?',
+    refused: '¿Se denegó la entrada a {{name}}?',
+    reopen: '¿Volvió a entrar {{name}} en la sala?',
+    addGuests: '¿Se unió un invitado a {{name}}?',
+    checkOut: '¿Salió {{name}} de la sala?',
+    yes: 'Sí, registrar',
+    no: 'No, descartar',
+  },
+};

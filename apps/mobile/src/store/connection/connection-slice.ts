@@ -1,0 +1,55 @@
+import { createSlice } from '@reduxjs/toolkit';
+import type { PayloadAction } from '@reduxjs/toolkit';
+
+interface ConnectionState {
+  /** As reported by the operating system. Connected Wi-Fi may still not reach the server. */
+  hasNetwork: boolean;
+  isServerReachable: boolean;
+  /** Whether the WebSocket is subscribed. */
+  isLive: boolean;
+  /** Server time minus device time. */
+  clockOffsetMs: number;
+}
+
+const initialState: ConnectionState = {
+  hasNetwork: true,
+  isServerReachable: true,
+  isLive: false,
+  clockOffsetMs: 0,
+};
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState,
+  reducers: {
+    networkChanged: (state, { payload: hasNetwork }: PayloadAction<boolean>) => {
+      state.hasNetwork = hasNetwork;
+    },
+    requestAnswered: (state) => {
+      state.isServerReachable = true;
+    },
+    requestUnanswered: (state) => {
+      state.isServerReachable = false;
+    },
+    liveStatusChanged: (state, { payload: isLive }: PayloadAction<boolean>) => {
+      state.isLive = isLive;
+    },
+    clockOffsetMeasured: (state, { payload: clockOffsetMs }: PayloadAction<number>) => {
+      state.clockOffsetMs = clockOffsetMs;
+    },
+  },
+  selectors: {
+    selectHasNetwork: (state) => state.hasNetwork,
+    selectIsOnline: (state) => state.hasNetwork && state.isServerReachable,
+    selectIsLive: (state) => state.isLive,
+  },
+});
+
+export const {
+  clockOffsetMeasured,
+  liveStatusChanged,
+  networkChanged,
+  requestAnswered,
+  requestUnanswered,
+} = connectionSlice.actions;
+export const { selectHasNetwork, selectIsLive, selectIsOnline } = connectionSlice.selectors;

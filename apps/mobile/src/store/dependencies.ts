@@ -1,0 +1,64 @@
+import type { AxiosAdapter } from 'axios';
+
+/** The subset of AsyncStorage that the store uses. */
+export interface KeyValueStorage {
+  getAllKeys: () => Promise<readonly string[]>;
+  multiGet: (keys: string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  multiSet: (entries: [string, string][]) => Promise<void>;
+  multiRemove: (keys: string[]) => Promise<void>;
+}
+
+export interface SecureStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+export interface Connectivity {
+  subscribe: (listener: (isConnected: boolean) => void) => () => void;
+}
+
+export interface Clock {
+  getDeviceTimeMs: () => number;
+  /** Returns a function that cancels the timer. */
+  startTimer: (callback: () => void, delayMs: number) => () => void;
+}
+
+export interface SocketHandlers {
+  onOpen: () => void;
+  onMessage: (text: string) => void;
+  onClose: (code: number) => void;
+}
+
+export interface Socket {
+  send: (text: string) => void;
+  close: () => void;
+}
+
+/** Everything outside the process that the store uses. None of it requires React Native. */
+export interface StoreDependencies {
+  apiUrl: string;
+  storage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  connectivity: Connectivity;
+  clock: Clock;
+  createSocket: (url: string, handlers: SocketHandlers) => Socket;
+  generateId: () => string;
+  httpAdapter?: AxiosAdapter;
+}
+
+export const systemClock: Clock = {
+  getDeviceTimeMs: () => Date.now(),
+  startTimer: (callback, delayMs) => {
+    const timerId = setTimeout(callback, delayMs);
+    return () => clearTimeout(timerId);
+  },
+};
+
+export function createWebSocket(url: string, handlers: SocketHandlers): Socket {
+  const socket = new WebSocket(url);
+  socket.onopen = () => handlers.onOpen();
+  socket.onmessage = (event) => handlers.onMessage(String(event.data));
+  socket.onclose = (event) => handlers.onClose(event.code);
+  return socket;
+}

@@ -1,0 +1,37 @@
+/**
+ * A map from hexadecimal keys (UUIDs, hashes) to values, split into up to 256 chunks by the first
+ * two digits. A change copies and persists one chunk instead of the whole map, and no chunk comes
+ * near AsyncStorage's size limit for one value.
+ */
+export type ChunkedRecord<Value> = Record<string, Record<string, Value>>;
+
+function getChunkKey(key: string): string {
+  return key.slice(0, 2);
+}
+
+export function getChunkedValue<Value>(
+  record: ChunkedRecord<Value>,
+  key: string,
+): Value | undefined {
+  return record[getChunkKey(key)]?.[key];
+}
+
+export function listChunkedValues<Value>(record: ChunkedRecord<Value>): Value[] {
+  return Object.values(record).flatMap((chunk) => Object.values(chunk));
+}
+
+/** Returns a copy of `record` with `changes` applied. A null value removes its key. */
+export function updateChunkedRecord<Value>(
+  record: ChunkedRecord<Value>,
+  changes: readonly (readonly [key: string, value: Value | null])[],
+): ChunkedRecord<Value> {
+  if (changes.length === 0) return record;
+  const changedChunks: ChunkedRecord<Value> = {};
+  for (const [key, value] of changes) {
+    const chunkKey = getChunkKey(key);
+    const chunk = (changedChunks[chunkKey] ??= { ...record[chunkKey] });
+    if (value === null) delete chunk[key];
+    else chunk[key] = value;
+  }
+  return { ...record, ...changedChunks };
+}

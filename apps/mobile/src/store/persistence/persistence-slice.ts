@@ -1,0 +1,39 @@
+import { createSlice } from '@reduxjs/toolkit';
+import type { PayloadAction, UnknownAction } from '@reduxjs/toolkit';
+
+type StorageArea = 'queue' | 'cache' | 'tokens';
+
+/** For each area, whether its last storage operation failed. */
+const initialState: Record<StorageArea, boolean> = { queue: false, cache: false, tokens: false };
+
+export const persistenceSlice = createSlice({
+  name: 'persistence',
+  initialState,
+  reducers: {
+    storageOperationSettled: (
+      state,
+      { payload }: PayloadAction<{ area: StorageArea; hasFailed: boolean }>,
+    ) => {
+      state[payload.area] = payload.hasFailed;
+    },
+  },
+  selectors: {
+    selectHasStorageFailure: (state) => Object.values(state).includes(true),
+  },
+});
+
+export const { selectHasStorageFailure } = persistenceSlice.selectors;
+
+/** Runs `operation` and records a failure for the Sync screen. Resolves to whether it succeeded. */
+export async function attemptStorageOperation(
+  dispatch: (action: UnknownAction) => void,
+  area: StorageArea,
+  operation: () => Promise<void>,
+): Promise<boolean> {
+  const hasFailed = await operation().then(
+    () => false,
+    () => true,
+  );
+  dispatch(persistenceSlice.actions.storageOperationSettled({ area, hasFailed }));
+  return !hasFailed;
+}

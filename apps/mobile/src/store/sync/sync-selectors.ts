@@ -1,0 +1,64 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { api } from '@/shared/api';
+
+import { selectIsLive, selectIsOnline } from '../connection/connection-slice';
+import { selectHasStorageFailure } from '../persistence/persistence-slice';
+import {
+  selectPendingWrites,
+  selectRejectedWrites,
+  selectUnconfirmedWrites,
+} from '../queue/queue-selectors';
+import type { RootState } from '../types';
+
+/** The time up to which both the policy and the visits are known; null if either never was. */
+function selectLastSyncedAt(state: RootState): string | null {
+  const policySyncedAt = state.policy.checkpoint.syncedAt;
+  const visitsSyncedAt = state.visits.syncedAt;
+  if (policySyncedAt === null || visitsSyncedAt === null) return null;
+  return policySyncedAt < visitsSyncedAt ? policySyncedAt : visitsSyncedAt;
+}
+
+export function selectHasSynced(state: RootState): boolean {
+  return selectLastSyncedAt(state) !== null;
+}
+
+function selectAttentionCount(state: RootState): number {
+  const writeCount = selectRejectedWrites(state).length + selectUnconfirmedWrites(state).length;
+  return writeCount + state.queue.unreadableCount;
+}
+
+export const selectSyncStatus = createSelector(
+  [
+    selectIsOnline,
+    selectIsLive,
+    (state: RootState) => selectPendingWrites(state).length,
+    selectAttentionCount,
+    selectLastSyncedAt,
+    selectHasStorageFailure,
+  ],
+  (isOnline, isLive, pendingCount, attentionCount, lastSyncedAt, hasStorageFailure) => ({
+    isOnline,
+    isLive,
+    pendingCount,
+    attentionCount,
+    lastSyncedAt,
+    hasStorageFailure,
+  }),
+);
+
+export type SyncStatus = ReturnType<typeof selectSyncStatus>;
+
+export const selectRetryCause = (state: RootState) => state.queue.retryCause;
+
+export const selectUnreadableWriteCount = (state: RootState) => state.queue.unreadableCount;
+
+const selectReviewCountSelector = createSelector(
+  [(state: RootState) => state.lounges.selectedLoungeId],
+  (loungeId) => (loungeId ? api.endpoints.countFlaggedVisits?.select({ loungeId }) : null),
+);
+
+/** The selected lounge's flagged visits; 0 for an agent, who can't review them. */
+export function selectReviewCount(state: RootState): number {
+  return selectReviewCountSelector(state)?.(state).data?.count ?? 0;
+}

@@ -1,0 +1,6 @@
+export * from './builders';
+export * from './fake-server';
+export { errorResponse, NO_RESPONSE } from './fake-transport';
+export type { FakeRequest } from './fake-transport';
+export * from './memory-storage';
+export * from './test-dependencies';

@@ -1,0 +1,66 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+
+import { countOccupancy, getAutoCheckOutAt, isOccupying } from '@/domain/occupancy';
+import type { Flight, Visit } from '@/shared/api';
+
+import { selectFlightsByKey } from '../flights/flight-selectors';
+import { getFlightKey } from '../flights/flights-slice';
+import { listChunkedValues } from '../lib/chunked-record';
+import { selectLounge } from '../lounges/lounge-selectors';
+import { selectConfirmedWrites } from '../queue/queue-selectors';
+import type { RootState } from '../types';
+import { applyWrites } from './apply-writes';
+import type { DeskVisit } from './apply-writes';
+
+export type OpenVisit = DeskVisit & { checkOutDueAt: Date; flight: Flight | null };
+
+const selectVisitsById = createSelector(
+  [(state: RootState) => state.visits.visitsById, selectConfirmedWrites, selectLounge],
+  (serverVisits, writes, lounge) =>
+    applyWrites(
+      listChunkedValues(serverVisits),
+      writes.filter(({ visit }) => visit.loungeId === lounge?.id),
+    ),
+  { memoize: lruMemoize },
+);
+
+export function selectVisitById(state: RootState, visitId: string): DeskVisit | undefined {
+  return selectVisitsById(state).get(visitId);
+}
+
+/** The lounge's visits with queued writes applied, latest check-in first. */
+export const selectVisits = createSelector([selectVisitsById], (visitsById) =>
+  [...visitsById.values()]
+    .map((visit) => ({ visit, checkInMs: Date.parse(visit.checkInAt) }))
+    .sort((first, second) => second.checkInMs - first.checkInMs)
+    .map(({ visit }) => visit),
+);
+
+function findFlight(flightsByKey: Record<string, Flight>, visit: Visit): Flight | null {
+  const { flightNo, flightDate: date, fromAirport } = visit;
+  const flight = flightNo === null ? undefined : flightsByKey[getFlightKey({ flightNo, date })];
+  return flight && (fromAirport ?? flight.fromAirport) === flight.fromAirport ? flight : null;
+}
+
+/** Visits that nobody has checked out, including those past their automatic check-out. */
+export const selectUnclosedVisits = createSelector(
+  [selectVisits, selectFlightsByKey],
+  (visits, flightsByKey): OpenVisit[] =>
+    visits
+      .filter(({ state, voidedAt }) => state === 'open' && voidedAt === null)
+      .map((visit) => {
+        const flight = findFlight(flightsByKey, visit);
+        return { ...visit, flight, checkOutDueAt: new Date(getAutoCheckOutAt(visit, flight)) };
+      }),
+);
+
+/** The visits that occupy a seat at `now`. */
+export const selectOpenVisits = createSelector(
+  [selectUnclosedVisits, (_state: RootState, now: Date) => now],
+  (visits, now) => visits.filter((visit) => isOccupying(visit, visit.flight, now.getTime())),
+);
+
+export const selectOccupancy = createSelector(
+  [selectUnclosedVisits, (_state: RootState, now: Date) => now],
+  (visits, now) => countOccupancy(visits, ({ flight }) => flight, now.getTime()),
+);
