@@ -388,6 +388,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("batch_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=True),
         sa.CheckConstraint("uses_left >= 0", name=op.f("ck_vouchers_uses_left")),
@@ -399,7 +400,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("code", name=op.f("uq_vouchers_code")),
     )
     op.create_index(
-        op.f("ix_vouchers_partner_id_code"), "vouchers", ["partner_id", "code"], unique=False
+        op.f("ix_vouchers_batch_id"),
+        "vouchers",
+        ["batch_id"],
+        unique=False,
+        postgresql_where=sa.text("batch_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_vouchers_partner_id_created_at_code"),
+        "vouchers",
+        ["partner_id", "created_at", "code"],
+        unique=False,
     )
     op.create_index(op.f("ix_vouchers_version_id"), "vouchers", ["version", "id"], unique=False)
     op.create_table(
@@ -699,7 +710,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_contract_lounges_lounge_id"), table_name="contract_lounges")
     op.drop_table("contract_lounges")
     op.drop_index(op.f("ix_vouchers_version_id"), table_name="vouchers")
-    op.drop_index(op.f("ix_vouchers_partner_id_code"), table_name="vouchers")
+    op.drop_index(op.f("ix_vouchers_partner_id_created_at_code"), table_name="vouchers")
+    op.drop_index(
+        op.f("ix_vouchers_batch_id"),
+        table_name="vouchers",
+        postgresql_where=sa.text("batch_id IS NOT NULL"),
+    )
     op.drop_table("vouchers")
     op.drop_table("lounge_assignments")
     op.drop_table("invitations")
