@@ -1,9 +1,14 @@
+from loungeway.audit.router import router as audit_router
 from loungeway.auth.router import router as auth_router
 from loungeway.billing.router import router as billing_router
+from loungeway.contracts.router import router as contracts_router
 from loungeway.core.health_router import router as health_router
 from loungeway.devices.router import router as devices_router
 from loungeway.lounges.router import router as lounges_router
+from loungeway.partners.router import router as partners_router
+from loungeway.traffic.router import router as traffic_router
 from loungeway.users.router import router as users_router
+from loungeway.vouchers.router import router as vouchers_router
 
 ROUTERS = [
     health_router,
@@ -12,4 +17,9 @@ ROUTERS = [
     billing_router,
     users_router,
     devices_router,
+    partners_router,
+    contracts_router,
+    vouchers_router,
+    traffic_router,
+    audit_router,
 ]

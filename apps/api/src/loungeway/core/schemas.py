@@ -1,7 +1,7 @@
 """The base of all API models, and the bounded input types that domains share."""
 
 from datetime import UTC, date, datetime
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
@@ -10,6 +10,8 @@ MAX_PAGE_SIZE = 200
 MIN_YEAR = 2000
 MAX_YEAR = 2199
 SINGLE_LINE_PATTERN = r"^[^\x00-\x1f\x7f]*$"
+
+Item = TypeVar("Item")
 
 
 class ApiModel(BaseModel):
@@ -43,6 +45,10 @@ def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+def remove_duplicates(items: list[Item]) -> list[Item]:
+    return list(dict.fromkeys(items))
+
+
 Name = Annotated[str, limit_text(100)]
 Reason = Annotated[str, limit_text(500)]
 SearchText = Annotated[str, limit_text(100, min_length=0)]
@@ -50,3 +56,4 @@ AirportCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
 Day = Annotated[date, AfterValidator(check_year)]
 Instant = Annotated[AwareDatetime, AfterValidator(check_year), AfterValidator(convert_to_utc)]
 PageSize = Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)]
+Unique = AfterValidator(remove_duplicates)

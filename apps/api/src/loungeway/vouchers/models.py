@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from loungeway.core.models import Base, UuidPrimaryKey, create_enum_type
@@ -20,7 +20,8 @@ class Voucher(Base):
         CheckConstraint("uses_left >= 0", name="uses_left"),
         CheckConstraint("valid_from <= valid_to", name="validity_order"),
         Index(None, "version", "id"),
-        Index(None, "partner_id", "code"),
+        Index(None, "partner_id", "created_at", "code"),
+        Index(None, "batch_id", postgresql_where=text("batch_id IS NOT NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -31,6 +32,8 @@ class Voucher(Base):
     valid_to: Mapped[date]
     uses_left: Mapped[int]
     status: Mapped[VoucherStatus] = mapped_column(create_enum_type(VoucherStatus))
+    # Groups the random codes that were issued together; NULL for imported codes.
+    batch_id: Mapped[UUID | None]
     created_at: Mapped[datetime]
     # NULL between a bulk insert and its publication to `GET /sync`.
     version: Mapped[int | None] = mapped_column(BigInteger)
