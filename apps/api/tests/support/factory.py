@@ -5,7 +5,9 @@ from decimal import Decimal
 from itertools import count
 
 from passlib.hash import argon2
+from pydantic_core import to_jsonable_python
 
+from loungeway.audit.models import AuditEntry
 from loungeway.contracts.models import Contract, ContractLounge
 from loungeway.core.change_counter import allocate_sync_version
 from loungeway.flights.models import FlightStatus
@@ -133,3 +135,16 @@ class Factory:
                 "currency": contract.currency,
             }
         return await self.insert_row(Visit, defaults, overrides)
+
+    async def create_audit_entry(
+        self, entity, entity_id, action, before=None, after=None, **overrides
+    ):
+        defaults = {
+            "entity": entity,
+            "entity_id": str(entity_id),
+            "action": action,
+            "at": self.clock(),
+            "before": to_jsonable_python(before),
+            "after": to_jsonable_python(after),
+        }
+        return await self.insert_row(AuditEntry, defaults, overrides)
