@@ -16,8 +16,12 @@ class PartnerInput(ApiModel):
     code: PartnerCode
     colour: Annotated[str, StringConstraints(pattern=r"^#[0-9a-fA-F]{6}$")]
     kind: PartnerKind
-    carrier_aliases: Annotated[list[PartnerCode], Field(max_length=20), Unique] = []
-    card_prefixes: Annotated[list[CardPrefix], Field(max_length=20), Unique] = []
+    carrier_aliases: Annotated[list[PartnerCode], Field(max_length=20), Unique] = Field(
+        default_factory=list
+    )
+    card_prefixes: Annotated[list[CardPrefix], Field(max_length=20), Unique] = Field(
+        default_factory=list
+    )
 
 
 class Partner(ApiModel):

@@ -1,5 +1,17 @@
 import { baseApi as api } from './base-api';
-export const addTagTypes = ['health', 'auth', 'lounges', 'users', 'devices'] as const;
+export const addTagTypes = [
+  'health',
+  'auth',
+  'lounges',
+  'billing',
+  'users',
+  'devices',
+  'partners',
+  'contracts',
+  'vouchers',
+  'traffic',
+  'audit',
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -74,6 +86,68 @@ const injectedRtkApi = api
         query: () => ({ url: `/setup-status` }),
         providesTags: ['lounges'],
       }),
+      getBillingOverview: build.query<GetBillingOverviewApiResponse, GetBillingOverviewApiArg>({
+        query: (queryArg) => ({
+          url: `/billing`,
+          params: {
+            month: queryArg.month,
+          },
+        }),
+        providesTags: ['billing'],
+      }),
+      getPartnerMonth: build.query<GetPartnerMonthApiResponse, GetPartnerMonthApiArg>({
+        query: (queryArg) => ({
+          url: `/billing/${encodeURIComponent(String(queryArg.partnerId))}/${encodeURIComponent(String(queryArg.month))}`,
+        }),
+        providesTags: ['billing'],
+      }),
+      closeBillingMonth: build.mutation<CloseBillingMonthApiResponse, CloseBillingMonthApiArg>({
+        query: (queryArg) => ({
+          url: `/billing/${encodeURIComponent(String(queryArg.partnerId))}/${encodeURIComponent(String(queryArg.month))}/close`,
+          method: 'POST',
+          body: queryArg.monthClosing,
+        }),
+        invalidatesTags: ['billing'],
+      }),
+      listStatementLines: build.query<ListStatementLinesApiResponse, ListStatementLinesApiArg>({
+        query: (queryArg) => ({
+          url: `/billing/${encodeURIComponent(String(queryArg.partnerId))}/${encodeURIComponent(String(queryArg.month))}/${encodeURIComponent(String(queryArg.currency))}/lines`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['billing'],
+      }),
+      exportStatementPdf: build.query<ExportStatementPdfApiResponse, ExportStatementPdfApiArg>({
+        query: (queryArg) => ({
+          url: `/billing/${encodeURIComponent(String(queryArg.partnerId))}/${encodeURIComponent(String(queryArg.month))}/${encodeURIComponent(String(queryArg.currency))}/statement.pdf`,
+        }),
+        providesTags: ['billing'],
+      }),
+      exportStatementCsv: build.query<ExportStatementCsvApiResponse, ExportStatementCsvApiArg>({
+        query: (queryArg) => ({
+          url: `/billing/${encodeURIComponent(String(queryArg.partnerId))}/${encodeURIComponent(String(queryArg.month))}/${encodeURIComponent(String(queryArg.currency))}/statement.csv`,
+        }),
+        providesTags: ['billing'],
+      }),
+      getVisitCharge: build.query<GetVisitChargeApiResponse, GetVisitChargeApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.visitId))}/charge`,
+        }),
+        providesTags: ['billing'],
+      }),
+      createBillingAdjustment: build.mutation<
+        CreateBillingAdjustmentApiResponse,
+        CreateBillingAdjustmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.visitId))}/adjustments`,
+          method: 'POST',
+          body: queryArg.adjustmentInput,
+        }),
+        invalidatesTags: ['billing'],
+      }),
       listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
         query: () => ({ url: `/users` }),
         providesTags: ['users'],
@@ -134,6 +208,167 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['devices'],
       }),
+      listPartners: build.query<ListPartnersApiResponse, ListPartnersApiArg>({
+        query: () => ({ url: `/partners` }),
+        providesTags: ['partners'],
+      }),
+      createPartner: build.mutation<CreatePartnerApiResponse, CreatePartnerApiArg>({
+        query: (queryArg) => ({ url: `/partners`, method: 'POST', body: queryArg.partnerInput }),
+        invalidatesTags: ['partners'],
+      }),
+      getPartner: build.query<GetPartnerApiResponse, GetPartnerApiArg>({
+        query: (queryArg) => ({
+          url: `/partners/${encodeURIComponent(String(queryArg.partnerId))}`,
+        }),
+        providesTags: ['partners'],
+      }),
+      updatePartner: build.mutation<UpdatePartnerApiResponse, UpdatePartnerApiArg>({
+        query: (queryArg) => ({
+          url: `/partners/${encodeURIComponent(String(queryArg.partnerId))}`,
+          method: 'PUT',
+          body: queryArg.partnerInput,
+        }),
+        invalidatesTags: ['partners'],
+      }),
+      deactivatePartner: build.mutation<DeactivatePartnerApiResponse, DeactivatePartnerApiArg>({
+        query: (queryArg) => ({
+          url: `/partners/${encodeURIComponent(String(queryArg.partnerId))}/deactivate`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['partners'],
+      }),
+      reactivatePartner: build.mutation<ReactivatePartnerApiResponse, ReactivatePartnerApiArg>({
+        query: (queryArg) => ({
+          url: `/partners/${encodeURIComponent(String(queryArg.partnerId))}/reactivate`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['partners'],
+      }),
+      createContract: build.mutation<CreateContractApiResponse, CreateContractApiArg>({
+        query: (queryArg) => ({ url: `/contracts`, method: 'POST', body: queryArg.contractCreate }),
+        invalidatesTags: ['contracts'],
+      }),
+      getContract: build.query<GetContractApiResponse, GetContractApiArg>({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.contractId))}`,
+        }),
+        providesTags: ['contracts'],
+      }),
+      updateContract: build.mutation<UpdateContractApiResponse, UpdateContractApiArg>({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.contractId))}`,
+          method: 'PUT',
+          body: queryArg.contractUpdate,
+        }),
+        invalidatesTags: ['contracts'],
+      }),
+      previewContractRepricing: build.mutation<
+        PreviewContractRepricingApiResponse,
+        PreviewContractRepricingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.contractId))}/repricing-preview`,
+          method: 'POST',
+          body: queryArg.priceInput,
+        }),
+        invalidatesTags: ['contracts'],
+      }),
+      changeContractPrice: build.mutation<
+        ChangeContractPriceApiResponse,
+        ChangeContractPriceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.contractId))}/price-change`,
+          method: 'POST',
+          body: queryArg.priceChange,
+        }),
+        invalidatesTags: ['contracts'],
+      }),
+      listVouchers: build.query<ListVouchersApiResponse, ListVouchersApiArg>({
+        query: (queryArg) => ({
+          url: `/partners/${encodeURIComponent(String(queryArg.partnerId))}/vouchers`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['vouchers'],
+      }),
+      voidVoucher: build.mutation<VoidVoucherApiResponse, VoidVoucherApiArg>({
+        query: (queryArg) => ({
+          url: `/vouchers/${encodeURIComponent(String(queryArg.voucherId))}/void`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['vouchers'],
+      }),
+      issueVoucherBatch: build.mutation<IssueVoucherBatchApiResponse, IssueVoucherBatchApiArg>({
+        query: (queryArg) => ({
+          url: `/partners/${encodeURIComponent(String(queryArg.partnerId))}/voucher-batches`,
+          method: 'POST',
+          body: queryArg.voucherBatchCreate,
+        }),
+        invalidatesTags: ['vouchers'],
+      }),
+      getVoucherBatch: build.query<GetVoucherBatchApiResponse, GetVoucherBatchApiArg>({
+        query: (queryArg) => ({
+          url: `/partners/${encodeURIComponent(String(queryArg.partnerId))}/voucher-batches/${encodeURIComponent(String(queryArg.batchId))}`,
+        }),
+        providesTags: ['vouchers'],
+      }),
+      previewVoucherImport: build.mutation<
+        PreviewVoucherImportApiResponse,
+        PreviewVoucherImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/partners/${encodeURIComponent(String(queryArg.partnerId))}/vouchers/import/preview`,
+          method: 'POST',
+          body: queryArg.csvUpload,
+        }),
+        invalidatesTags: ['vouchers'],
+      }),
+      importVouchers: build.mutation<ImportVouchersApiResponse, ImportVouchersApiArg>({
+        query: (queryArg) => ({
+          url: `/partners/${encodeURIComponent(String(queryArg.partnerId))}/vouchers/import`,
+          method: 'POST',
+          body: queryArg.csvUpload,
+        }),
+        invalidatesTags: ['vouchers'],
+      }),
+      getTraffic: build.query<GetTrafficApiResponse, GetTrafficApiArg>({
+        query: (queryArg) => ({
+          url: `/traffic`,
+          params: {
+            loungeId: queryArg.loungeId,
+            day: queryArg.day,
+          },
+        }),
+        providesTags: ['traffic'],
+      }),
+      listAuditEntries: build.query<ListAuditEntriesApiResponse, ListAuditEntriesApiArg>({
+        query: (queryArg) => ({
+          url: `/audit-entries`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            entity: queryArg.entity,
+            action: queryArg.action,
+            userId: queryArg.userId,
+            since: queryArg.since,
+            until: queryArg.until,
+          },
+        }),
+        providesTags: ['audit'],
+      }),
+      voidAuditEntry: build.mutation<VoidAuditEntryApiResponse, VoidAuditEntryApiArg>({
+        query: (queryArg) => ({
+          url: `/audit-entries/${encodeURIComponent(String(queryArg.entryId))}/void`,
+          method: 'POST',
+          body: queryArg.auditVoidInput,
+        }),
+        invalidatesTags: ['audit'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -178,6 +413,50 @@ export type ListTimeZonesApiResponse = /** status 200 Successful Response */ str
 export type ListTimeZonesApiArg = void;
 export type GetSetupStatusApiResponse = /** status 200 Successful Response */ SetupStatus;
 export type GetSetupStatusApiArg = void;
+export type GetBillingOverviewApiResponse = /** status 200 Successful Response */ BillingOverview;
+export type GetBillingOverviewApiArg = {
+  month: string;
+};
+export type GetPartnerMonthApiResponse = /** status 200 Successful Response */ PartnerMonth;
+export type GetPartnerMonthApiArg = {
+  partnerId: string;
+  month: string;
+};
+export type CloseBillingMonthApiResponse = /** status 200 Successful Response */ PartnerMonth;
+export type CloseBillingMonthApiArg = {
+  partnerId: string;
+  month: string;
+  monthClosing: MonthClosing;
+};
+export type ListStatementLinesApiResponse = /** status 200 Successful Response */ StatementLinePage;
+export type ListStatementLinesApiArg = {
+  partnerId: string;
+  month: string;
+  currency: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ExportStatementPdfApiResponse = unknown;
+export type ExportStatementPdfApiArg = {
+  partnerId: string;
+  month: string;
+  currency: string;
+};
+export type ExportStatementCsvApiResponse = unknown;
+export type ExportStatementCsvApiArg = {
+  partnerId: string;
+  month: string;
+  currency: string;
+};
+export type GetVisitChargeApiResponse = /** status 200 Successful Response */ VisitCharge;
+export type GetVisitChargeApiArg = {
+  visitId: string;
+};
+export type CreateBillingAdjustmentApiResponse = /** status 200 Successful Response */ VisitCharge;
+export type CreateBillingAdjustmentApiArg = {
+  visitId: string;
+  adjustmentInput: AdjustmentInput;
+};
 export type ListUsersApiResponse = /** status 200 Successful Response */ User[];
 export type ListUsersApiArg = void;
 export type InviteUserApiResponse = /** status 201 Successful Response */ User;
@@ -215,6 +494,109 @@ export type DeleteDeviceApiResponse = unknown;
 export type DeleteDeviceApiArg = {
   loungeId: string;
   deviceId: string;
+};
+export type ListPartnersApiResponse = /** status 200 Successful Response */ PartnerOverview[];
+export type ListPartnersApiArg = void;
+export type CreatePartnerApiResponse = /** status 201 Successful Response */ Partner;
+export type CreatePartnerApiArg = {
+  partnerInput: PartnerInput;
+};
+export type GetPartnerApiResponse = /** status 200 Successful Response */ PartnerOverview;
+export type GetPartnerApiArg = {
+  partnerId: string;
+};
+export type UpdatePartnerApiResponse = /** status 200 Successful Response */ Partner;
+export type UpdatePartnerApiArg = {
+  partnerId: string;
+  partnerInput: PartnerInput;
+};
+export type DeactivatePartnerApiResponse = /** status 200 Successful Response */ Partner;
+export type DeactivatePartnerApiArg = {
+  partnerId: string;
+};
+export type ReactivatePartnerApiResponse = /** status 200 Successful Response */ Partner;
+export type ReactivatePartnerApiArg = {
+  partnerId: string;
+};
+export type CreateContractApiResponse = /** status 201 Successful Response */ Contract;
+export type CreateContractApiArg = {
+  contractCreate: ContractCreate;
+};
+export type GetContractApiResponse = /** status 200 Successful Response */ Contract;
+export type GetContractApiArg = {
+  contractId: string;
+};
+export type UpdateContractApiResponse = /** status 200 Successful Response */ Contract;
+export type UpdateContractApiArg = {
+  contractId: string;
+  contractUpdate: ContractUpdate;
+};
+export type PreviewContractRepricingApiResponse =
+  /** status 200 Successful Response */ RepricingPreview;
+export type PreviewContractRepricingApiArg = {
+  contractId: string;
+  priceInput: PriceInput;
+};
+export type ChangeContractPriceApiResponse = /** status 201 Successful Response */ Contract;
+export type ChangeContractPriceApiArg = {
+  contractId: string;
+  priceChange: PriceChange;
+};
+export type ListVouchersApiResponse = /** status 200 Successful Response */ VoucherPage;
+export type ListVouchersApiArg = {
+  partnerId: string;
+  cursor?: string | null;
+  limit?: number;
+  query?: string;
+  status?: VoucherStatus | null;
+};
+export type VoidVoucherApiResponse = /** status 200 Successful Response */ Voucher;
+export type VoidVoucherApiArg = {
+  voucherId: string;
+};
+export type IssueVoucherBatchApiResponse = /** status 201 Successful Response */ VoucherBatch;
+export type IssueVoucherBatchApiArg = {
+  partnerId: string;
+  voucherBatchCreate: VoucherBatchCreate;
+};
+export type GetVoucherBatchApiResponse = /** status 200 Successful Response */ VoucherBatch;
+export type GetVoucherBatchApiArg = {
+  partnerId: string;
+  batchId: string;
+};
+export type PreviewVoucherImportApiResponse =
+  /** status 200 Successful Response */ VoucherImportPreview;
+export type PreviewVoucherImportApiArg = {
+  partnerId: string;
+  csvUpload: CsvUpload;
+};
+export type ImportVouchersApiResponse = /** status 201 Successful Response */ ImportResult;
+export type ImportVouchersApiArg = {
+  partnerId: string;
+  csvUpload: CsvUpload;
+};
+export type GetTrafficApiResponse = /** status 200 Successful Response */ TrafficReport;
+export type GetTrafficApiArg = {
+  loungeId: string;
+  /** A calendar day in the lounge's time zone. */
+  day: string;
+};
+export type ListAuditEntriesApiResponse = /** status 200 Successful Response */ AuditPage;
+export type ListAuditEntriesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  entity?: AuditEntity | null;
+  action?: AuditAction | null;
+  userId?: string | null;
+  /** Included. */
+  since?: string | null;
+  /** Excluded. */
+  until?: string | null;
+};
+export type VoidAuditEntryApiResponse = /** status 200 Successful Response */ AuditEntry;
+export type VoidAuditEntryApiArg = {
+  entryId: number;
+  auditVoidInput: AuditVoidInput;
 };
 export type Health = {
   status: 'ok';
@@ -284,6 +666,149 @@ export type SetupStatus = {
   hasStaff: boolean;
   hasFlights: boolean;
 };
+export type BillingTotal = {
+  currency: string;
+  amount: string;
+  visitCount: number;
+};
+export type BillingPartner = {
+  id: string;
+  name: string;
+  code: string;
+  colour: string;
+};
+export type PeriodState = 'open' | 'closed';
+export type BillingOverviewItem = {
+  partner: BillingPartner;
+  state: PeriodState;
+  flaggedCount: number;
+  totals: BillingTotal[];
+};
+export type BillingOverview = {
+  month: string;
+  totals: BillingTotal[];
+  items: BillingOverviewItem[];
+  /** The oldest month before this one in which a partner has unclosed lines. */
+  earlierOpenMonth: string | null;
+};
+export type FlaggedLounge = {
+  loungeId: string;
+  loungeName: string;
+  flaggedCount: number;
+};
+export type Operator = {
+  name: string;
+  address: string;
+};
+export type StatementSubtotal = {
+  loungeId: string;
+  loungeName: string;
+  airportIata: string;
+  timezone: string;
+  contractId: string;
+  contractName: string;
+  visitRate: string;
+  guestFee: string;
+  visitCount: number;
+  guestsFree: number;
+  guestsBilled: number;
+  guestsPaidAtDesk: number;
+  amount: string;
+};
+export type StatementAdjustment = {
+  id: string;
+  visitId: string;
+  customerName: string;
+  visitDay: string;
+  originalStatementNumber: string;
+  reason: string;
+  /** Negative for a credit. */
+  amount: string;
+};
+export type Statement = {
+  periodId: string;
+  month: string;
+  currency: string;
+  operator: Operator;
+  partnerName: string;
+  partnerCode: string;
+  /** Null while the month is open. */
+  statementNumber: string | null;
+  closedAt: string | null;
+  visitCount: number;
+  guestsFree: number;
+  guestsBilled: number;
+  guestsPaidAtDesk: number;
+  visitAmount: string;
+  guestAmount: string;
+  adjustmentAmount: string;
+  amount: string;
+  subtotals: StatementSubtotal[];
+  adjustments: StatementAdjustment[];
+};
+export type PartnerMonth = {
+  partner: BillingPartner;
+  month: string;
+  state: PeriodState;
+  hasEnded: boolean;
+  closedAt: string | null;
+  closedByName: string | null;
+  flaggedLounges: FlaggedLounge[];
+  /** One for each currency that has lines. */
+  statements: Statement[];
+};
+export type ConfirmedTotal = {
+  currency: string;
+  amount: number | string;
+};
+export type MonthClosing = {
+  /** The amounts that the admin confirmed. */
+  totals: ConfirmedTotal[];
+};
+export type Verdict = 'admitted' | 'refused' | 'overridden';
+export type StatementLine = {
+  visitId: string;
+  checkInAt: string;
+  timezone: string;
+  loungeName: string;
+  contractName: string;
+  customerName: string;
+  docType: string;
+  docNumber: string;
+  flightNo: string | null;
+  verdict: Verdict;
+  isLate: boolean;
+  guestsFree: number;
+  guestsBilled: number;
+  guestsPaidAtDesk: number;
+  visitRate: string;
+  guestAmount: string;
+  amount: string;
+};
+export type StatementLinePage = {
+  items: StatementLine[];
+  nextCursor: string | null;
+};
+export type VisitCharge = {
+  partner: BillingPartner;
+  customerName: string;
+  visitDay: string;
+  statementNumber: string;
+  currency: string;
+  billedAmount: string;
+  /** The billed amount after credits and debits. */
+  netAmount: string;
+  /** The month that a new credit or debit goes to. */
+  adjustmentMonth: string;
+};
+export type AdjustmentKind = 'credit' | 'debit';
+export type AdjustmentInput = {
+  /** The idempotency key. */
+  id: string;
+  kind: AdjustmentKind;
+  amount: number | string;
+  reason: string;
+};
 export type InvitationStatus = {
   expiresAt: string;
   /** Null when the e-mail could not be sent. */
@@ -325,6 +850,330 @@ export type DeviceInput = {
   name: string;
   bleId: string;
 };
+export type PartnerKind = 'airline' | 'loyalty' | 'card' | 'voucherIssuer' | 'other';
+export type DocType = 'boardingPass' | 'loyaltyCard' | 'voucher' | 'membership';
+export type ContractStatus = 'draft' | 'active' | 'expired';
+export type Contract = {
+  id: string;
+  partnerId: string;
+  name: string;
+  loungeIds: string[];
+  validFrom: string;
+  validTo: string;
+  docTypes: DocType[];
+  cabins: string[];
+  tiers: string[];
+  guestAllowance: number;
+  guestFee: string;
+  visitRate: string;
+  currency: string;
+  maxStayH: number;
+  nextDayCutoffTime: string | null;
+  status: ContractStatus;
+  version: number;
+};
+export type PartnerOverview = {
+  id: string;
+  name: string;
+  code: string;
+  colour: string;
+  kind: PartnerKind;
+  active: boolean;
+  carrierAliases: string[];
+  cardPrefixes: string[];
+  contracts: Contract[];
+  /** Admissions in each lounge's current month. */
+  monthVisitCount: number;
+};
+export type Partner = {
+  id: string;
+  name: string;
+  code: string;
+  colour: string;
+  kind: PartnerKind;
+  active: boolean;
+  carrierAliases: string[];
+  cardPrefixes: string[];
+};
+export type PartnerInput = {
+  name: string;
+  code: string;
+  colour: string;
+  kind: PartnerKind;
+  carrierAliases?: string[];
+  cardPrefixes?: string[];
+};
+export type ContractCreate = {
+  visitRate: string;
+  guestFee: string;
+  currency: string;
+  name: string;
+  loungeIds: string[];
+  validFrom: string;
+  validTo: string;
+  docTypes: DocType[];
+  cabins: string[];
+  tiers: string[];
+  guestAllowance: number;
+  maxStayH: number;
+  nextDayCutoffTime?: string | null;
+  status: ContractStatus;
+  partnerId: string;
+};
+export type ContractUpdate = {
+  visitRate: string;
+  guestFee: string;
+  currency: string;
+  name: string;
+  loungeIds: string[];
+  validFrom: string;
+  validTo: string;
+  docTypes: DocType[];
+  cabins: string[];
+  tiers: string[];
+  guestAllowance: number;
+  maxStayH: number;
+  nextDayCutoffTime?: string | null;
+  status: ContractStatus;
+  /** The `version` that the edit started from. */
+  expectedVersion: number;
+};
+export type RepricingDifference = {
+  currency: string;
+  currentAmount: string;
+  newAmount: string;
+  difference: string;
+};
+export type RepricingPreview = {
+  /** Billed visits in open months whose price changes. */
+  visitCount: number;
+  /** Visits in closed months, which keep their price. */
+  closedVisitCount: number;
+  differences: RepricingDifference[];
+};
+export type PriceInput = {
+  visitRate: string;
+  guestFee: string;
+  currency: string;
+};
+export type PriceChange = {
+  visitRate: string;
+  guestFee: string;
+  currency: string;
+  expectedVersion: number;
+  effectiveFrom: string;
+};
+export type VoucherStatus = 'issued' | 'used' | 'void';
+export type Voucher = {
+  id: string;
+  partnerId: string;
+  code: string;
+  validFrom: string;
+  validTo: string;
+  usesLeft: number;
+  status: VoucherStatus;
+  batchId: string | null;
+  createdAt: string;
+};
+export type VoucherPage = {
+  items: Voucher[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type VoucherBatch = {
+  id: string;
+  vouchers: Voucher[];
+};
+export type VoucherBatchCreate = {
+  /** Idempotency key: a replay returns the same vouchers. */
+  id: string;
+  voucherCount: number;
+  useCount: number;
+  validFrom: string;
+  validTo: string;
+};
+export type ImportIssueCode =
+  | 'missingColumn'
+  | 'duplicateColumn'
+  | 'noRows'
+  | 'tooManyRows'
+  | 'malformedRow'
+  | 'extraCells'
+  | 'missingValue'
+  | 'duplicateRow'
+  | 'invalidDate'
+  | 'ambiguousDate'
+  | 'serialDate'
+  | 'invalidTime'
+  | 'ambiguousTime'
+  | 'invalidCode'
+  | 'roundedCode'
+  | 'existingCode'
+  | 'invalidUseCount'
+  | 'endsBeforeStart'
+  | 'invalidFlightNo'
+  | 'invalidAirport'
+  | 'otherAirport'
+  | 'invalidGate'
+  | 'invalidStatus';
+export type ImportIssue = {
+  code: ImportIssueCode;
+  rowNumber: number | null;
+  column: string | null;
+  value: string | null;
+  otherRowNumber: number | null;
+};
+export type VoucherImportRow = {
+  code: string;
+  validFrom: string;
+  validTo: string;
+  usesLeft: number;
+};
+export type VoucherImportPreview = {
+  rowCount: number;
+  issueCount: number;
+  issues: ImportIssue[];
+  ignoredColumns: string[];
+  sampleRows: VoucherImportRow[];
+};
+export type DateOrder = 'dayFirst' | 'monthFirst';
+export type CsvUpload = {
+  fileName: string;
+  content: string;
+  dateOrder?: DateOrder | null;
+};
+export type ImportResult = {
+  rowCount: number;
+};
+export type TrafficHour = {
+  /** Admitted and overridden visits, without guests. */
+  admissionCount: number;
+  guestCount: number;
+  refusalCount: number;
+  startsAt: string;
+  /** Null for an hour that has not begun. */
+  peakOccupancy: number | null;
+};
+export type PartnerTraffic = {
+  name: string | null;
+  code: string | null;
+  colour: string | null;
+  admissionCount: number;
+};
+export type RefusalTraffic = {
+  /** Null: the agent refused an eligible customer. */
+  reason:
+    | (
+        | 'noContract'
+        | 'docTypeNotAccepted'
+        | 'cabinOrTierNotEligible'
+        | 'wrongAirport'
+        | 'flightNotToday'
+        | 'flightDeparted'
+        | 'departsTooSoon'
+        | 'duplicate'
+        | 'voucherUnknown'
+        | 'voucherVoid'
+        | 'voucherNotYetValid'
+        | 'voucherExpired'
+        | 'voucherUsedUp'
+        | 'guestAllowanceExceeded'
+        | 'loungeFull'
+      )
+    | null;
+  refusalCount: number;
+};
+export type DeskFeeTotal = {
+  amount: string;
+  currency: string;
+};
+export type AgentTraffic = {
+  id: string;
+  name: string;
+  admissionCount: number;
+  overrideCount: number;
+  manualEntryCount: number;
+  deskFees: DeskFeeTotal[];
+};
+export type TrafficReport = {
+  /** Admitted and overridden visits, without guests. */
+  admissionCount: number;
+  guestCount: number;
+  refusalCount: number;
+  day: string;
+  capacity: number;
+  peakOccupancy: number;
+  /** On the same weekday; for the current day, up to the same time. */
+  previousWeekAdmissionCount: number;
+  /** 23 or 25 on a daylight-saving day. */
+  hours: TrafficHour[];
+  partners: PartnerTraffic[];
+  /** A refusal counts once per reason. */
+  refusals: RefusalTraffic[];
+  agents: AgentTraffic[];
+};
+export type AuditEntity =
+  | 'visit'
+  | 'lounge'
+  | 'partner'
+  | 'contract'
+  | 'voucher'
+  | 'voucherBatch'
+  | 'flight'
+  | 'flightBatch'
+  | 'billingPeriod'
+  | 'billingAdjustment'
+  | 'search'
+  | 'device'
+  | 'user'
+  | 'invitation'
+  | 'password'
+  | 'session'
+  | 'auditEntry';
+export type AuditAction =
+  | 'create'
+  | 'update'
+  | 'delete'
+  | 'admit'
+  | 'refuse'
+  | 'override'
+  | 'checkout'
+  | 'reopen'
+  | 'void'
+  | 'export';
+export type AuditChange = {
+  field: string;
+  before: boolean | number | number | string | string[] | null;
+  after: boolean | number | number | string | string[] | null;
+};
+export type AuditVoid = {
+  at: string;
+  userName: string | null;
+  reason: string | null;
+};
+export type AuditEntry = {
+  id: number;
+  entity: AuditEntity;
+  entityId: string;
+  action: AuditAction;
+  at: string;
+  /** Null for a job, the flight feed or the CLI. */
+  userName: string | null;
+  /** The name of the record that was written. */
+  subjectName: string | null;
+  /** The currency of the amounts in `changes`. */
+  currency: string | null;
+  changes: AuditChange[];
+  reason: string | null;
+  void: AuditVoid | null;
+};
+export type AuditPage = {
+  items: AuditEntry[];
+  nextCursor: string | null;
+};
+export type AuditVoidInput = {
+  reason: string;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -343,6 +1192,20 @@ export const {
   useLazyListTimeZonesQuery,
   useGetSetupStatusQuery,
   useLazyGetSetupStatusQuery,
+  useGetBillingOverviewQuery,
+  useLazyGetBillingOverviewQuery,
+  useGetPartnerMonthQuery,
+  useLazyGetPartnerMonthQuery,
+  useCloseBillingMonthMutation,
+  useListStatementLinesQuery,
+  useLazyListStatementLinesQuery,
+  useExportStatementPdfQuery,
+  useLazyExportStatementPdfQuery,
+  useExportStatementCsvQuery,
+  useLazyExportStatementCsvQuery,
+  useGetVisitChargeQuery,
+  useLazyGetVisitChargeQuery,
+  useCreateBillingAdjustmentMutation,
   useListUsersQuery,
   useLazyListUsersQuery,
   useInviteUserMutation,
@@ -354,4 +1217,31 @@ export const {
   useLazyListDevicesQuery,
   useSaveDeviceMutation,
   useDeleteDeviceMutation,
+  useListPartnersQuery,
+  useLazyListPartnersQuery,
+  useCreatePartnerMutation,
+  useGetPartnerQuery,
+  useLazyGetPartnerQuery,
+  useUpdatePartnerMutation,
+  useDeactivatePartnerMutation,
+  useReactivatePartnerMutation,
+  useCreateContractMutation,
+  useGetContractQuery,
+  useLazyGetContractQuery,
+  useUpdateContractMutation,
+  usePreviewContractRepricingMutation,
+  useChangeContractPriceMutation,
+  useListVouchersQuery,
+  useLazyListVouchersQuery,
+  useVoidVoucherMutation,
+  useIssueVoucherBatchMutation,
+  useGetVoucherBatchQuery,
+  useLazyGetVoucherBatchQuery,
+  usePreviewVoucherImportMutation,
+  useImportVouchersMutation,
+  useGetTrafficQuery,
+  useLazyGetTrafficQuery,
+  useListAuditEntriesQuery,
+  useLazyListAuditEntriesQuery,
+  useVoidAuditEntryMutation,
 } = injectedRtkApi;
