@@ -20,7 +20,7 @@ export type ApiError = z.infer<typeof apiErrorSchema>;
 
 export type ApiResult<T> = { data: T; error?: undefined } | { data?: undefined; error: ApiError };
 
-function createApiError(status: number | null, code: string, message: string): ApiError {
+export function createApiError(status: number | null, code: string, message: string): ApiError {
   return { status, code, message, fieldErrors: [], body: null };
 }
 

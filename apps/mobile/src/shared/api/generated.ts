@@ -11,6 +11,10 @@ export const addTagTypes = [
   'vouchers',
   'traffic',
   'audit',
+  'visits',
+  'review',
+  'sync',
+  'flights',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -369,6 +373,142 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['audit'],
       }),
+      createVisit: build.mutation<CreateVisitApiResponse, CreateVisitApiArg>({
+        query: (queryArg) => ({ url: `/visits`, method: 'POST', body: queryArg.visitCreate }),
+        invalidatesTags: ['visits'],
+      }),
+      getVisit: build.query<GetVisitApiResponse, GetVisitApiArg>({
+        query: (queryArg) => ({ url: `/visits/${encodeURIComponent(String(queryArg.visitId))}` }),
+        providesTags: ['visits'],
+      }),
+      getWrittenVisit: build.query<GetWrittenVisitApiResponse, GetWrittenVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/desk-writes/${encodeURIComponent(String(queryArg.writeId))}`,
+        }),
+        providesTags: ['visits'],
+      }),
+      listDeskVisits: build.query<ListDeskVisitsApiResponse, ListDeskVisitsApiArg>({
+        query: (queryArg) => ({
+          url: `/lounges/${encodeURIComponent(String(queryArg.loungeId))}/visits`,
+        }),
+        providesTags: ['visits'],
+      }),
+      checkOutVisit: build.mutation<CheckOutVisitApiResponse, CheckOutVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.visitId))}/checkout`,
+          method: 'POST',
+          body: queryArg.deskWrite,
+        }),
+        invalidatesTags: ['visits'],
+      }),
+      reopenVisit: build.mutation<ReopenVisitApiResponse, ReopenVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.visitId))}/reopen`,
+          method: 'POST',
+          body: queryArg.deskWrite,
+        }),
+        invalidatesTags: ['visits'],
+      }),
+      addVisitGuests: build.mutation<AddVisitGuestsApiResponse, AddVisitGuestsApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.visitId))}/guests`,
+          method: 'POST',
+          body: queryArg.guestAddition,
+        }),
+        invalidatesTags: ['visits'],
+      }),
+      approveOverride: build.mutation<ApproveOverrideApiResponse, ApproveOverrideApiArg>({
+        query: (queryArg) => ({
+          url: `/lounges/${encodeURIComponent(String(queryArg.loungeId))}/approvals`,
+          method: 'POST',
+          body: queryArg.approvalRequest,
+        }),
+        invalidatesTags: ['visits'],
+      }),
+      listFlaggedVisits: build.query<ListFlaggedVisitsApiResponse, ListFlaggedVisitsApiArg>({
+        query: (queryArg) => ({
+          url: `/lounges/${encodeURIComponent(String(queryArg.loungeId))}/review`,
+        }),
+        providesTags: ['review'],
+      }),
+      countFlaggedVisits: build.query<CountFlaggedVisitsApiResponse, CountFlaggedVisitsApiArg>({
+        query: (queryArg) => ({
+          url: `/lounges/${encodeURIComponent(String(queryArg.loungeId))}/review/count`,
+        }),
+        providesTags: ['review'],
+      }),
+      acceptVisits: build.mutation<AcceptVisitsApiResponse, AcceptVisitsApiArg>({
+        query: (queryArg) => ({
+          url: `/lounges/${encodeURIComponent(String(queryArg.loungeId))}/review/accept`,
+          method: 'POST',
+          body: queryArg.bulkAcceptance,
+        }),
+        invalidatesTags: ['review'],
+      }),
+      acceptVisit: build.mutation<AcceptVisitApiResponse, AcceptVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.visitId))}/accept`,
+          method: 'POST',
+          body: queryArg.visitAcceptance,
+        }),
+        invalidatesTags: ['review'],
+      }),
+      listContractOptions: build.query<ListContractOptionsApiResponse, ListContractOptionsApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.visitId))}/contract-options`,
+        }),
+        providesTags: ['review'],
+      }),
+      correctVisit: build.mutation<CorrectVisitApiResponse, CorrectVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.visitId))}/correct`,
+          method: 'POST',
+          body: queryArg.visitCorrection,
+        }),
+        invalidatesTags: ['review'],
+      }),
+      voidVisit: build.mutation<VoidVisitApiResponse, VoidVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.visitId))}/void`,
+          method: 'POST',
+          body: queryArg.visitVoid,
+        }),
+        invalidatesTags: ['review'],
+      }),
+      syncPolicy: build.query<SyncPolicyApiResponse, SyncPolicyApiArg>({
+        query: (queryArg) => ({
+          url: `/sync`,
+          params: {
+            loungeId: queryArg.loungeId,
+            since: queryArg.since,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['sync'],
+      }),
+      listFlights: build.query<ListFlightsApiResponse, ListFlightsApiArg>({
+        query: (queryArg) => ({
+          url: `/flights`,
+          params: {
+            loungeId: queryArg.loungeId,
+            flightNo: queryArg.flightNo,
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ['flights'],
+      }),
+      feedFlights: build.mutation<FeedFlightsApiResponse, FeedFlightsApiArg>({
+        query: (queryArg) => ({ url: `/flights`, method: 'PUT', body: queryArg.flightFeedInput }),
+        invalidatesTags: ['flights'],
+      }),
+      setFlight: build.mutation<SetFlightApiResponse, SetFlightApiArg>({
+        query: (queryArg) => ({
+          url: `/lounges/${encodeURIComponent(String(queryArg.loungeId))}/flights`,
+          method: 'PUT',
+          body: queryArg.flightEdit,
+        }),
+        invalidatesTags: ['flights'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -597,6 +737,97 @@ export type VoidAuditEntryApiResponse = /** status 200 Successful Response */ Au
 export type VoidAuditEntryApiArg = {
   entryId: number;
   auditVoidInput: AuditVoidInput;
+};
+export type CreateVisitApiResponse =
+  /** status 200 Replay */ Visit | /** status 201 Successful Response */ Visit;
+export type CreateVisitApiArg = {
+  visitCreate: VisitCreate;
+};
+export type GetVisitApiResponse = /** status 200 Successful Response */ Visit;
+export type GetVisitApiArg = {
+  visitId: string;
+};
+export type GetWrittenVisitApiResponse = /** status 200 Successful Response */ Visit;
+export type GetWrittenVisitApiArg = {
+  writeId: string;
+};
+export type ListDeskVisitsApiResponse = /** status 200 Successful Response */ VisitList;
+export type ListDeskVisitsApiArg = {
+  loungeId: string;
+};
+export type CheckOutVisitApiResponse = /** status 200 Successful Response */ Visit;
+export type CheckOutVisitApiArg = {
+  visitId: string;
+  deskWrite: DeskWrite;
+};
+export type ReopenVisitApiResponse = /** status 200 Successful Response */ Visit;
+export type ReopenVisitApiArg = {
+  visitId: string;
+  deskWrite: DeskWrite;
+};
+export type AddVisitGuestsApiResponse = /** status 200 Successful Response */ Visit;
+export type AddVisitGuestsApiArg = {
+  visitId: string;
+  guestAddition: GuestAddition;
+};
+export type ApproveOverrideApiResponse = /** status 200 Successful Response */ Approval;
+export type ApproveOverrideApiArg = {
+  loungeId: string;
+  approvalRequest: ApprovalRequest;
+};
+export type ListFlaggedVisitsApiResponse = /** status 200 Successful Response */ ReviewList;
+export type ListFlaggedVisitsApiArg = {
+  loungeId: string;
+};
+export type CountFlaggedVisitsApiResponse = /** status 200 Successful Response */ ReviewCount;
+export type CountFlaggedVisitsApiArg = {
+  loungeId: string;
+};
+export type AcceptVisitsApiResponse = /** status 200 Successful Response */ VisitList;
+export type AcceptVisitsApiArg = {
+  loungeId: string;
+  bulkAcceptance: BulkAcceptance;
+};
+export type AcceptVisitApiResponse = /** status 200 Successful Response */ Visit;
+export type AcceptVisitApiArg = {
+  visitId: string;
+  visitAcceptance: VisitAcceptance;
+};
+export type ListContractOptionsApiResponse =
+  /** status 200 Successful Response */ ContractOptionList;
+export type ListContractOptionsApiArg = {
+  visitId: string;
+};
+export type CorrectVisitApiResponse = /** status 200 Successful Response */ Visit;
+export type CorrectVisitApiArg = {
+  visitId: string;
+  visitCorrection: VisitCorrection;
+};
+export type VoidVisitApiResponse = /** status 200 Successful Response */ Visit;
+export type VoidVisitApiArg = {
+  visitId: string;
+  visitVoid: VisitVoid;
+};
+export type SyncPolicyApiResponse = /** status 200 Successful Response */ SyncPage;
+export type SyncPolicyApiArg = {
+  loungeId: string;
+  since?: string | null;
+  limit?: number;
+};
+export type ListFlightsApiResponse = /** status 200 Successful Response */ FlightList;
+export type ListFlightsApiArg = {
+  loungeId: string;
+  flightNo?: string | null;
+  date?: string | null;
+};
+export type FeedFlightsApiResponse = /** status 200 Successful Response */ FlightFeedResult;
+export type FeedFlightsApiArg = {
+  flightFeedInput: FlightFeedInput;
+};
+export type SetFlightApiResponse = /** status 200 Successful Response */ Flight;
+export type SetFlightApiArg = {
+  loungeId: string;
+  flightEdit: FlightEdit;
 };
 export type Health = {
   status: 'ok';
@@ -1174,6 +1405,331 @@ export type AuditPage = {
 export type AuditVoidInput = {
   reason: string;
 };
+export type VisitSource = 'camera' | 'bleReader' | 'wedge' | 'manual';
+export type GuestFeeType = 'billedToPartner' | 'paidAtDesk';
+export type VisitState = 'open' | 'closed' | 'refused';
+export type Visit = {
+  id: string;
+  revision: number;
+  loungeId: string;
+  partnerId: string | null;
+  contractId: string | null;
+  docType: DocType;
+  carrier: string | null;
+  docNumber: string;
+  customerName: string;
+  flightNo: string | null;
+  flightDate: string;
+  fromAirport: string | null;
+  toAirport: string | null;
+  cabin: string | null;
+  seat: string | null;
+  tier: string | null;
+  sequenceNumber: string | null;
+  frequentFlyerCarrier: string | null;
+  frequentFlyerNumber: string | null;
+  source: VisitSource;
+  guestsFree: number;
+  guestsPaid: number;
+  guestFeeType: GuestFeeType | null;
+  guestAllowance: number;
+  verdict: Verdict;
+  reasons: (
+    | 'noContract'
+    | 'docTypeNotAccepted'
+    | 'cabinOrTierNotEligible'
+    | 'wrongAirport'
+    | 'flightNotToday'
+    | 'flightDeparted'
+    | 'departsTooSoon'
+    | 'duplicate'
+    | 'voucherUnknown'
+    | 'voucherVoid'
+    | 'voucherNotYetValid'
+    | 'voucherExpired'
+    | 'voucherUsedUp'
+    | 'guestAllowanceExceeded'
+    | 'loungeFull'
+  )[];
+  overrideReason: string | null;
+  agentId: string;
+  approverId: string | null;
+  state: VisitState;
+  checkInAt: string;
+  receivedAt: string;
+  stayUntil: string;
+  lastEntryAt: string;
+  checkOutAt: string | null;
+  capturedOffline: boolean;
+  flagged: boolean;
+  flagReasons: (
+    | 'noContract'
+    | 'docTypeNotAccepted'
+    | 'cabinOrTierNotEligible'
+    | 'wrongAirport'
+    | 'flightNotToday'
+    | 'flightDeparted'
+    | 'departsTooSoon'
+    | 'duplicate'
+    | 'voucherUnknown'
+    | 'voucherVoid'
+    | 'voucherNotYetValid'
+    | 'voucherExpired'
+    | 'voucherUsedUp'
+    | 'guestAllowanceExceeded'
+    | 'loungeFull'
+    | 'overrideNotAuthorized'
+    | 'overrideWithoutContract'
+    | 'datedInFuture'
+    | 'datedTooFarBack'
+    | 'guestFeeTypeMismatch'
+  )[];
+  voidedAt: string | null;
+  voidReason: string | null;
+};
+export type EarlierVisit = {
+  visitId: string;
+  loungeId: string;
+  loungeName: string;
+  checkInAt: string;
+};
+export type VisitConflict = {
+  code: string;
+  message: string;
+  fieldErrors: FieldError[];
+  reasons: (
+    | 'noContract'
+    | 'docTypeNotAccepted'
+    | 'cabinOrTierNotEligible'
+    | 'wrongAirport'
+    | 'flightNotToday'
+    | 'flightDeparted'
+    | 'departsTooSoon'
+    | 'duplicate'
+    | 'voucherUnknown'
+    | 'voucherVoid'
+    | 'voucherNotYetValid'
+    | 'voucherExpired'
+    | 'voucherUsedUp'
+    | 'guestAllowanceExceeded'
+    | 'loungeFull'
+  )[];
+  duplicateOf: EarlierVisit | null;
+  visit: Visit | null;
+};
+export type AccessDocument = {
+  docType: DocType;
+  partnerId?: string | null;
+  carrier?: string | null;
+  docNumber: string;
+  customerName: string;
+  flightNo?: string | null;
+  flightDate: string;
+  fromAirport?: string | null;
+  toAirport?: string | null;
+  cabin?: string | null;
+  seat?: string | null;
+  tier?: string | null;
+  sequenceNumber?: string | null;
+  frequentFlyerCarrier?: string | null;
+  frequentFlyerNumber?: string | null;
+};
+export type VisitCreate = {
+  id: string;
+  occurredAt: string;
+  agentId: string;
+  capturedOffline: boolean;
+  overrideReason?: string | null;
+  approval?: string | null;
+  guestsFree?: number;
+  guestsPaid?: number;
+  guestFeeType?: GuestFeeType | null;
+  loungeId: string;
+  source: VisitSource;
+  document: AccessDocument;
+  verdict: Verdict;
+  /** The reasons that the desk was shown. */
+  reasons?: (
+    | 'noContract'
+    | 'docTypeNotAccepted'
+    | 'cabinOrTierNotEligible'
+    | 'wrongAirport'
+    | 'flightNotToday'
+    | 'flightDeparted'
+    | 'departsTooSoon'
+    | 'duplicate'
+    | 'voucherUnknown'
+    | 'voucherVoid'
+    | 'voucherNotYetValid'
+    | 'voucherExpired'
+    | 'voucherUsedUp'
+    | 'guestAllowanceExceeded'
+    | 'loungeFull'
+  )[];
+};
+export type VisitList = {
+  visits: Visit[];
+};
+export type DeskWrite = {
+  id: string;
+  occurredAt: string;
+  agentId: string;
+  capturedOffline: boolean;
+};
+export type GuestAddition = {
+  id: string;
+  occurredAt: string;
+  agentId: string;
+  capturedOffline: boolean;
+  overrideReason?: string | null;
+  approval?: string | null;
+  guestsFree?: number;
+  guestsPaid?: number;
+  guestFeeType?: GuestFeeType | null;
+};
+export type Approval = {
+  approval: string;
+  approverId: string;
+  approverName: string;
+};
+export type ApprovalRequest = {
+  email: string;
+  password: string;
+  writeId: string;
+};
+export type ReviewItem = {
+  visit: Visit;
+  agentName: string;
+  partnerName: string | null;
+  duplicateOf: EarlierVisit | null;
+};
+export type ReviewList = {
+  items: ReviewItem[];
+  totalCount: number;
+};
+export type ReviewCount = {
+  count: number;
+};
+export type BulkAcceptance = {
+  visitIds: string[];
+  reason: string;
+  /** false bills each visit to its own contract. */
+  isComplimentary: boolean;
+};
+export type VisitAcceptance = {
+  reason: string;
+  /** null accepts the visit as complimentary. */
+  contractId: string | null;
+};
+export type ContractOption = {
+  id: string;
+  name: string;
+  partnerId: string;
+  partnerName: string;
+  guestAllowance: number;
+  visitRate: string;
+  guestFee: string;
+  currency: string;
+};
+export type ContractOptionList = {
+  contracts: ContractOption[];
+};
+export type VisitCorrection = {
+  guestsFree: number;
+  guestsPaid: number;
+  guestFeeType?: GuestFeeType | null;
+  reason: string;
+  customerName: string;
+  contractId: string | null;
+};
+export type VisitVoid = {
+  reason: string;
+};
+export type PolicyPartner = {
+  id: string;
+  name: string;
+  code: string;
+  colour: string;
+  kind: PartnerKind;
+  active: boolean;
+  carrierAliases: string[];
+  cardPrefixes: string[];
+};
+export type PolicyContract = {
+  id: string;
+  partnerId: string;
+  name: string;
+  loungeIds: string[];
+  validFrom: string;
+  validTo: string;
+  docTypes: DocType[];
+  cabins: string[];
+  tiers: string[];
+  guestAllowance: number;
+  guestFee: string;
+  visitRate: string;
+  currency: string;
+  maxStayH: number;
+  nextDayCutoffTime: string | null;
+  status: ContractStatus;
+};
+export type PolicyVoucher = {
+  id: string;
+  partnerId: string;
+  codeHash: string;
+  validFrom: string;
+  validTo: string;
+  usesLeft: number;
+  status: VoucherStatus;
+};
+export type SyncPage = {
+  partners: PolicyPartner[];
+  contracts: PolicyContract[];
+  removedContractIds: string[];
+  vouchers: PolicyVoucher[];
+  cursor: string;
+  hasMore: boolean;
+};
+export type FlightState = 'scheduled' | 'delayed' | 'boarding' | 'departed' | 'cancelled';
+export type Flight = {
+  flightNo: string;
+  date: string;
+  fromAirport: string;
+  toAirport: string | null;
+  status: FlightState;
+  sched: string;
+  estimated: string | null;
+  gate: string | null;
+  fetchedAt: string;
+};
+export type FlightList = {
+  flights: Flight[];
+};
+export type FlightFeedResult = {
+  changedCount: number;
+};
+export type FlightInput = {
+  flightNo: string;
+  date: string;
+  toAirport?: string | null;
+  status: FlightState;
+  sched: string;
+  estimated?: string | null;
+  gate?: string | null;
+  fromAirport: string;
+};
+export type FlightFeedInput = {
+  flights: FlightInput[];
+};
+export type FlightEdit = {
+  flightNo: string;
+  date: string;
+  toAirport?: string | null;
+  status: FlightState;
+  sched: string;
+  estimated?: string | null;
+  gate?: string | null;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -1244,4 +1800,31 @@ export const {
   useListAuditEntriesQuery,
   useLazyListAuditEntriesQuery,
   useVoidAuditEntryMutation,
+  useCreateVisitMutation,
+  useGetVisitQuery,
+  useLazyGetVisitQuery,
+  useGetWrittenVisitQuery,
+  useLazyGetWrittenVisitQuery,
+  useListDeskVisitsQuery,
+  useLazyListDeskVisitsQuery,
+  useCheckOutVisitMutation,
+  useReopenVisitMutation,
+  useAddVisitGuestsMutation,
+  useApproveOverrideMutation,
+  useListFlaggedVisitsQuery,
+  useLazyListFlaggedVisitsQuery,
+  useCountFlaggedVisitsQuery,
+  useLazyCountFlaggedVisitsQuery,
+  useAcceptVisitsMutation,
+  useAcceptVisitMutation,
+  useListContractOptionsQuery,
+  useLazyListContractOptionsQuery,
+  useCorrectVisitMutation,
+  useVoidVisitMutation,
+  useSyncPolicyQuery,
+  useLazySyncPolicyQuery,
+  useListFlightsQuery,
+  useLazyListFlightsQuery,
+  useFeedFlightsMutation,
+  useSetFlightMutation,
 } = injectedRtkApi;
