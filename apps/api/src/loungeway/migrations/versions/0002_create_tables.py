@@ -67,6 +67,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "job_runs",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_job_runs")),
+    )
+    op.create_table(
         "lounges",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -479,6 +485,7 @@ def upgrade() -> None:
         sa.Column("consumed_voucher_id", sa.Uuid(), nullable=True),
         sa.Column("guests_free", sa.Integer(), nullable=False),
         sa.Column("guests_paid", sa.Integer(), nullable=False),
+        sa.Column("guest_allowance", sa.Integer(), server_default="0", nullable=False),
         sa.Column(
             "guest_fee_type",
             sa.Enum(
@@ -529,6 +536,7 @@ def upgrade() -> None:
         sa.Column("captured_offline", sa.Boolean(), nullable=False),
         sa.Column("flagged", sa.Boolean(), nullable=False),
         sa.Column("flag_reasons", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("duplicate_of_id", sa.Uuid(), nullable=True),
         sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("void_reason", sa.Text(), nullable=True),
         sa.Column("visit_rate", sa.Numeric(precision=16, scale=4), nullable=True),
@@ -572,6 +580,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(
             ["contract_id"], ["contracts.id"], name=op.f("fk_visits_contract_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["duplicate_of_id"], ["visits.id"], name=op.f("fk_visits_duplicate_of_id")
         ),
         sa.ForeignKeyConstraint(["lounge_id"], ["lounges.id"], name=op.f("fk_visits_lounge_id")),
         sa.ForeignKeyConstraint(["partner_id"], ["partners.id"], name=op.f("fk_visits_partner_id")),
@@ -670,9 +681,37 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_billing_adjustments_visit_id"), "billing_adjustments", ["visit_id"], unique=False
     )
+    op.create_table(
+        "write_receipts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "checkOut",
+                "reopen",
+                "addGuests",
+                name="writekind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_write_receipts_visit_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_write_receipts")),
+    )
+    op.create_index(
+        op.f("ix_write_receipts_visit_id"), "write_receipts", ["visit_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_write_receipts_visit_id"), table_name="write_receipts")
+    op.drop_table("write_receipts")
     op.drop_index(op.f("ix_billing_adjustments_visit_id"), table_name="billing_adjustments")
     op.drop_index(
         op.f("ix_billing_adjustments_billing_period_id"), table_name="billing_adjustments"
@@ -741,6 +780,7 @@ def downgrade() -> None:
     op.drop_table("partners")
     op.drop_index(op.f("ix_lounges_airport_iata"), table_name="lounges")
     op.drop_table("lounges")
+    op.drop_table("job_runs")
     op.drop_index(op.f("ix_flight_statuses_from_airport_date"), table_name="flight_statuses")
     op.drop_table("flight_statuses")
     op.drop_index(op.f("ix_failed_attempts_at"), table_name="failed_attempts")
