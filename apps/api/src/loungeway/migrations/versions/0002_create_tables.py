@@ -629,6 +629,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_visits_not_admitted",
+        "visits",
+        ["verdict", "check_in_at"],
+        unique=False,
+        postgresql_where=sa.text("verdict <> 'admitted'"),
+    )
+    op.create_index(
         "ix_visits_open",
         "visits",
         ["lounge_id"],
@@ -725,6 +732,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_visits_partner_id_check_in_at"), table_name="visits")
     op.drop_index("ix_visits_open", table_name="visits", postgresql_where=sa.text("state = 'open'"))
+    op.drop_index(
+        "ix_visits_not_admitted",
+        table_name="visits",
+        postgresql_where=sa.text("verdict <> 'admitted'"),
+    )
     op.drop_index(op.f("ix_visits_lounge_id_check_in_at_id"), table_name="visits")
     op.drop_index("ix_visits_flagged", table_name="visits", postgresql_where=sa.text("flagged"))
     op.drop_index(op.f("ix_visits_doc_number_flight_date"), table_name="visits")
