@@ -106,6 +106,7 @@ export function createFakeDevice(storage: KeyValueStorage = createMemoryStorage(
     },
     system: {
       openSettings: () => void (systemState.openSettingsCount += 1),
+      hasFocusedTextInput: () => false,
       keepScreenAwake: () => {
         systemState.isScreenKeptAwake = true;
         return () => void (systemState.isScreenKeptAwake = false);

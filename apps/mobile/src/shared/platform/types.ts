@@ -52,6 +52,7 @@ export type SystemAdapter = {
   openSettings(): void;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): Unsubscribe;
+  hasFocusedTextInput(): boolean;
 };
 
 /** `size` is in bytes, so that an oversized file can be refused before it is read. */

@@ -6,6 +6,7 @@ import { z } from 'zod';
 export const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   isSoundEnabled: z.boolean().default(true),
+  scanMode: z.enum(['camera', 'reader']).default('camera'),
   language: z.enum(['system', 'en', 'es']).default('system'),
 });
 

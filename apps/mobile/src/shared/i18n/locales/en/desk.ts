@@ -1,5 +1,4 @@
 export const desk = {
-  terminal: 'Terminal {{terminal}}',
   enterManually: 'Enter manually',
   scan: {
     mode: 'Scan with',
@@ -64,6 +63,7 @@ export const desk = {
     gate: 'Gate',
   },
   result: {
+    label: 'Validation result',
     admit: 'Admit',
     refuse: 'Refuse',
     reasonCount_one: '{{count}} reason',
@@ -174,6 +174,7 @@ export const desk = {
     ownReason: 'Your reason',
     reasonRequired: 'Give a reason',
     summary: '{{name}} will be admitted despite: {{reasons}}.',
+    notNeeded: 'An override is no longer needed. Cancel, then admit the customer.',
     billedAgain: '{{partner}} will be billed again for this customer.',
     withoutContract: 'No contract covers this visit, so it will be flagged for review.',
     email: 'Supervisor e-mail',
@@ -196,6 +197,8 @@ export const desk = {
     customerSection: 'Customer and flight',
     docType: 'Document type',
     partner: 'Partner',
+    partnerFromFlight: 'The flight’s airline',
+    partnerFromCode: 'The voucher’s issuer',
     numbers: {
       boardingPass: 'Booking reference',
       loyaltyCard: 'Card number',
@@ -215,7 +218,6 @@ export const desk = {
     scanToFill: 'Scan pass',
     scanTitle: 'Scan the boarding pass',
     scanHint: 'It fills in the name and the flight',
-    filledIn: 'Filled in from the scan',
     submit: 'Check access',
     errors: {
       partner: 'Choose a partner',

@@ -1,7 +1,6 @@
 import type { desk as english } from '../en/desk';
 
 export const desk: typeof english = {
-  terminal: 'Terminal {{terminal}}',
   enterManually: 'Introducir a mano',
   scan: {
     mode: 'Escanear con',
@@ -66,6 +65,7 @@ export const desk: typeof english = {
     gate: 'Puerta',
   },
   result: {
+    label: 'Resultado de la validación',
     admit: 'Admitir',
     refuse: 'Rechazar',
     reasonCount_one: '{{count}} motivo',
@@ -179,6 +179,7 @@ export const desk: typeof english = {
     ownReason: 'Tu motivo',
     reasonRequired: 'Indica un motivo',
     summary: 'Se admitirá a {{name}} a pesar de: {{reasons}}.',
+    notNeeded: 'Ya no hace falta una excepción. Cancela y admite al cliente.',
     billedAgain: 'Se volverá a facturar este cliente a {{partner}}.',
     withoutContract: 'Ningún contrato cubre esta visita, así que quedará pendiente de revisión.',
     email: 'Correo del supervisor',
@@ -201,6 +202,8 @@ export const desk: typeof english = {
     customerSection: 'Cliente y vuelo',
     docType: 'Tipo de documento',
     partner: 'Socio',
+    partnerFromFlight: 'La aerolínea del vuelo',
+    partnerFromCode: 'El emisor del bono',
     numbers: {
       boardingPass: 'Localizador',
       loyaltyCard: 'Número de tarjeta',
@@ -220,7 +223,6 @@ export const desk: typeof english = {
     scanToFill: 'Escanear pase',
     scanTitle: 'Escanea el pase de embarque',
     scanHint: 'Rellena el nombre y el vuelo',
-    filledIn: 'Rellenado con la lectura',
     submit: 'Comprobar acceso',
     errors: {
       partner: 'Elige un socio',

@@ -1,0 +1,1 @@
+export { ManualEntryScreen as default } from '@/features/desk/screens/manual-entry-screen';

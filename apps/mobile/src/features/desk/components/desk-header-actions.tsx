@@ -1,0 +1,26 @@
+import { SyncIndicator } from '@/features/sync';
+import { Text } from '@/shared/components/ui';
+import { useFormatters } from '@/shared/i18n';
+import { useLayout } from '@/shared/lib/use-layout';
+import { useNow } from '@/store';
+
+const CLOCK_INTERVAL_MS = 5000;
+
+function LoungeClock() {
+  const { formatTime } = useFormatters();
+  return (
+    <Text variant="section" isTabular className="ml-2">
+      {formatTime(useNow(CLOCK_INTERVAL_MS))}
+    </Text>
+  );
+}
+
+export function DeskHeaderActions() {
+  const { isTablet } = useLayout();
+  return (
+    <>
+      <SyncIndicator />
+      {isTablet && <LoungeClock />}
+    </>
+  );
+}

@@ -1,0 +1,131 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '@/shared/lib/use-layout';
+import { backdropColor, radii, useColors } from '@/shared/theme';
+
+const MAX_WIDTH = 940;
+const TABLET_MARGIN = 24;
+const TOP_MARGIN = 12;
+const ANIMATION = { duration: 180 };
+
+/** The sheet takes component types. Passing the content by context avoids remounting them. */
+const SlotsContext = createContext<{ header?: ReactNode; footer?: ReactNode }>({});
+
+function SheetHeader() {
+  return useContext(SlotsContext).header;
+}
+
+function SheetFooter(props: BottomSheetFooterProps) {
+  return <BottomSheetFooter {...props}>{useContext(SlotsContext).footer}</BottomSheetFooter>;
+}
+
+/** A stray tap outside the sheet must not discard an undecided customer. */
+function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole="none"
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      pressBehavior="none"
+      style={[style, { backgroundColor: backdropColor }]}
+    />
+  );
+}
+
+function SheetBackground({ style }: Pick<BottomSheetBackdropProps, 'style'>) {
+  const { surface } = useColors();
+  const corners = { borderTopLeftRadius: radii.sheet + 2, borderTopRightRadius: radii.sheet + 2 };
+  return <View style={[style, corners, { backgroundColor: surface }]} />;
+}
+
+type DeskSheetProps = PropsWithChildren<{
+  label: string;
+  header: ReactNode;
+  footer: ReactNode;
+  isLocked?: boolean;
+  onClose: () => void;
+}>;
+
+/** A bottom sheet above the navigation. It is open while mounted. */
+export function DeskSheet({
+  label,
+  header,
+  footer,
+  isLocked = false,
+  onClose,
+  children,
+}: DeskSheetProps) {
+  const { width, height } = useWindowDimensions();
+  const { isTablet, gutter } = useLayout();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const sideMargin = isTablet ? Math.max(TABLET_MARGIN, (width - MAX_WIDTH) / 2) : 0;
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (!isLocked) onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isLocked, onClose]);
+
+  const footerBar = (
+    <View
+      className="border-t border-divider bg-surface pt-4"
+      style={{ paddingHorizontal: gutter, paddingBottom: Math.max(insets.bottom, gutter) }}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  );
+
+  return (
+    <Portal>
+      <View role="dialog" aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
+        <SlotsContext value={{ header, footer: footerBar }}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            animationConfigs={ANIMATION}
+            enablePanDownToClose={!isLocked}
+            maxDynamicContentSize={height - insets.top - TOP_MARGIN}
+            backdropComponent={SheetBackdrop}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHeader}
+            footerComponent={SheetFooter}
+            onClose={onClose}
+            style={{ marginHorizontal: sideMargin }}
+          >
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="always"
+              contentContainerStyle={{ padding: gutter, paddingBottom: footerHeight + 16 }}
+            >
+              {children}
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </SlotsContext>
+      </View>
+    </Portal>
+  );
+}

@@ -1,0 +1,107 @@
+import { useRouter } from 'expo-router';
+import Armchair from 'lucide-react-native/icons/armchair';
+import { useTranslation } from 'react-i18next';
+
+import { getCabinClass } from '@/domain/cabins';
+import { formatCustomerName } from '@/domain/names';
+import { formatFlightNumber } from '@/domain/normalization';
+import { PendingBadge } from '@/features/sync';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  ListRow,
+  ListSkeleton,
+  PartnerMark,
+  Section,
+  Text,
+} from '@/shared/components/ui';
+import { useFormatters } from '@/shared/i18n';
+import { joinDetails } from '@/shared/lib/join-details';
+import { useOpenTab } from '@/shared/lib/use-open-tab';
+import {
+  type DeskVisit,
+  selectHasSynced,
+  selectIsOnline,
+  selectPartnersById,
+  useAppSelector,
+} from '@/store';
+
+import { useAdmissionsToday } from '../lib/use-admissions-today';
+
+const ROW_COUNT = 10;
+
+export function LastAdmissions({ className }: { className?: string }) {
+  const { t } = useTranslation(['desk', 'common']);
+  const openTab = useOpenTab();
+  const isLoading = useAppSelector((state) => !selectHasSynced(state) && selectIsOnline(state));
+  const visits = useAdmissionsToday().slice(0, ROW_COUNT);
+  const seeAll = (
+    <Button
+      variant="ghost"
+      label={t('common:actions.seeAll')}
+      onPress={() => openTab('/in-lounge')}
+      className="-my-2 -mr-3"
+    />
+  );
+
+  return (
+    <Section
+      title={t('lastAdmissions.title')}
+      action={visits.length > 0 && seeAll}
+      className={className}
+    >
+      {visits.map((visit) => (
+        <AdmissionRow key={visit.id} visit={visit} />
+      ))}
+      {visits.length === 0 && isLoading && <ListSkeleton rowCount={ROW_COUNT} />}
+      {visits.length === 0 && !isLoading && (
+        <EmptyState
+          icon={Armchair}
+          title={t('lastAdmissions.emptyTitle')}
+          message={t('lastAdmissions.emptyMessage')}
+        />
+      )}
+    </Section>
+  );
+}
+
+function AdmissionRow({ visit }: { visit: DeskVisit }) {
+  const { t } = useTranslation(['desk', 'common']);
+  const { formatTime } = useFormatters();
+  const router = useRouter();
+  const partner = useAppSelector((state) => selectPartnersById(state)[visit.partnerId ?? '']);
+  const guestCount = visit.guestsFree + visit.guestsPaid;
+  const basis =
+    visit.docType === 'boardingPass'
+      ? joinDetails(
+          visit.flightNo && formatFlightNumber(visit.flightNo),
+          visit.tier ?? (visit.cabin && t(`cabins.${getCabinClass(visit.cabin)}`)),
+        )
+      : joinDetails(partner?.name, visit.tier ?? t(`common:docTypes.${visit.docType}`));
+
+  return (
+    <ListRow
+      title={formatCustomerName(visit.customerName)}
+      subtitle={joinDetails(
+        basis,
+        guestCount > 0 ? t('lastAdmissions.guests', { count: guestCount }) : null,
+      )}
+      leading={<PartnerMark partner={partner} />}
+      trailing={
+        <>
+          {visit.isPending && <PendingBadge />}
+          {!visit.isPending && visit.verdict === 'overridden' && (
+            <Badge tone="accent" label={t('common:verdicts.overridden')} />
+          )}
+          <Text color="muted" isTabular>
+            {formatTime(visit.checkInAt)}
+          </Text>
+        </>
+      }
+      // A pending visit has no record on the server to open yet.
+      onPress={visit.isPending ? undefined : () => router.push(`/visits/${visit.id}`)}
+      className="min-h-[68px]"
+    />
+  );
+}

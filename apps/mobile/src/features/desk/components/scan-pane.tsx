@@ -1,0 +1,78 @@
+import Camera from 'lucide-react-native/icons/camera';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useTranslation } from 'react-i18next';
+
+import { SegmentedControl } from '@/shared/components/ui';
+import { useLayout } from '@/shared/lib/use-layout';
+import { useOpenTab } from '@/shared/lib/use-open-tab';
+import {
+  selectIsOnline,
+  selectSettings,
+  settingsChanged,
+  useAppDispatch,
+  useAppSelector,
+} from '@/store';
+
+import { CameraScanner } from './camera-scanner';
+import { ViewfinderMessage, ViewfinderToolbar } from './viewfinder';
+
+type ScanPaneProps = { isCameraRunning: boolean; onCameraScan: (text: string) => void };
+
+/** Readers work in both modes; reader mode only turns the camera off. */
+export function ScanPane({ isCameraRunning, onCameraScan }: ScanPaneProps) {
+  const { t } = useTranslation('desk');
+  const { isTablet } = useLayout();
+  const dispatch = useAppDispatch();
+  const { scanMode } = useAppSelector(selectSettings);
+  const modeControl = (
+    <SegmentedControl
+      variant="overlay"
+      label={t('scan.mode')}
+      options={[
+        { value: 'camera', label: t('scan.camera'), icon: isTablet ? Camera : undefined },
+        { value: 'reader', label: t('scan.reader'), icon: isTablet ? ScanBarcode : undefined },
+      ]}
+      value={scanMode}
+      onChange={(mode) => dispatch(settingsChanged({ scanMode: mode }))}
+      className="shrink"
+    />
+  );
+
+  if (scanMode === 'camera') {
+    return (
+      <CameraScanner
+        isRunning={isCameraRunning}
+        hint={t('scan.hint')}
+        leading={modeControl}
+        onScan={onCameraScan}
+      />
+    );
+  }
+  return (
+    <>
+      <ViewfinderToolbar leading={modeControl} />
+      <ViewfinderMessage
+        icon={ScanBarcode}
+        title={t('scan.readerTitle')}
+        message={t('scan.hint')}
+      />
+    </>
+  );
+}
+
+/** Replaces the scanner until the first sync, because an empty cache would refuse everyone. */
+export function NotSyncedPane() {
+  const { t } = useTranslation('desk');
+  const isOnline = useAppSelector(selectIsOnline);
+  const openTab = useOpenTab();
+  return (
+    <ViewfinderMessage
+      icon={isOnline ? CloudDownload : CloudOff}
+      title={t(isOnline ? 'notSynced.loadingTitle' : 'notSynced.title')}
+      message={t(isOnline ? 'notSynced.loadingMessage' : 'notSynced.message')}
+      action={{ label: t('notSynced.action'), onPress: () => openTab('/sync') }}
+    />
+  );
+}

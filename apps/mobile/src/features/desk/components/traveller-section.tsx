@@ -1,0 +1,70 @@
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { type Control, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DateField, FieldRow, TextField } from '@/shared/components/form';
+import { Button, Section } from '@/shared/components/ui';
+
+import { MAX_NAME_LENGTH } from '../lib/manual-entry-schema';
+import type { ManualEntryValues } from '../lib/manual-entry-values';
+
+const CODE_INPUT = {
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  autoComplete: 'off',
+} as const;
+
+type TravellerSectionProps = {
+  control: Control<ManualEntryValues>;
+  onOpenCamera: () => void;
+  onNameSubmit: () => void;
+};
+
+export function TravellerSection({ control, onOpenCamera, onNameSubmit }: TravellerSectionProps) {
+  const { t } = useTranslation('desk');
+  const isPass = useWatch({ control, name: 'docType' }) === 'boardingPass';
+  return (
+    <Section
+      title={t('manualEntry.customerSection')}
+      action={
+        <Button
+          variant="tonal"
+          icon={ScanLine}
+          label={t('manualEntry.scanToFill')}
+          onPress={onOpenCamera}
+        />
+      }
+    >
+      <View className="gap-4">
+        <TextField
+          control={control}
+          name="customerName"
+          label={t('manualEntry.name')}
+          maxLength={MAX_NAME_LENGTH}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          onSubmitEditing={onNameSubmit}
+        />
+        <FieldRow>
+          <TextField
+            {...CODE_INPUT}
+            control={control}
+            name="flightNo"
+            label={t(isPass ? 'manualEntry.flightNo' : 'manualEntry.optionalFlightNo')}
+            maxLength={10}
+          />
+          <DateField control={control} name="flightDate" label={t('manualEntry.flightDate')} />
+          <TextField
+            {...CODE_INPUT}
+            control={control}
+            name="fromAirport"
+            label={t('manualEntry.fromAirport')}
+            maxLength={3}
+          />
+        </FieldRow>
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,59 @@
+import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, IconButton, Text } from '@/shared/components/ui';
+import { mergeClasses } from '@/shared/lib/merge-classes';
+import { useLayout } from '@/shared/lib/use-layout';
+import type { FeedbackKind } from '@/shared/platform';
+
+const BACKGROUNDS: Record<FeedbackKind, string> = {
+  success: 'bg-admit',
+  warning: 'bg-caution',
+  error: 'bg-refuse',
+};
+/** A longer title is set smaller on a phone. */
+const SHORT_TITLE_LENGTH = 8;
+
+type VerdictBandProps = {
+  kind: FeedbackKind;
+  icon: LucideIcon;
+  title: string;
+  subtitle: string;
+  isLocked?: boolean;
+  onClose: () => void;
+};
+
+export function VerdictBand({ kind, icon, title, subtitle, isLocked, onClose }: VerdictBandProps) {
+  const { t } = useTranslation('desk');
+  const { isTablet, gutter } = useLayout();
+  return (
+    <View
+      className={mergeClasses('rounded-t-sheet pb-5 pt-2', BACKGROUNDS[kind])}
+      style={{ paddingHorizontal: gutter }}
+    >
+      <View className="mb-2 h-[5px] w-11 self-center rounded-full bg-white/50" />
+      <View className="flex-row items-center gap-3">
+        <Icon icon={icon} color="white" size={56} />
+        <View className="flex-1">
+          <Text
+            role="heading"
+            variant={isTablet || title.length <= SHORT_TITLE_LENGTH ? 'display' : 'figure'}
+            color="white"
+          >
+            {title}
+          </Text>
+          <Text color="white">{subtitle}</Text>
+        </View>
+        <IconButton
+          icon={X}
+          variant="overlay"
+          label={t('result.close')}
+          isDisabled={isLocked}
+          onPress={onClose}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,145 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatCustomerName } from '@/domain/names';
+import { checkCapacity, getPartySize } from '@/domain/party-rules';
+import type { AccessDocument, Party, Reason } from '@/domain/types';
+import type { ApiError, Visit } from '@/shared/api';
+import { useSnackbar } from '@/shared/components/ui';
+import { useErrorMessage } from '@/shared/lib/use-error-message';
+import {
+  recordVisit,
+  reopenVisit,
+  selectOpenVisits,
+  selectVisitById,
+  useAppStore,
+  type VisitDraft,
+  type WriteOutcome,
+} from '@/store';
+
+import { mergeReasons, NO_REJECTION, parseRejection, removeAdjustableReasons } from './rejection';
+import { type Assessment, useAssessment } from './use-assessment';
+
+const NO_GUESTS: Party = { guestsFree: 0, guestsPaid: 0 };
+const FAILURE_CODES = [
+  'admissionRejected',
+  'overrideNotAuthorized',
+  'stayEnded',
+  'visitVoid',
+] as const;
+
+export type Admission = ReturnType<typeof useAdmission>;
+export type GuestFeeType = NonNullable<Visit['guestFeeType']>;
+export type Override = Pick<VisitDraft, 'id' | 'overrideReason' | 'approval'>;
+export type Outcome = 'admit' | 'loungeFull' | 'refuse';
+type Action = 'admit' | 'refuse' | 'override' | 'letBackIn';
+
+function getOutcome(reasons: readonly Reason[]): Outcome {
+  if (reasons.length === 0) return 'admit';
+  return reasons.every((reason) => reason === 'loungeFull') ? 'loungeFull' : 'refuse';
+}
+
+/** The state and actions of one customer's result. `onDecided` follows a recorded decision. */
+export function useAdmission(
+  presentedDocument: AccessDocument,
+  source: Visit['source'],
+  onDecided: () => void,
+) {
+  const { t } = useTranslation('desk');
+  const store = useAppStore();
+  const showSnackbar = useSnackbar();
+  const getErrorMessage = useErrorMessage();
+  const [tier, setTier] = useState(presentedDocument.tier);
+  const [party, setParty] = useState(NO_GUESTS);
+  const [guestFeeType, setGuestFeeType] = useState<GuestFeeType>('billedToPartner');
+  const [rejection, setRejection] = useState(NO_REJECTION);
+  const [failure, setFailure] = useState<string | null>(null);
+  // The assessment is frozen during a write, or the new visit would make itself a duplicate.
+  const [pending, setPending] = useState<{ action: Action; assessment: Assessment } | null>(null);
+
+  const liveAssessment = useAssessment({ ...presentedDocument, tier }, party);
+  const assessment = pending?.assessment ?? liveAssessment;
+  const { document, evaluation } = assessment;
+  const customerName = formatCustomerName(document.customerName);
+  const allReasons = mergeReasons(evaluation.reasons, rejection);
+  // An exceeded allowance is a field error, not a reason to refuse the customer.
+  const reasons = allReasons.filter((reason) => reason !== 'guestAllowanceExceeded');
+
+  function describeFailure(error: ApiError): string {
+    const code = FAILURE_CODES.find((failureCode) => failureCode === error.code);
+    return code ? t(`failures.${code}`) : getErrorMessage(error);
+  }
+
+  async function runWrite(action: Action, write: () => Promise<WriteOutcome>, notice?: string) {
+    setPending({ action, assessment });
+    setFailure(null);
+    const result = await write();
+    if (result.status === 'stored' || result.status === 'queued') {
+      if (notice) showSnackbar({ message: notice });
+      onDecided();
+      return;
+    }
+    setPending(null);
+    if (result.status === 'rejected') {
+      setRejection(parseRejection(result.error) ?? rejection);
+      setFailure(describeFailure(result.error));
+    } else {
+      setFailure(t('failures.storageFailed'));
+    }
+  }
+
+  function record(verdict: Visit['verdict'], override?: Override) {
+    const guests = verdict === 'refused' ? NO_GUESTS : party;
+    return store.dispatch(
+      recordVisit({
+        ...guests,
+        ...override,
+        guestFeeType: guests.guestsPaid > 0 ? guestFeeType : null,
+        document,
+        source,
+        verdict,
+        reasons,
+        evaluation,
+      }),
+    );
+  }
+
+  async function letBackIn(visitId: string) {
+    const state = store.getState();
+    const visit = selectVisitById(state, visitId);
+    const isCounted = selectOpenVisits(state, assessment.now).some(({ id }) => id === visitId);
+    const { occupancy, lounge } = assessment;
+    if (visit && !isCounted && checkCapacity(occupancy, getPartySize(visit), lounge.capacity)) {
+      setFailure(t('failures.reentryFull'));
+      return;
+    }
+    const notice = t('result.reentered', { name: customerName });
+    await runWrite('letBackIn', () => store.dispatch(reopenVisit(visitId)), notice);
+  }
+
+  function adjust(applyChange: () => void) {
+    applyChange();
+    setRejection(removeAdjustableReasons);
+    setFailure(null);
+  }
+
+  return {
+    assessment,
+    customerName,
+    reasons,
+    rejection,
+    failure,
+    guestFeeType,
+    outcome: getOutcome(reasons),
+    isOverAllowance: allReasons.includes('guestAllowanceExceeded'),
+    pendingAction: pending?.action ?? null,
+    setGuestFeeType,
+    changeTier: (nextTier: string | null) => adjust(() => setTier(nextTier)),
+    changeParty: (changes: Partial<Party>) => adjust(() => setParty({ ...party, ...changes })),
+    admit: () => runWrite('admit', () => record('admitted')),
+    refuse: () =>
+      runWrite('refuse', () => record('refused'), t('result.refused', { name: customerName })),
+    override: (override: Override) => runWrite('override', () => record('overridden', override)),
+    letBackIn,
+  };
+}

@@ -1,0 +1,81 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ReaderInput } from '@/features/readers/components/reader-input';
+import { Button, Screen } from '@/shared/components/ui';
+import { joinDetails } from '@/shared/lib/join-details';
+import { useLayout } from '@/shared/lib/use-layout';
+import { useLounge } from '@/store';
+
+import { DeskHeaderActions } from '../components/desk-header-actions';
+import { LastAdmissions } from '../components/last-admissions';
+import { OccupancySummary } from '../components/occupancy-summary';
+import { ResultSheet } from '../components/result-sheet';
+import { NotSyncedPane, ScanPane } from '../components/scan-pane';
+import { UnrecognisedSheet } from '../components/unrecognised-sheet';
+import { Viewfinder } from '../components/viewfinder';
+import { useFrontDesk } from '../lib/use-front-desk';
+
+export function DeskScreen() {
+  const { t } = useTranslation('desk');
+  const { isTablet, isWide } = useLayout();
+  const lounge = useLounge();
+  const desk = useFrontDesk();
+  const { current } = desk;
+
+  return (
+    <View className="flex-1">
+      <Screen
+        title={lounge.name}
+        subtitle={isTablet ? joinDetails(lounge.airportIata, lounge.terminal) : undefined}
+        actions={<DeskHeaderActions />}
+      >
+        <View className={isWide ? 'grow flex-row gap-6' : 'grow gap-5'}>
+          <View className={isWide ? 'flex-[1.36] gap-4' : 'gap-3'}>
+            <Viewfinder className={isTablet ? 'min-h-[360px] grow' : 'min-h-[268px]'}>
+              {desk.hasSynced ? (
+                <ScanPane
+                  isCameraRunning={desk.isFocused}
+                  onCameraScan={(text) => desk.handleScan(text, 'camera')}
+                />
+              ) : (
+                <NotSyncedPane />
+              )}
+            </Viewfinder>
+            <Button
+              variant="tonal"
+              size={isTablet ? 'large' : 'medium'}
+              icon={Keyboard}
+              label={t('enterManually')}
+              isDisabled={!desk.hasSynced}
+              onPress={desk.openManualEntry}
+            />
+            <OccupancySummary />
+          </View>
+          <LastAdmissions className={isWide ? 'flex-1' : 'grow'} />
+        </View>
+      </Screen>
+      <ReaderInput isEnabled={desk.isFocused} onScan={desk.handleScan} />
+      {current?.scan.kind === 'document' && (
+        <ResultSheet
+          key={current.id}
+          document={current.scan.document}
+          source={current.source}
+          waitingCount={desk.waitingCount}
+          onDecided={desk.closeResult}
+          onDismiss={desk.closeResult}
+          onUseCardOrVoucher={desk.enterCardOrVoucher}
+        />
+      )}
+      {(current?.scan.kind === 'unrecognised' || current?.scan.kind === 'paymentCard') && (
+        <UnrecognisedSheet
+          key={current.id}
+          isPaymentCard={current.scan.kind === 'paymentCard'}
+          onEnterManually={desk.openManualEntry}
+          onClose={desk.closeResult}
+        />
+      )}
+    </View>
+  );
+}
