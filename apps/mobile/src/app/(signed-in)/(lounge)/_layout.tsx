@@ -1,0 +1,1 @@
+export { LoungeLayout as default } from '@/features/navigation/components/access-guard';

@@ -1,0 +1,1 @@
+export { LoungeSelectScreen as default } from '@/features/lounge-select/screens/lounge-select-screen';

@@ -1,0 +1,1 @@
+export { SetLocationScreen as default } from '@/features/lounge-select/screens/set-location-screen';

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Avatar, Logo } from '@/shared/components/ui';
+import { useOpenTab } from '@/shared/lib/use-open-tab';
+import { selectUser, useAppSelector } from '@/store';
+
+import { NavigationItems } from './navigation-items';
+
+const MARGIN = 16;
+
+export function NavigationRail() {
+  const { t } = useTranslation('navigation');
+  const insets = useSafeAreaInsets();
+  const name = useAppSelector(selectUser)?.name ?? '';
+  const openTab = useOpenTab();
+
+  return (
+    <View
+      className="w-[84px] overflow-hidden rounded-full border border-divider bg-surface"
+      style={{
+        marginLeft: MARGIN,
+        marginTop: insets.top + MARGIN,
+        marginBottom: Math.max(insets.bottom, MARGIN),
+      }}
+    >
+      <View className="items-center pb-4 pt-5">
+        <Logo />
+      </View>
+      <ScrollView showsVerticalScrollIndicator={false} alwaysBounceVertical={false}>
+        <NavigationItems />
+      </ScrollView>
+      <Pressable
+        role="button"
+        aria-label={t('account', { name })}
+        onPress={() => openTab('/settings')}
+        className="items-center pb-5 pt-2 active:opacity-60"
+      >
+        <Avatar name={name} />
+      </Pressable>
+    </View>
+  );
+}

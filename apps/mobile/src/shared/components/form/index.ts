@@ -1,0 +1,5 @@
+export * from './choice-fields';
+export { FieldRow, FormError } from './form-layout';
+export { PasswordField, TextField } from './text-fields';
+export { useServerErrors } from './use-server-errors';
+export { useUnsavedChangesGuard } from './use-unsaved-changes-guard';

@@ -1,0 +1,128 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { mergeClasses } from '@/shared/lib/merge-classes';
+
+import { Icon } from './icon';
+import { Text } from './text';
+
+type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isSelected?: boolean;
+  hasChevron?: boolean;
+  hasDivider?: boolean;
+  accessibilityLabel?: string;
+  className?: string;
+  testID?: string;
+};
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  onPress,
+  isSelected = false,
+  hasChevron = false,
+  hasDivider = true,
+  className,
+  ...props
+}: ListRowProps) {
+  const rowClasses = mergeClasses(
+    'min-h-16 flex-row items-center gap-3 py-2.5',
+    hasDivider && 'border-b border-divider',
+    isSelected && 'rounded-mark border-transparent bg-accent-tint px-3',
+    className,
+  );
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 gap-0.5">
+        <Text variant="label" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ? <View className="flex-row items-center gap-3">{trailing}</View> : null}
+      {hasChevron && <Icon icon={ChevronRight} size={18} />}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View className={rowClasses} {...props}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      accessibilityState={{ selected: isSelected }}
+      onPress={() => onPress()}
+      className={mergeClasses(rowClasses, 'active:opacity-60')}
+      {...props}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+type DetailRowProps = PropsWithChildren<{
+  label: string;
+  value?: string;
+  hasDivider?: boolean;
+  className?: string;
+}>;
+
+export function DetailRow({
+  label,
+  value,
+  hasDivider = true,
+  className,
+  children,
+}: DetailRowProps) {
+  return (
+    <View
+      className={mergeClasses(
+        'min-h-12 flex-row items-center justify-between gap-4 py-2',
+        hasDivider && 'border-b border-divider',
+        className,
+      )}
+    >
+      <Text color="muted" className="max-w-[55%]">
+        {label}
+      </Text>
+      {children ?? (
+        <Text variant="label" className="shrink text-right">
+          {value}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+type LabelWithHintProps = { label: string; hint?: string };
+
+/** The leading text of a row that ends in a control. */
+export function LabelWithHint({ label, hint }: LabelWithHintProps) {
+  return (
+    <View className="flex-1 gap-0.5">
+      <Text variant="label">{label}</Text>
+      {hint ? (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { View, type ViewProps } from 'react-native';
+
+import { mergeClasses } from '@/shared/lib/merge-classes';
+
+const TITLE_WIDTH_CLASSES = ['w-2/5', 'w-1/2', 'w-1/3'];
+
+/** A placeholder block; `className` gives it the size and shape of the content it stands for. */
+export function Skeleton({ className, style }: Pick<ViewProps, 'className' | 'style'>) {
+  return <View className={mergeClasses('rounded-lg bg-divider/60', className)} style={style} />;
+}
+
+export function ListSkeleton({ rowCount = 8 }: { rowCount?: number }) {
+  const { t } = useTranslation('common');
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      className="shrink overflow-hidden"
+    >
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} className="h-16 flex-row items-center gap-3 border-b border-divider">
+          <Skeleton className="h-10 w-10 rounded-mark" />
+          <View className="flex-1 gap-2">
+            <Skeleton
+              className={`h-3.5 ${TITLE_WIDTH_CLASSES[index % TITLE_WIDTH_CLASSES.length]}`}
+            />
+            <Skeleton className="h-3 w-1/4" />
+          </View>
+          <Skeleton className="h-3.5 w-12" />
+        </View>
+      ))}
+    </View>
+  );
+}

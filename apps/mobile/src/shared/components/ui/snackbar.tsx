@@ -1,0 +1,55 @@
+import { createContext, type PropsWithChildren, useCallback, useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Snackbar } from 'react-native-paper';
+
+import { useLayout } from '@/shared/lib/use-layout';
+import { radii } from '@/shared/theme';
+
+const DURATION_MS = 4000;
+const UNDO_DURATION_MS = 8000;
+const TAB_BAR_CLEARANCE = 88;
+
+type SnackbarOptions = { message: string; onUndo?: () => void };
+type ShowSnackbar = (options: SnackbarOptions) => void;
+
+const SnackbarContext = createContext<ShowSnackbar | null>(null);
+
+export function SnackbarProvider({ children }: PropsWithChildren) {
+  const { t } = useTranslation('common');
+  const { isTablet } = useLayout();
+  const [notice, setNotice] = useState<(SnackbarOptions & { id: number }) | null>(null);
+  const showSnackbar = useCallback<ShowSnackbar>(
+    (options) => setNotice((previous) => ({ ...options, id: (previous?.id ?? 0) + 1 })),
+    [],
+  );
+
+  return (
+    <SnackbarContext value={showSnackbar}>
+      {children}
+      {notice && (
+        <Snackbar
+          // A new key restarts the timer when one notice replaces another.
+          key={notice.id}
+          visible
+          duration={notice.onUndo ? UNDO_DURATION_MS : DURATION_MS}
+          action={notice.onUndo && { label: t('actions.undo'), onPress: notice.onUndo }}
+          onDismiss={() => setNotice((current) => (current === notice ? null : current))}
+          wrapperStyle={{
+            bottom: isTablet ? 16 : TAB_BAR_CLEARANCE,
+            maxWidth: 480,
+            alignSelf: 'center',
+          }}
+          style={{ borderRadius: radii.input, minHeight: 52 }}
+        >
+          {notice.message}
+        </Snackbar>
+      )}
+    </SnackbarContext>
+  );
+}
+
+export function useSnackbar(): ShowSnackbar {
+  const showSnackbar = useContext(SnackbarContext);
+  if (!showSnackbar) throw new Error('useSnackbar requires a SnackbarProvider ancestor.');
+  return showSnackbar;
+}

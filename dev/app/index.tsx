@@ -1,0 +1,8 @@
+import '@expo/metro-runtime';
+import './global.css';
+
+import { registerRootComponent } from 'expo';
+
+import { DevApp } from './dev-app';
+
+registerRootComponent(DevApp);

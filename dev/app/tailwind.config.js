@@ -1,0 +1,3 @@
+const appConfig = require('../../apps/mobile/tailwind.config');
+
+module.exports = { ...appConfig, content: [...appConfig.content, `${__dirname}/panel/**/*.tsx`] };
