@@ -19,13 +19,16 @@ async def count_by_partner(
     session: AsyncSession, in_day: ColumnElement[bool]
 ) -> list[PartnerTraffic]:
     rows = await session.execute(
-        select(Partner.name, Partner.code, Partner.colour, func.count().label("admission_count"))
+        select(Partner, func.count())
         .outerjoin_from(Visit, Partner)
         .where(in_day, IS_ADMISSION)
         .group_by(Partner.id)
         .order_by(func.count().desc(), Partner.name)
     )
-    return [PartnerTraffic.model_validate(row) for row in rows]
+    return [
+        PartnerTraffic.model_validate({"partner": partner, "admission_count": count})
+        for partner, count in rows
+    ]
 
 
 async def count_by_refusal_reason(

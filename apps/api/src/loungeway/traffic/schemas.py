@@ -6,6 +6,7 @@ from pydantic import Field
 
 from loungeway.admission.types import Reason
 from loungeway.core.schemas import ApiModel, Day
+from loungeway.partners.schemas import Partner
 
 
 class TrafficQuery(ApiModel):
@@ -25,11 +26,7 @@ class TrafficHour(TrafficCounts):
 
 
 class PartnerTraffic(ApiModel):
-    """The partner's fields are null in the row of admissions without a partner."""
-
-    name: str | None
-    code: str | None
-    colour: str | None
+    partner: Partner | None = Field(description="Null: admissions without a partner.")
     admission_count: int
 
 
