@@ -1,0 +1,1 @@
+"""Writes the demo data to PostgreSQL."""
