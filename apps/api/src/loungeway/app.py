@@ -17,6 +17,12 @@ from loungeway.core.mailer import Mailer, create_smtp_mailer
 from loungeway.core.process_pool import ProcessPool
 from loungeway.core.request_middleware import RequestMiddleware
 from loungeway.core.settings import Settings
+from loungeway.flights.feed import FlightFeed, HttpFlightFeed
+from loungeway.jobs.registry import list_jobs
+from loungeway.jobs.runner import create_scheduler
+from loungeway.live.hub import LiveHub
+from loungeway.live.listener import run_listener
+from loungeway.live.router import webhooks
 from loungeway.routers import ROUTERS
 
 
@@ -31,10 +37,13 @@ def create_routed_app() -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
+    app.webhooks.include_router(webhooks)
     return app
 
 
-def create_app(settings: Settings, clock: Clock, mailer: Mailer) -> FastAPI:
+def create_app(
+    settings: Settings, clock: Clock, mailer: Mailer, flight_feed: FlightFeed | None = None
+) -> FastAPI:
     engine = create_database_engine(settings.database_url, settings.database_pool_size)
     context = AppContext(
         settings=settings,
@@ -43,16 +52,22 @@ def create_app(settings: Settings, clock: Clock, mailer: Mailer) -> FastAPI:
         session_factory=async_sessionmaker(engine, expire_on_commit=False),
         process_pool=ProcessPool(),
     )
+    live_hub = LiveHub(context)
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
-        yield
+        scheduler = create_scheduler(context, list_jobs(flight_feed))
+        scheduler.start()
+        async with run_listener(live_hub):
+            yield
+        scheduler.shutdown()
         context.process_pool.shut_down()
         await engine.dispose()
 
     app = create_routed_app()
     app.router.lifespan_context = run_lifespan
     app.state.context = context
+    app.state.live_hub = live_hub
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestMiddleware, clock=clock)
@@ -60,7 +75,8 @@ def create_app(settings: Settings, clock: Clock, mailer: Mailer) -> FastAPI:
 
 
 def create_production_app() -> FastAPI:
-    """The Uvicorn factory: settings from the environment, and the real clock and SMTP."""
+    """The Uvicorn factory: settings from the environment, and the real clock, SMTP and feed."""
     configure_logging()
     settings = Settings()
-    return create_app(settings, get_system_time, create_smtp_mailer(settings))
+    flight_feed = HttpFlightFeed(settings.flight_feed_url) if settings.flight_feed_url else None
+    return create_app(settings, get_system_time, create_smtp_mailer(settings), flight_feed)

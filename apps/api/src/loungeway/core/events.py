@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
@@ -16,6 +17,7 @@ class Event(BaseModel):
     lounge_id: UUID | None = None
     visit_id: UUID | None = None
     airport: str | None = None
+    changed_at: datetime | None = None
     user_id: UUID | None = None
 
 

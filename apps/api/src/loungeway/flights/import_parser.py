@@ -38,7 +38,7 @@ _STATUS_KEYWORDS = {
     FlightState.CANCELLED: ("canceled", "cancelado"),
 }
 _AIRPORT_PATTERN = re.compile(r"[A-Z]{3}")
-_GATE_PATTERN = re.compile(r"[A-Z0-9][A-Z0-9 /-]{0,7}")
+_GATE_PATTERN = re.compile(r"[A-Z0-9][A-Z0-9 /-]{0,9}")
 
 
 @dataclass(frozen=True)

@@ -5,6 +5,7 @@ from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from loungeway.core.csv_import.issues import ImportIssueCode, InvalidCellError
+from loungeway.core.schemas import MAX_YEAR, MIN_YEAR
 
 # An estimate further ahead of the schedule than this belongs to the next day.
 MAX_EARLY_DEPARTURE = timedelta(hours=2)
@@ -50,4 +51,7 @@ def _convert_to_instant(value: datetime, zone: ZoneInfo) -> datetime:
         # The offsets differ in the hour that a daylight-saving change repeats or skips.
         if value.utcoffset() != value.replace(fold=1).utcoffset():
             raise InvalidCellError(ImportIssueCode.AMBIGUOUS_TIME)
-    return value.astimezone(UTC)
+    instant = value.astimezone(UTC)
+    if not MIN_YEAR <= instant.year <= MAX_YEAR:
+        raise InvalidCellError(ImportIssueCode.INVALID_TIME)
+    return instant

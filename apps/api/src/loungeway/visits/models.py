@@ -34,6 +34,12 @@ class GuestFeeType(StrEnum):
     PAID_AT_DESK = "paidAtDesk"
 
 
+class WriteKind(StrEnum):
+    CHECK_OUT = "checkOut"
+    REOPEN = "reopen"
+    ADD_GUESTS = "addGuests"
+
+
 class Visit(Base):
     __tablename__ = "visits"
     __table_args__ = (
@@ -68,6 +74,12 @@ class Visit(Base):
             ],
         ),
         Index("ix_visits_open", "lounge_id", postgresql_where=text("state = 'open'")),
+        Index(
+            "ix_visits_not_admitted",
+            "verdict",
+            "check_in_at",
+            postgresql_where=text("verdict <> 'admitted'"),
+        ),
         Index("ix_visits_flagged", "lounge_id", postgresql_where=text("flagged")),
         Index(
             "ix_visits_search_text",
@@ -103,6 +115,8 @@ class Visit(Base):
 
     guests_free: Mapped[int] = mapped_column(default=0)
     guests_paid: Mapped[int] = mapped_column(default=0)
+    # The largest allowance among the contracts that admitted the customer.
+    guest_allowance: Mapped[int] = mapped_column(server_default="0")
     guest_fee_type: Mapped[GuestFeeType | None] = mapped_column(create_enum_type(GuestFeeType))
 
     verdict: Mapped[Verdict] = mapped_column(create_enum_type(Verdict))
@@ -121,6 +135,7 @@ class Visit(Base):
 
     flagged: Mapped[bool] = mapped_column(default=False)
     flag_reasons: Mapped[list[str]] = mapped_column(default=list)
+    duplicate_of_id: Mapped[UUID | None] = mapped_column(ForeignKey("visits.id"))
     voided_at: Mapped[datetime | None]
     void_reason: Mapped[str | None]
 
@@ -142,3 +157,14 @@ class Visit(Base):
         ),
         deferred=True,
     )
+
+
+class WriteReceipt(Base):
+    """A processed desk write to an existing visit. Its id is the tablet's idempotency key."""
+
+    __tablename__ = "write_receipts"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    visit_id: Mapped[UUID] = mapped_column(ForeignKey("visits.id"), index=True)
+    kind: Mapped[WriteKind] = mapped_column(create_enum_type(WriteKind))
+    occurred_at: Mapped[datetime]

@@ -9,6 +9,7 @@ export const addTagTypes = [
   'partners',
   'contracts',
   'vouchers',
+  'search',
   'traffic',
   'audit',
   'visits',
@@ -340,6 +341,46 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['vouchers'],
       }),
+      searchVisits: build.query<SearchVisitsApiResponse, SearchVisitsApiArg>({
+        query: (queryArg) => ({
+          url: `/search`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+            fromDay: queryArg.fromDay,
+            toDay: queryArg.toDay,
+            loungeId: queryArg.loungeId,
+            verdict: queryArg.verdict,
+            agentId: queryArg.agentId,
+          },
+        }),
+        providesTags: ['search'],
+      }),
+      exportSearch: build.query<ExportSearchApiResponse, ExportSearchApiArg>({
+        query: (queryArg) => ({
+          url: `/search/export`,
+          params: {
+            query: queryArg.query,
+            fromDay: queryArg.fromDay,
+            toDay: queryArg.toDay,
+            loungeId: queryArg.loungeId,
+            verdict: queryArg.verdict,
+            agentId: queryArg.agentId,
+          },
+        }),
+        providesTags: ['search'],
+      }),
+      listSearchAgents: build.query<ListSearchAgentsApiResponse, ListSearchAgentsApiArg>({
+        query: () => ({ url: `/search/agents` }),
+        providesTags: ['search'],
+      }),
+      getVisitDetail: build.query<GetVisitDetailApiResponse, GetVisitDetailApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.visitId))}/detail`,
+        }),
+        providesTags: ['search'],
+      }),
       getTraffic: build.query<GetTrafficApiResponse, GetTrafficApiArg>({
         query: (queryArg) => ({
           url: `/traffic`,
@@ -506,6 +547,25 @@ const injectedRtkApi = api
           url: `/lounges/${encodeURIComponent(String(queryArg.loungeId))}/flights`,
           method: 'PUT',
           body: queryArg.flightEdit,
+        }),
+        invalidatesTags: ['flights'],
+      }),
+      previewFlightImport: build.mutation<
+        PreviewFlightImportApiResponse,
+        PreviewFlightImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/lounges/${encodeURIComponent(String(queryArg.loungeId))}/flights/import/preview`,
+          method: 'POST',
+          body: queryArg.csvUpload,
+        }),
+        invalidatesTags: ['flights'],
+      }),
+      importFlights: build.mutation<ImportFlightsApiResponse, ImportFlightsApiArg>({
+        query: (queryArg) => ({
+          url: `/lounges/${encodeURIComponent(String(queryArg.loungeId))}/flights/import`,
+          method: 'POST',
+          body: queryArg.csvUpload,
         }),
         invalidatesTags: ['flights'],
       }),
@@ -715,6 +775,38 @@ export type ImportVouchersApiArg = {
   partnerId: string;
   csvUpload: CsvUpload;
 };
+export type SearchVisitsApiResponse = /** status 200 Successful Response */ SearchPage;
+export type SearchVisitsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  query?: string;
+  /** Included; in each lounge's zone. */
+  fromDay?: string | null;
+  /** Included; in each lounge's zone. */
+  toDay?: string | null;
+  /** Default: all of the caller's. */
+  loungeId?: string | null;
+  verdict?: Verdict | null;
+  agentId?: string | null;
+};
+export type ExportSearchApiResponse = unknown;
+export type ExportSearchApiArg = {
+  query?: string;
+  /** Included; in each lounge's zone. */
+  fromDay?: string | null;
+  /** Included; in each lounge's zone. */
+  toDay?: string | null;
+  /** Default: all of the caller's. */
+  loungeId?: string | null;
+  verdict?: Verdict | null;
+  agentId?: string | null;
+};
+export type ListSearchAgentsApiResponse = /** status 200 Successful Response */ SearchAgent[];
+export type ListSearchAgentsApiArg = void;
+export type GetVisitDetailApiResponse = /** status 200 Successful Response */ VisitDetail;
+export type GetVisitDetailApiArg = {
+  visitId: string;
+};
 export type GetTrafficApiResponse = /** status 200 Successful Response */ TrafficReport;
 export type GetTrafficApiArg = {
   loungeId: string;
@@ -828,6 +920,17 @@ export type SetFlightApiResponse = /** status 200 Successful Response */ Flight;
 export type SetFlightApiArg = {
   loungeId: string;
   flightEdit: FlightEdit;
+};
+export type PreviewFlightImportApiResponse =
+  /** status 200 Successful Response */ FlightImportPreview;
+export type PreviewFlightImportApiArg = {
+  loungeId: string;
+  csvUpload: CsvUpload;
+};
+export type ImportFlightsApiResponse = /** status 201 Successful Response */ ImportResult;
+export type ImportFlightsApiArg = {
+  loungeId: string;
+  csvUpload: CsvUpload;
 };
 export type Health = {
   status: 'ok';
@@ -1276,134 +1379,28 @@ export type CsvUpload = {
 export type ImportResult = {
   rowCount: number;
 };
-export type TrafficHour = {
-  /** Admitted and overridden visits, without guests. */
-  admissionCount: number;
-  guestCount: number;
-  refusalCount: number;
-  startsAt: string;
-  /** Null for an hour that has not begun. */
-  peakOccupancy: number | null;
-};
-export type PartnerTraffic = {
-  name: string | null;
-  code: string | null;
-  colour: string | null;
-  admissionCount: number;
-};
-export type RefusalTraffic = {
-  /** Null: the agent refused an eligible customer. */
-  reason:
-    | (
-        | 'noContract'
-        | 'docTypeNotAccepted'
-        | 'cabinOrTierNotEligible'
-        | 'wrongAirport'
-        | 'flightNotToday'
-        | 'flightDeparted'
-        | 'departsTooSoon'
-        | 'duplicate'
-        | 'voucherUnknown'
-        | 'voucherVoid'
-        | 'voucherNotYetValid'
-        | 'voucherExpired'
-        | 'voucherUsedUp'
-        | 'guestAllowanceExceeded'
-        | 'loungeFull'
-      )
-    | null;
-  refusalCount: number;
-};
-export type DeskFeeTotal = {
-  amount: string;
-  currency: string;
-};
-export type AgentTraffic = {
+export type SearchResult = {
   id: string;
-  name: string;
-  admissionCount: number;
-  overrideCount: number;
-  manualEntryCount: number;
-  deskFees: DeskFeeTotal[];
-};
-export type TrafficReport = {
-  /** Admitted and overridden visits, without guests. */
-  admissionCount: number;
+  customerName: string;
+  docType: DocType;
+  docNumber: string;
+  flightNo: string | null;
   guestCount: number;
-  refusalCount: number;
-  day: string;
-  capacity: number;
-  peakOccupancy: number;
-  /** On the same weekday; for the current day, up to the same time. */
-  previousWeekAdmissionCount: number;
-  /** 23 or 25 on a daylight-saving day. */
-  hours: TrafficHour[];
-  partners: PartnerTraffic[];
-  /** A refusal counts once per reason. */
-  refusals: RefusalTraffic[];
-  agents: AgentTraffic[];
+  verdict: Verdict;
+  flagged: boolean;
+  isVoid: boolean;
+  checkInAt: string;
+  loungeName: string;
+  timezone: string;
+  partner: Partner | null;
 };
-export type AuditEntity =
-  | 'visit'
-  | 'lounge'
-  | 'partner'
-  | 'contract'
-  | 'voucher'
-  | 'voucherBatch'
-  | 'flight'
-  | 'flightBatch'
-  | 'billingPeriod'
-  | 'billingAdjustment'
-  | 'search'
-  | 'device'
-  | 'user'
-  | 'invitation'
-  | 'password'
-  | 'session'
-  | 'auditEntry';
-export type AuditAction =
-  | 'create'
-  | 'update'
-  | 'delete'
-  | 'admit'
-  | 'refuse'
-  | 'override'
-  | 'checkout'
-  | 'reopen'
-  | 'void'
-  | 'export';
-export type AuditChange = {
-  field: string;
-  before: boolean | number | number | string | string[] | null;
-  after: boolean | number | number | string | string[] | null;
-};
-export type AuditVoid = {
-  at: string;
-  userName: string | null;
-  reason: string | null;
-};
-export type AuditEntry = {
-  id: number;
-  entity: AuditEntity;
-  entityId: string;
-  action: AuditAction;
-  at: string;
-  /** Null for a job, the flight feed or the CLI. */
-  userName: string | null;
-  /** The name of the record that was written. */
-  subjectName: string | null;
-  /** The currency of the amounts in `changes`. */
-  currency: string | null;
-  changes: AuditChange[];
-  reason: string | null;
-  void: AuditVoid | null;
-};
-export type AuditPage = {
-  items: AuditEntry[];
+export type SearchPage = {
+  items: SearchResult[];
   nextCursor: string | null;
 };
-export type AuditVoidInput = {
-  reason: string;
+export type SearchAgent = {
+  id: string;
+  name: string;
 };
 export type VisitSource = 'camera' | 'bleReader' | 'wedge' | 'manual';
 export type GuestFeeType = 'billedToPartner' | 'paidAtDesk';
@@ -1486,6 +1483,156 @@ export type Visit = {
   )[];
   voidedAt: string | null;
   voidReason: string | null;
+};
+export type VisitBilling = {
+  month: string;
+  state: PeriodState;
+  statementNumber: string | null;
+  closedAt: string | null;
+  amount: string;
+  currency: string;
+  late: boolean;
+};
+export type AuditEntity =
+  | 'visit'
+  | 'lounge'
+  | 'partner'
+  | 'contract'
+  | 'voucher'
+  | 'voucherBatch'
+  | 'flight'
+  | 'flightBatch'
+  | 'billingPeriod'
+  | 'billingAdjustment'
+  | 'search'
+  | 'device'
+  | 'user'
+  | 'invitation'
+  | 'password'
+  | 'session'
+  | 'auditEntry';
+export type AuditAction =
+  | 'create'
+  | 'update'
+  | 'delete'
+  | 'admit'
+  | 'refuse'
+  | 'override'
+  | 'checkout'
+  | 'reopen'
+  | 'void'
+  | 'export';
+export type AuditChange = {
+  field: string;
+  before: boolean | number | number | string | string[] | null;
+  after: boolean | number | number | string | string[] | null;
+};
+export type AuditVoid = {
+  at: string;
+  userName: string | null;
+  reason: string | null;
+};
+export type AuditEntry = {
+  id: number;
+  entity: AuditEntity;
+  entityId: string;
+  action: AuditAction;
+  at: string;
+  /** Null for a job, the flight feed or the CLI. */
+  userName: string | null;
+  /** The name of the record that was written. */
+  subjectName: string | null;
+  /** The currency of the amounts in `changes`. */
+  currency: string | null;
+  changes: AuditChange[];
+  reason: string | null;
+  void: AuditVoid | null;
+};
+export type VisitDetail = {
+  visit: Visit;
+  loungeName: string;
+  timezone: string;
+  partner: Partner | null;
+  contractName: string | null;
+  agentName: string;
+  approverName: string | null;
+  /** A closed period locks the visit. */
+  billing: VisitBilling | null;
+  /** Oldest first. */
+  auditTrail: AuditEntry[];
+};
+export type TrafficHour = {
+  /** Admitted and overridden visits, without guests. */
+  admissionCount: number;
+  guestCount: number;
+  refusalCount: number;
+  startsAt: string;
+  /** Null for an hour that has not begun. */
+  peakOccupancy: number | null;
+};
+export type PartnerTraffic = {
+  /** Null: admissions without a partner. */
+  partner: Partner | null;
+  admissionCount: number;
+};
+export type RefusalTraffic = {
+  /** Null: the agent refused an eligible customer. */
+  reason:
+    | (
+        | 'noContract'
+        | 'docTypeNotAccepted'
+        | 'cabinOrTierNotEligible'
+        | 'wrongAirport'
+        | 'flightNotToday'
+        | 'flightDeparted'
+        | 'departsTooSoon'
+        | 'duplicate'
+        | 'voucherUnknown'
+        | 'voucherVoid'
+        | 'voucherNotYetValid'
+        | 'voucherExpired'
+        | 'voucherUsedUp'
+        | 'guestAllowanceExceeded'
+        | 'loungeFull'
+      )
+    | null;
+  refusalCount: number;
+};
+export type DeskFeeTotal = {
+  amount: string;
+  currency: string;
+};
+export type AgentTraffic = {
+  id: string;
+  name: string;
+  admissionCount: number;
+  overrideCount: number;
+  manualEntryCount: number;
+  deskFees: DeskFeeTotal[];
+};
+export type TrafficReport = {
+  /** Admitted and overridden visits, without guests. */
+  admissionCount: number;
+  guestCount: number;
+  refusalCount: number;
+  day: string;
+  capacity: number;
+  peakOccupancy: number;
+  /** On the same weekday; for the current day, up to the same time. */
+  previousWeekAdmissionCount: number;
+  /** 23 or 25 on a daylight-saving day. */
+  hours: TrafficHour[];
+  partners: PartnerTraffic[];
+  /** A refusal counts once per reason. */
+  refusals: RefusalTraffic[];
+  agents: AgentTraffic[];
+};
+export type AuditPage = {
+  items: AuditEntry[];
+  nextCursor: string | null;
+};
+export type AuditVoidInput = {
+  reason: string;
 };
 export type EarlierVisit = {
   visitId: string;
@@ -1730,6 +1877,23 @@ export type FlightEdit = {
   estimated?: string | null;
   gate?: string | null;
 };
+export type FlightImportRow = {
+  flightNo: string;
+  date: string;
+  toAirport: string | null;
+  status: FlightState;
+  sched: string;
+  estimated: string | null;
+  gate: string | null;
+  fromAirport: string;
+};
+export type FlightImportPreview = {
+  rowCount: number;
+  issueCount: number;
+  issues: ImportIssue[];
+  ignoredColumns: string[];
+  sampleRows: FlightImportRow[];
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -1795,6 +1959,14 @@ export const {
   useLazyGetVoucherBatchQuery,
   usePreviewVoucherImportMutation,
   useImportVouchersMutation,
+  useSearchVisitsQuery,
+  useLazySearchVisitsQuery,
+  useExportSearchQuery,
+  useLazyExportSearchQuery,
+  useListSearchAgentsQuery,
+  useLazyListSearchAgentsQuery,
+  useGetVisitDetailQuery,
+  useLazyGetVisitDetailQuery,
   useGetTrafficQuery,
   useLazyGetTrafficQuery,
   useListAuditEntriesQuery,
@@ -1827,4 +1999,6 @@ export const {
   useLazyListFlightsQuery,
   useFeedFlightsMutation,
   useSetFlightMutation,
+  usePreviewFlightImportMutation,
+  useImportFlightsMutation,
 } = injectedRtkApi;

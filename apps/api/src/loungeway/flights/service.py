@@ -1,0 +1,112 @@
+from collections.abc import Sequence
+from datetime import date, datetime, timedelta
+
+from sqlalchemy import ColumnElement, select, tuple_
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from loungeway.admission.local_time import get_local_date
+from loungeway.audit.models import AuditAction, AuditEntity
+from loungeway.audit.service import record_audit_entry
+from loungeway.auth.actor import Actor, AssignedLounge
+from loungeway.core.events import Event, publish_event
+from loungeway.flights.models import FlightStatus
+from loungeway.flights.schemas import Flight, FlightEdit, FlightInput, FlightQuery
+
+ONE_DAY = timedelta(days=1)
+KEY_COLUMNS = (FlightStatus.flight_no, FlightStatus.date, FlightStatus.from_airport)
+VALUE_NAMES = ("to_airport", "status", "sched", "estimated", "gate")
+
+_INSERT_FLIGHT = insert(FlightStatus)
+UPSERT_FLIGHT = _INSERT_FLIGHT.on_conflict_do_update(
+    index_elements=KEY_COLUMNS,
+    set_={name: _INSERT_FLIGHT.excluded[name] for name in (*VALUE_NAMES, "fetched_at")},
+    where=tuple_(*(_INSERT_FLIGHT.table.c[name] for name in VALUE_NAMES)).is_distinct_from(
+        tuple_(*(_INSERT_FLIGHT.excluded[name] for name in VALUE_NAMES))
+    ),
+).returning(*KEY_COLUMNS)
+
+
+async def list_flights(
+    session: AsyncSession, lounge: AssignedLounge, query: FlightQuery, now: datetime
+) -> list[Flight]:
+    if query.flight_no:
+        day = query.date or get_local_date(now, lounge.timezone)
+        condition = (FlightStatus.flight_no == query.flight_no) & (FlightStatus.date == day)
+    elif query.date:
+        condition = FlightStatus.date == query.date
+    else:
+        condition = _match_current_days(lounge, now)
+    return await _list_departures(session, lounge, condition)
+
+
+async def list_changed_flights(
+    session: AsyncSession, lounge: AssignedLounge, since: datetime, now: datetime
+) -> list[Flight]:
+    condition = _match_current_days(lounge, now) & (FlightStatus.fetched_at >= since)
+    return await _list_departures(session, lounge, condition)
+
+
+def _match_current_days(lounge: AssignedLounge, now: datetime) -> ColumnElement[bool]:
+    """Yesterday's flights can be delayed past midnight, and tomorrow's can leave just after it."""
+    today = get_local_date(now, lounge.timezone)
+    return FlightStatus.date.between(today - ONE_DAY, today + ONE_DAY)
+
+
+async def _list_departures(
+    session: AsyncSession, lounge: AssignedLounge, condition: ColumnElement[bool]
+) -> list[Flight]:
+    rows = await session.scalars(
+        select(FlightStatus)
+        .where(FlightStatus.from_airport == lounge.airport_iata, condition)
+        .order_by(FlightStatus.sched, FlightStatus.flight_no)
+    )
+    return [Flight.model_validate(row) for row in rows]
+
+
+async def upsert_flights(
+    session: AsyncSession, flights: Sequence[FlightInput], now: datetime
+) -> list[FlightInput]:
+    """Store `flights` and return those that changed. The caller records the audit entry.
+
+    Of several items with one key, the last wins.
+    """
+    flights_by_key = {_get_key(flight): flight for flight in flights}
+    if not flights_by_key:
+        return []
+    # Sorted, so that concurrent feeds lock rows in the same order.
+    rows = [
+        flights_by_key[key].model_dump(by_alias=False) | {"fetched_at": now}
+        for key in sorted(flights_by_key)
+    ]
+    connection = await session.connection()
+    changed_keys = await connection.execute(UPSERT_FLIGHT, rows)
+    changed_flights = [flights_by_key[tuple(key)] for key in changed_keys]
+    for airport in {flight.from_airport for flight in changed_flights}:
+        await publish_event(session, Event(type="flights", airport=airport, changed_at=now))
+    return changed_flights
+
+
+def _get_key(flight: FlightInput) -> tuple[str, date, str]:
+    return flight.flight_no, flight.date, flight.from_airport
+
+
+async def set_flight(
+    session: AsyncSession, actor: Actor, lounge: AssignedLounge, edit: FlightEdit, now: datetime
+) -> Flight:
+    flight = FlightInput(**edit.model_dump(by_alias=False), from_airport=lounge.airport_iata)
+    row = await session.get(FlightStatus, _get_key(flight), with_for_update=True)
+    before = FlightInput.model_validate(row) if row else None
+    if await upsert_flights(session, [flight], now):
+        await record_audit_entry(
+            session,
+            AuditEntity.FLIGHT,
+            "/".join(map(str, _get_key(flight))),
+            AuditAction.UPDATE if before else AuditAction.CREATE,
+            user_id=actor.user_id,
+            at=now,
+            before=before,
+            after=flight,
+        )
+    row = await session.get(FlightStatus, _get_key(flight), populate_existing=True)
+    return Flight.model_validate(row)
