@@ -125,7 +125,8 @@ async def reassign_billing(session: AsyncSession, visit: Visit, *, timezone: str
             session,
             partner_id=None if is_complimentary else visit.partner_id,
             contract_id=visit.contract_id,
-            check_in_at=visit.check_in_at,
+            # A tablet's clock can date a visit in the future; it can't be later than its receipt.
+            check_in_at=min(visit.check_in_at, visit.received_at),
             timezone=timezone,
         )
     visit.visit_rate = assignment.visit_rate

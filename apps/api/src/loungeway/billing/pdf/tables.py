@@ -86,13 +86,13 @@ def add_adjustments(writer: PageWriter, statement: Statement) -> None:
 def add_lines(writer: PageWriter, statement: Statement, lines: Sequence[StatementLine]) -> None:
     columns = [
         Column("Local time", 11.5),
-        Column("Customer", 22),
-        Column("Lounge", 16.5),
-        Column("Document", 13),
-        Column("Flight", 7.5),
+        Column("Customer", 21),
+        Column("Lounge", 15),
+        Column("Document", 15.5),
+        Column("Flight", 8),
         Column("Rate", 9, True),
         Column("Guest fees", 9, True),
-        _create_amount_column(statement, 11.5),
+        _create_amount_column(statement, 11),
     ]
     total = sum_amounts((line.amount for line in lines), statement.currency)
     rows = map(_create_line_row, lines)
@@ -125,7 +125,7 @@ def _create_subtotal_row(subtotal: StatementSubtotal) -> Row:
 def _create_line_row(line: StatementLine) -> Row:
     local_time = line.check_in_at.astimezone(ZoneInfo(line.timezone))
     notes = [
-        (line.is_late, f"Late: received after {local_time:%B %Y} was closed"),
+        (line.is_late, f"Late: {local_time:%B %Y} was already closed"),
         (line.verdict == Verdict.OVERRIDDEN, "Admitted by a supervisor"),
         (line.guests_free, f"Free guests: {line.guests_free}"),
         (line.guests_billed, f"Billed guests: {line.guests_billed}"),
