@@ -1,5 +1,5 @@
 export { getNow } from './connection/clock';
-export { selectIsOnline } from './connection/connection-slice';
+export { selectHasDownloadFailure, selectIsOnline } from './connection/connection-slice';
 export { downloadFile } from './download-file';
 export {
   selectCurrentFlights,

@@ -1,4 +1,5 @@
-import { addTagTypes, generatedApi } from './generated';
+import { generatedApi } from './generated';
+import type { addTagTypes } from './generated';
 
 type Tag = (typeof addTagTypes)[number];
 
@@ -24,9 +25,7 @@ function addRelatedTags(definition: { invalidatesTags?: unknown }): void {
   if (!Array.isArray(definition.invalidatesTags)) return;
   const ownTags: Tag[] = definition.invalidatesTags;
   const relatedTags = ownTags.flatMap((tag) => RELATED_TAGS[tag] ?? []);
-  definition.invalidatesTags = [...ownTags, ...relatedTags, 'audit' as const].filter((tag) =>
-    addTagTypes.includes(tag),
-  );
+  definition.invalidatesTags = [...ownTags, ...relatedTags, 'audit'];
 }
 
 export const api = generatedApi.enhanceEndpoints({

@@ -1,12 +1,16 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
+export type DownloadName = 'policy' | 'visits';
+
 interface ConnectionState {
   /** As reported by the operating system. Connected Wi-Fi may still not reach the server. */
   hasNetwork: boolean;
   isServerReachable: boolean;
   /** Whether the WebSocket is subscribed. */
   isLive: boolean;
+  /** For each download, whether its last attempt failed. */
+  downloadFailures: Record<DownloadName, boolean>;
   /** Server time minus device time. */
   clockOffsetMs: number;
 }
@@ -15,6 +19,7 @@ const initialState: ConnectionState = {
   hasNetwork: true,
   isServerReachable: true,
   isLive: false,
+  downloadFailures: { policy: false, visits: false },
   clockOffsetMs: 0,
 };
 
@@ -34,6 +39,12 @@ export const connectionSlice = createSlice({
     liveStatusChanged: (state, { payload: isLive }: PayloadAction<boolean>) => {
       state.isLive = isLive;
     },
+    downloadSettled: (
+      state,
+      { payload }: PayloadAction<{ name: DownloadName; hasFailed: boolean }>,
+    ) => {
+      state.downloadFailures[payload.name] = payload.hasFailed;
+    },
     clockOffsetMeasured: (state, { payload: clockOffsetMs }: PayloadAction<number>) => {
       state.clockOffsetMs = clockOffsetMs;
     },
@@ -41,15 +52,18 @@ export const connectionSlice = createSlice({
   selectors: {
     selectHasNetwork: (state) => state.hasNetwork,
     selectIsOnline: (state) => state.hasNetwork && state.isServerReachable,
+    selectHasDownloadFailure: (state) => Object.values(state.downloadFailures).includes(true),
     selectIsLive: (state) => state.isLive,
   },
 });
 
 export const {
   clockOffsetMeasured,
+  downloadSettled,
   liveStatusChanged,
   networkChanged,
   requestAnswered,
   requestUnanswered,
 } = connectionSlice.actions;
-export const { selectHasNetwork, selectIsLive, selectIsOnline } = connectionSlice.selectors;
+export const { selectHasDownloadFailure, selectHasNetwork, selectIsLive, selectIsOnline } =
+  connectionSlice.selectors;

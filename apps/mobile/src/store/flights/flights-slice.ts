@@ -48,12 +48,9 @@ export const flightsSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addMatcher(
-      api.endpoints.setFlight?.matchFulfilled ?? (() => false),
-      (state, { payload: flight }) => {
-        upsertFlights(state, [flight]);
-      },
-    );
+    builder.addMatcher(api.endpoints.setFlight.matchFulfilled, (state, { payload: flight }) => {
+      upsertFlights(state, [flight]);
+    });
   },
 });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { isAuthorizationError, isRetryableError } from '@/shared/api';
+import { createApiError, isAuthorizationError, isRetryableError } from '@/shared/api';
 import type { ApiClient, ApiError, Visit } from '@/shared/api';
 
 import { visitSchema } from '../persistence/cache-schemas';
@@ -33,11 +33,8 @@ function getWriteUrl({ kind, visit }: QueuedWrite): string {
 function classifyResponse(data: unknown): SendResult {
   const visit = visitSchema.safeParse(data).data;
   if (visit) return { type: 'stored', visit };
-  const message = 'The response body is not a Visit.';
-  return {
-    type: 'failed',
-    error: { status: null, code: 'unexpectedResponse', message, fieldErrors: [], body: null },
-  };
+  const error = createApiError(null, 'unexpectedResponse', 'The response body is not a Visit.');
+  return { type: 'failed', error };
 }
 
 function classifyError(error: ApiError): SendResult {

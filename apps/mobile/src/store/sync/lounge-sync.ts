@@ -2,11 +2,13 @@ import { api } from '@/shared/api';
 import type { LiveMessage, Visit } from '@/shared/api';
 
 import {
+  downloadSettled,
   liveStatusChanged,
   selectHasNetwork,
   selectIsLive,
   selectIsOnline,
 } from '../connection/connection-slice';
+import type { DownloadName } from '../connection/connection-slice';
 import { flightsChanged } from '../flights/flights-slice';
 import { getChunkedValue } from '../lib/chunked-record';
 import { createRetryingTask } from '../lib/retrying-task';
@@ -27,8 +29,8 @@ function receiveVisit(visit: Visit): AppThunk<void> {
     const cachedVisit = getChunkedValue(getState().visits.visitsById, visit.id);
     dispatch(visitChanged(visit));
     // A change to a visit that is not cached may be the review of an earlier day's visit.
-    const couldHaveBeenFlagged = cachedVisit ? cachedVisit.isFlagged : visit.revision > 1;
-    if (visit.isFlagged || couldHaveBeenFlagged) dispatch(api.util.invalidateTags(['review']));
+    const couldHaveBeenFlagged = cachedVisit ? cachedVisit.flagged : visit.revision > 1;
+    if (visit.flagged || couldHaveBeenFlagged) dispatch(api.util.invalidateTags(['review']));
   };
 }
 
@@ -36,17 +38,19 @@ function receiveVisit(visit: Visit): AppThunk<void> {
 export function startLoungeSync(context: SyncContext, loungeId: string): () => void {
   const { clock, store, writeQueue } = context;
   const abortController = new AbortController();
+  const { signal } = abortController;
 
-  function createDownloadTask(download: typeof downloadPolicy) {
-    return createRetryingTask(clock, async () =>
-      selectHasNetwork(store.getState())
-        ? store.dispatch(download(loungeId, abortController.signal))
-        : true,
-    );
+  function createDownloadTask(name: DownloadName, download: typeof downloadPolicy) {
+    return createRetryingTask(clock, async () => {
+      if (!selectHasNetwork(store.getState())) return true;
+      const isComplete = await store.dispatch(download(loungeId, signal));
+      store.dispatch(downloadSettled({ name, hasFailed: !isComplete && !signal.aborted }));
+      return isComplete;
+    });
   }
 
-  const policyTask = createDownloadTask(downloadPolicy);
-  const visitsTask = createDownloadTask(downloadVisits);
+  const policyTask = createDownloadTask('policy', downloadPolicy);
+  const visitsTask = createDownloadTask('visits', downloadVisits);
 
   async function catchUp(): Promise<void> {
     await Promise.all([policyTask.runNow(), visitsTask.runNow()]);

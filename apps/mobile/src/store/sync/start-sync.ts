@@ -58,7 +58,6 @@ function startUserSync({ store, writeQueue }: SyncContext): () => void {
 }
 
 function startReviewCountSync({ store }: SyncContext, loungeId: string): () => void {
-  if (!api.endpoints.countFlaggedVisits) return () => undefined;
   return store.dispatch(api.endpoints.countFlaggedVisits.initiate({ loungeId })).unsubscribe;
 }
 

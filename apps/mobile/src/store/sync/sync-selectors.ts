@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { api } from '@/shared/api';
+import { api, isAuthorizationError } from '@/shared/api';
 
 import { selectIsLive, selectIsOnline } from '../connection/connection-slice';
 import { selectHasStorageFailure } from '../persistence/persistence-slice';
 import {
+  selectNextWrite,
   selectPendingWrites,
   selectRejectedWrites,
   selectUnconfirmedWrites,
@@ -49,13 +50,20 @@ export const selectSyncStatus = createSelector(
 
 export type SyncStatus = ReturnType<typeof selectSyncStatus>;
 
-export const selectRetryCause = (state: RootState) => state.queue.retryCause;
+/** Why pending writes are not being sent although the server answers; null if they are. */
+export function selectQueueDelay(state: RootState): 'unauthorized' | 'serverFailure' | null {
+  const { retryCause } = state.queue;
+  if (selectPendingWrites(state).length === 0) return null;
+  if (!selectNextWrite(state)) return 'unauthorized';
+  if (!retryCause) return null;
+  return isAuthorizationError(retryCause) ? 'unauthorized' : 'serverFailure';
+}
 
 export const selectUnreadableWriteCount = (state: RootState) => state.queue.unreadableCount;
 
 const selectReviewCountSelector = createSelector(
   [(state: RootState) => state.lounges.selectedLoungeId],
-  (loungeId) => (loungeId ? api.endpoints.countFlaggedVisits?.select({ loungeId }) : null),
+  (loungeId) => (loungeId ? api.endpoints.countFlaggedVisits.select({ loungeId }) : null),
 );
 
 /** The selected lounge's flagged visits; 0 for an agent, who can't review them. */

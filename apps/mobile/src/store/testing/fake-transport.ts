@@ -45,9 +45,13 @@ function readRequest(config: InternalAxiosRequestConfig): Omit<FakeRequest, 'par
   };
 }
 
-function encodeBody(body: unknown): unknown {
+function encodeBody(body: unknown, { responseType }: InternalAxiosRequestConfig): unknown {
+  if (body instanceof ArrayBuffer) return body;
   if (body instanceof Uint8Array) return body.slice().buffer;
-  return body instanceof ArrayBuffer ? body : JSON.stringify(body ?? null);
+  const text = JSON.stringify(body ?? null);
+  return responseType === 'arraybuffer'
+    ? Uint8Array.from(new TextEncoder().encode(text)).buffer
+    : text;
 }
 
 /** An axios adapter that answers from registered routes. The route registered last wins. */
@@ -77,7 +81,7 @@ export function createFakeTransport(getServerTimeMs: () => number) {
     const response: AxiosResponse = {
       status: isError ? result.status : 200,
       statusText: '',
-      data: encodeBody(isError ? result.body : result),
+      data: encodeBody(isError ? result.body : result, config),
       headers: { 'x-server-time': new Date(getServerTimeMs()).toISOString() },
       config,
     };

@@ -7,7 +7,7 @@ export type DeskVisit = Visit & {
   isPending: boolean;
 };
 
-function getLastEventTimeMs({ checkOutAt, lastEntryAt }: Visit): number {
+export function getLastEventTimeMs({ checkOutAt, lastEntryAt }: Visit): number {
   return Date.parse(checkOutAt ?? lastEntryAt);
 }
 

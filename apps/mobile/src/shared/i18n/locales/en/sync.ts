@@ -9,7 +9,7 @@ export const sync = {
     offline: 'Offline',
     offlinePending: 'Offline · {{count}} pending',
     pending: '{{count}} pending',
-    neverSynced: 'Syncing',
+    syncing: 'Syncing',
     synced: 'Synced',
   },
   summary: {
@@ -33,6 +33,10 @@ export const sync = {
       title: 'Not synced yet',
       message:
         'This device needs a connection once to download this lounge’s contracts and vouchers.',
+    },
+    outdated: {
+      title: 'Catching up',
+      message: 'The latest changes couldn’t be downloaded. This device keeps trying.',
     },
     attention: {
       title: 'Some changes need you',
@@ -90,7 +94,7 @@ export const sync = {
       'The data is still on this device. Keep the app installed and contact your administrator.',
   },
   question: {
-    title: 'Finish an interrupted action',
+    open: 'Decide',
     explanation: 'The app closed at {{time}}, before this reached the server.',
     admitted: 'Did {{name}} go into the lounge?',
     overridden: 'Did {{name}} go into the lounge?',

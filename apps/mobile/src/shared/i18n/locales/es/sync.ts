@@ -11,7 +11,7 @@ export const sync: typeof english = {
     offline: 'Sin conexión',
     offlinePending: 'Sin conexión · {{count}} por enviar',
     pending: '{{count}} por enviar',
-    neverSynced: 'Sincronizando',
+    syncing: 'Sincronizando',
     synced: 'Al día',
   },
   summary: {
@@ -35,6 +35,10 @@ export const sync: typeof english = {
       title: 'Aún sin sincronizar',
       message:
         'Este dispositivo necesita conectarse una vez para descargar los contratos y vales de esta sala.',
+    },
+    outdated: {
+      title: 'Poniéndose al día',
+      message: 'No se pudieron descargar los últimos cambios. Este dispositivo sigue intentándolo.',
     },
     attention: {
       title: 'Hay cambios por revisar',
@@ -92,7 +96,7 @@ export const sync: typeof english = {
       'Los datos siguen en este dispositivo. No desinstales la aplicación y avisa a tu administrador.',
   },
   question: {
-    title: 'Termina una acción interrumpida',
+    open: 'Decidir',
     explanation: 'La aplicación se cerró a las {{time}}, antes de que esto llegara al servidor.',
     admitted: '¿Entró {{name}} en la sala?',
     overridden: '¿Entró {{name}} en la sala?',

@@ -1,3 +1,68 @@
 import type { visits as english } from '../en/visits';
 
-export const visits: typeof english = {};
+export const visits: typeof english = {
+  title: 'En la sala',
+  occupancy: '{{occupied}} de {{capacity}}',
+  filter: 'Nombre o vuelo',
+  until: 'hasta las {{time}}',
+  seat: 'Asiento {{seat}}',
+  gate: 'Puerta {{gate}}',
+  flagged: 'Por revisar',
+  columns: {
+    customer: 'Cliente',
+    status: 'Estado del vuelo',
+    checkIn: 'Entrada',
+    checkOut: 'Hasta',
+  },
+  checkOut: 'Dar salida',
+  checkOutNamed: 'Dar salida a {{name}}',
+  checkOutDeparted: 'Dar salida a los despegados ({{count}})',
+  checkedOut: 'Salida de {{name}} registrada',
+  checkedOutCount_one: '{{count}} salida registrada',
+  checkedOutCount_other: '{{count}} salidas registradas',
+  details: { guests: 'Invitados', noGuests: 'Ninguno', viewVisit: 'Ver visita' },
+  guestCounts: {
+    free_one: '{{count}} gratuito',
+    free_other: '{{count}} gratuitos',
+    paid_one: '{{count}} de pago',
+    paid_other: '{{count}} de pago',
+  },
+  addGuest: {
+    action: 'Añadir invitado',
+    actionNamed: 'Añadir un invitado de {{name}}',
+    submit_one: 'Añadir {{count}} invitado',
+    submit_other: 'Añadir {{count}} invitados',
+    added_one: '{{count}} invitado añadido a {{name}}',
+    added_other: '{{count}} invitados añadidos a {{name}}',
+    fullTitle: 'Sala llena',
+    fullMessage:
+      'No quedan plazas suficientes. Solo un supervisor puede dejar entrar a más personas.',
+    overrideSummary: 'Los invitados de {{name}} entrarán aunque la sala está llena.',
+  },
+  failures: {
+    storageFailed: 'Este dispositivo no pudo guardarlo. Libera espacio e inténtalo de nuevo.',
+    loungeFull: 'La sala está llena. Podrán volver a entrar cuando haya plazas.',
+    guestAllowanceExceeded: 'No quedan invitados gratuitos. Añade un invitado de pago.',
+    stayEnded: 'La estancia ha terminado.',
+    visitNotOpen: 'El cliente ya no está en la sala.',
+    visitNotFound: 'Esta visita ya no está en este dispositivo.',
+    visitVoid: 'Un administrador anuló esta visita.',
+    periodClosed: 'El mes de facturación de esta visita está cerrado.',
+    guestFeeTypeMismatch: 'Todos los invitados de pago de una visita deben pagar igual.',
+    overrideNotAuthorized: 'La excepción no se autorizó. Pide a un supervisor que la apruebe.',
+  },
+  empty: {
+    title: 'La sala está vacía',
+    message: 'Los clientes aparecen aquí en cuanto se les admite.',
+    action: 'Ir a Recepción',
+  },
+  noMatches: {
+    title: 'Sin coincidencias',
+    message: 'Ningún cliente de la sala coincide con «{{filter}}».',
+    action: 'Borrar filtro',
+  },
+  notSynced: {
+    title: 'Aún sin sincronizar',
+    message: 'Este dispositivo no pudo descargar quién está en la sala. Comprueba su conexión.',
+  },
+};

@@ -1,0 +1,1 @@
+export { InLoungeScreen as default } from '@/features/visits/screens/in-lounge-screen';

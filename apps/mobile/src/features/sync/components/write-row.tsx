@@ -1,0 +1,40 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatCustomerName } from '@/domain/names';
+import { formatFlightNumber } from '@/domain/normalization';
+import { ListRow, PartnerMark } from '@/shared/components/ui';
+import { useFormatters } from '@/shared/i18n';
+import { joinDetails } from '@/shared/lib/join-details';
+import { selectAssignedLounges, selectLounge, selectPartnersById, useAppSelector } from '@/store';
+import type { QueuedWrite } from '@/store';
+
+import { getWriteAction } from '../lib/describe-write';
+
+type WriteRowProps = { write: QueuedWrite } & Pick<
+  ComponentProps<typeof ListRow>,
+  'trailing' | 'hasDivider' | 'className'
+>;
+
+export function WriteRow({ write, ...rowProps }: WriteRowProps) {
+  const { t } = useTranslation('sync');
+  const { customerName, flightNo, loungeId, partnerId } = write.visit;
+  const partnersById = useAppSelector(selectPartnersById);
+  const isSelectedLounge = useAppSelector((state) => selectLounge(state)?.id === loungeId);
+  const lounge = useAppSelector(selectAssignedLounges).find(({ id }) => id === loungeId);
+  const { formatDateTime } = useFormatters(lounge?.timezone);
+
+  return (
+    <ListRow
+      leading={<PartnerMark partner={partnersById[partnerId ?? ''] ?? null} />}
+      title={formatCustomerName(customerName)}
+      subtitle={joinDetails(
+        t(`writes.${getWriteAction(write)}`),
+        flightNo && formatFlightNumber(flightNo),
+        formatDateTime(write.body.occurredAt),
+        isSelectedLounge ? null : (lounge?.name ?? t('otherLounge')),
+      )}
+      {...rowProps}
+    />
+  );
+}

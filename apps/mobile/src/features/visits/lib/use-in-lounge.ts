@@ -1,0 +1,34 @@
+import { useMemo, useState } from 'react';
+
+import { selectSyncStatus, selectUnclosedVisits, useAppSelector, useNow } from '@/store';
+
+import { hasDeparted, listVisitsInLounge, matchesFilter } from './visit-list';
+
+export type VisitDialog = 'details' | 'addGuest';
+
+export function useInLounge() {
+  const now = useNow();
+  const unclosedVisits = useAppSelector(selectUnclosedVisits);
+  const { isOnline, lastSyncedAt } = useAppSelector(selectSyncStatus);
+  const [filter, setFilter] = useState('');
+  const [selection, setSelection] = useState<{ dialog: VisitDialog; visitId: string } | null>(null);
+
+  const visits = useMemo(() => listVisitsInLounge(unclosedVisits, now), [unclosedVisits, now]);
+  const selectedVisit = visits.find(({ id }) => id === selection?.visitId);
+  // The visit was closed, here or at another desk. Its dialog must not return after an Undo.
+  if (selection && !selectedVisit) setSelection(null);
+
+  return {
+    isOnline,
+    lastSyncedAt,
+    filter,
+    setFilter,
+    hasVisits: visits.length > 0,
+    matchingVisits: visits.filter((visit) => matchesFilter(visit, filter.trim())),
+    departedVisits: visits.filter((visit) => hasDeparted(visit, now)),
+    selectedVisit,
+    dialog: selection?.dialog,
+    openDialog: (dialog: VisitDialog, visitId: string) => setSelection({ dialog, visitId }),
+    closeDialog: () => setSelection(null),
+  };
+}

@@ -1,0 +1,164 @@
+import { hashVoucherCode } from '@/domain/normalization';
+import type { Visit } from '@/shared/api';
+
+import { getNow } from '../connection/clock';
+import { selectVoucherByHash } from '../policy/policy-selectors';
+import { addGuests, checkOutVisit, recordVisit, reopenVisit } from '../queue/desk-writes';
+import {
+  buildFlight,
+  buildVisit,
+  buildVoucher,
+  createFakeServer,
+  errorResponse,
+  getInstantFromNow,
+  NO_RESPONSE,
+} from '../testing';
+import {
+  advanceTime,
+  buildDraft,
+  installStoreHarness,
+  setUpTablet,
+} from '../testing/store-harness';
+import type { TestTablet } from '../testing/test-tablet';
+import { selectOccupancy } from './visit-selectors';
+
+installStoreHarness();
+
+const HOUR_MS = 3_600_000;
+
+const getOccupancy = (tablet: TestTablet) =>
+  tablet.select((state) => selectOccupancy(state, tablet.dispatch(getNow())));
+
+async function setUpWithVisit(overrides: Partial<Visit> = {}) {
+  const visit = buildVisit(overrides);
+  return { visit, ...(await setUpTablet(createFakeServer({ visits: [visit] }))) };
+}
+
+describe('occupancy', () => {
+  it('counts a queued admission with its guests', async () => {
+    const { tablet } = await setUpWithVisit();
+    tablet.setNetwork(false);
+
+    await tablet.dispatch(recordVisit(buildDraft({}, { guestsFree: 1 })));
+
+    expect(getOccupancy(tablet)).toBe(3);
+  });
+
+  it('does not count a queued refusal', async () => {
+    const { tablet } = await setUpTablet();
+    tablet.setNetwork(false);
+
+    await tablet.dispatch(recordVisit(buildDraft({}, { verdict: 'refused' })));
+
+    expect(getOccupancy(tablet)).toBe(0);
+  });
+
+  it('follows a queued check-out and its undo', async () => {
+    const { tablet, visit } = await setUpWithVisit();
+    tablet.setNetwork(false);
+
+    await tablet.dispatch(checkOutVisit(visit.id));
+    expect(getOccupancy(tablet)).toBe(0);
+
+    await tablet.dispatch(reopenVisit(visit.id));
+    expect(getOccupancy(tablet)).toBe(1);
+  });
+
+  it('counts an added guest once when the server stored it but its response was lost', async () => {
+    const { server, tablet, visit } = await setUpWithVisit();
+    server.on('POST /visits/:visitId/guests', () => {
+      server.pushLiveMessage({ type: 'visit', visit: { ...visit, guestsFree: 1, revision: 2 } });
+      return NO_RESPONSE;
+    });
+
+    await tablet.dispatch(addGuests({ visitId: visit.id, guestsFree: 1, guestsPaid: 0 }));
+
+    expect(getOccupancy(tablet)).toBe(2);
+  });
+
+  it('drops a visit at the end of its stay while offline', async () => {
+    const { tablet } = await setUpWithVisit();
+    tablet.setNetwork(false);
+
+    await advanceTime(3 * HOUR_MS);
+
+    expect(getOccupancy(tablet)).toBe(0);
+  });
+
+  it('drops a visit 15 minutes after its flight departed', async () => {
+    const { server, tablet } = await setUpWithVisit({ checkInAt: getInstantFromNow(-60) });
+    const flight = buildFlight({ status: 'departed', sched: getInstantFromNow(-15) });
+
+    server.pushLiveMessage({ type: 'flights', flights: [flight] });
+
+    expect(getOccupancy(tablet)).toBe(0);
+  });
+
+  it('does not count a void visit', async () => {
+    const { tablet } = await setUpWithVisit({ voidedAt: getInstantFromNow(-1) });
+
+    expect(getOccupancy(tablet)).toBe(0);
+  });
+});
+
+describe('the time of a write', () => {
+  it("is the server's when the device's clock is an hour off, also after an offline restart", async () => {
+    const { server, tablet } = await setUpTablet(createFakeServer({ clockOffsetMs: HOUR_MS }));
+    tablet.setNetwork(false);
+    await tablet.restart();
+
+    await tablet.dispatch(recordVisit(buildDraft()));
+    tablet.setNetwork(true);
+    await advanceTime();
+
+    expect(server.data.visits).toMatchObject([{ checkInAt: getInstantFromNow(60) }]);
+  });
+
+  it('is later for an undo than for its check-out in the same millisecond', async () => {
+    const { server, tablet, visit } = await setUpWithVisit();
+
+    await tablet.dispatch(checkOutVisit(visit.id));
+    await tablet.dispatch(reopenVisit(visit.id));
+
+    const [checkOutTime, reopenTime] = server
+      .getRequests('POST /visits/:visitId/:action')
+      .map(({ body }) => Date.parse(body.occurredAt));
+    expect(reopenTime).toBeGreaterThan(checkOutTime!);
+  });
+});
+
+describe('voucher uses', () => {
+  const VOUCHER = { docType: 'voucher', docNumber: 'HALOTWICE' } as const;
+
+  const setUpWithVoucher = () =>
+    setUpTablet(createFakeServer({ vouchers: [buildVoucher({ code: 'HALOTWICE', usesLeft: 2 })] }));
+
+  const getUsesLeft = (tablet: TestTablet) =>
+    tablet.select((state) => selectVoucherByHash(state, hashVoucherCode('HALOTWICE')))?.usesLeft;
+
+  it('are reduced by a queued admission', async () => {
+    const { tablet } = await setUpWithVoucher();
+    tablet.setNetwork(false);
+
+    await tablet.dispatch(recordVisit(buildDraft(VOUCHER)));
+
+    expect(getUsesLeft(tablet)).toBe(1);
+  });
+
+  it('stay reduced between the upload and the next download', async () => {
+    const { tablet } = await setUpWithVoucher();
+
+    await tablet.dispatch(recordVisit(buildDraft(VOUCHER)));
+
+    expect(getUsesLeft(tablet)).toBe(1);
+  });
+
+  it('are not reduced by a rejected admission', async () => {
+    const { server, tablet } = await setUpWithVoucher();
+    server.on('POST /visits', errorResponse(409, 'admissionRejected'));
+
+    await tablet.dispatch(recordVisit(buildDraft(VOUCHER)));
+
+    expect(getUsesLeft(tablet)).toBe(2);
+  });
+});
