@@ -22,7 +22,6 @@ from loungeway.jobs.registry import list_jobs
 from loungeway.jobs.runner import create_scheduler
 from loungeway.live.hub import LiveHub
 from loungeway.live.listener import run_listener
-from loungeway.live.router import webhooks
 from loungeway.routers import ROUTERS
 
 
@@ -37,7 +36,6 @@ def create_routed_app() -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
-    app.webhooks.include_router(webhooks)
     return app
 
 

@@ -1,7 +1,8 @@
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
+from typing import Any
 
-from sqlalchemy import ColumnElement, select, tuple_
+from sqlalchemy import ColumnElement, Row, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -30,6 +31,7 @@ UPSERT_FLIGHT = _INSERT_FLIGHT.on_conflict_do_update(
 async def list_flights(
     session: AsyncSession, lounge: AssignedLounge, query: FlightQuery, now: datetime
 ) -> list[Flight]:
+    condition: ColumnElement[bool]
     if query.flight_no:
         day = query.date or get_local_date(now, lounge.timezone)
         condition = (FlightStatus.flight_no == query.flight_no) & (FlightStatus.date == day)
@@ -80,14 +82,14 @@ async def upsert_flights(
         for key in sorted(flights_by_key)
     ]
     connection = await session.connection()
-    changed_keys = await connection.execute(UPSERT_FLIGHT, rows)
-    changed_flights = [flights_by_key[tuple(key)] for key in changed_keys]
+    changed_rows = await connection.execute(UPSERT_FLIGHT, rows)
+    changed_flights = [flights_by_key[_get_key(row)] for row in changed_rows]
     for airport in {flight.from_airport for flight in changed_flights}:
         await publish_event(session, Event(type="flights", airport=airport, changed_at=now))
     return changed_flights
 
 
-def _get_key(flight: FlightInput) -> tuple[str, date, str]:
+def _get_key(flight: FlightInput | Row[*tuple[Any, ...]]) -> tuple[str, date, str]:
     return flight.flight_no, flight.date, flight.from_airport
 
 

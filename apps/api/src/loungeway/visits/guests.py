@@ -2,6 +2,7 @@
 
 from dataclasses import fields
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -33,6 +34,12 @@ from loungeway.visits.occupancy import count_occupancy, get_auto_check_out_at
 from loungeway.visits.schemas import FlagReason, GuestAddition
 
 
+class Coverage(NamedTuple):
+    guest_allowance: int
+    # The contract to bill instead, when the visit's own does not cover the free guests.
+    new_contract: ContractFacts | None = None
+
+
 async def add_guests(
     session: AsyncSession,
     settings: Settings,
@@ -49,11 +56,11 @@ async def add_guests(
     require_not_refused(visit)
     require_not_void(visit)
     authority = await resolve_authority(session, settings, actor, lounge.id, write, now)
-    new_contract = await _find_covering_contract(session, lounge, visit, write)
+    guest_allowance, new_contract = await _find_coverage(session, lounge, visit, write)
     await lock_visit_billing(
         session, visit, new_partner_id=new_contract.partner_id if new_contract else None
     )
-    failures = await _list_failures(session, lounge, visit, write, occurred_at)
+    failures = await _list_failures(session, lounge, visit, write, guest_allowance, occurred_at)
     if not write.captured_offline:
         await _reject_invalid_write(session, visit, write, failures, now)
 
@@ -75,30 +82,38 @@ async def add_guests(
     return visit
 
 
-async def _find_covering_contract(
+async def _find_coverage(
     session: AsyncSession, lounge: AssignedLounge, visit: Visit, write: GuestAddition
-) -> ContractFacts | None:
-    """Return the contract to bill instead, if the visit's own does not cover the free guests."""
+) -> Coverage:
     guests_free = visit.guests_free + write.guests_free
-    if visit.contract_id is None or write.guests_free == 0 or guests_free > visit.guest_allowance:
-        return None
-    if guests_free <= (await session.get_one(Contract, visit.contract_id)).guest_allowance:
-        return None
-    document = AccessDocument(
-        **{field.name: getattr(visit, field.name) for field in fields(AccessDocument)}
-    )
-    facts = await load_admission_facts(session, lounge, document, visit.check_in_at, is_past=True)
-    party = Party(guests_free=guests_free)
-    return evaluate_admission(facts.document, party, facts.context, visit.check_in_at).contract
+    if visit.contract_id is None or write.guests_free == 0:
+        return Coverage(visit.guest_allowance)
+    allowance = (await session.get_one(Contract, visit.contract_id)).guest_allowance
+    if allowance < guests_free <= visit.guest_allowance:
+        document = AccessDocument(
+            **{field.name: getattr(visit, field.name) for field in fields(AccessDocument)}
+        )
+        at = visit.check_in_at
+        facts = await load_admission_facts(session, lounge, document, at, is_past=True)
+        party = Party(guests_free=guests_free)
+        contract = evaluate_admission(facts.document, party, facts.context, at).contract
+        if contract and contract.guest_allowance >= guests_free:
+            return Coverage(contract.guest_allowance, contract)
+    return Coverage(allowance)
 
 
 async def _list_failures(
-    session: AsyncSession, lounge: AssignedLounge, visit: Visit, write: GuestAddition, at: datetime
+    session: AsyncSession,
+    lounge: AssignedLounge,
+    visit: Visit,
+    write: GuestAddition,
+    guest_allowance: int,
+    at: datetime,
 ) -> list[Reason]:
     results: list[Reason | None] = []
     if write.guests_free:
         guests_free = visit.guests_free + write.guests_free
-        results.append(check_guest_allowance(guests_free, visit.guest_allowance))
+        results.append(check_guest_allowance(guests_free, guest_allowance))
     if write.override_reason is None:
         occupancy = await count_occupancy(session, lounge.id, at, is_past=write.captured_offline)
         arriving_count = write.guests_free + write.guests_paid

@@ -16,6 +16,7 @@ export const addTagTypes = [
   'review',
   'sync',
   'flights',
+  'live',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -550,6 +551,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['flights'],
       }),
+      describeLiveUpdates: build.query<DescribeLiveUpdatesApiResponse, DescribeLiveUpdatesApiArg>({
+        query: () => ({ url: `/live` }),
+        providesTags: ['live'],
+      }),
       previewFlightImport: build.mutation<
         PreviewFlightImportApiResponse,
         PreviewFlightImportApiArg
@@ -921,6 +926,8 @@ export type SetFlightApiArg = {
   loungeId: string;
   flightEdit: FlightEdit;
 };
+export type DescribeLiveUpdatesApiResponse = unknown;
+export type DescribeLiveUpdatesApiArg = void;
 export type PreviewFlightImportApiResponse =
   /** status 200 Successful Response */ FlightImportPreview;
 export type PreviewFlightImportApiArg = {
@@ -1877,6 +1884,23 @@ export type FlightEdit = {
   estimated?: string | null;
   gate?: string | null;
 };
+export type LiveSubscription = {
+  type: 'subscribe';
+  token: string;
+  loungeId: string;
+};
+export type VisitMessage = {
+  type: 'visit';
+  visit: Visit;
+};
+export type FlightsMessage = {
+  type: 'flights';
+  flights: Flight[];
+};
+export type SignalMessage = {
+  type: 'ready' | 'heartbeat' | 'policyChanged' | 'accessChanged';
+};
+export type LiveMessage = VisitMessage | FlightsMessage | SignalMessage;
 export type FlightImportRow = {
   flightNo: string;
   date: string;
@@ -1999,6 +2023,8 @@ export const {
   useLazyListFlightsQuery,
   useFeedFlightsMutation,
   useSetFlightMutation,
+  useDescribeLiveUpdatesQuery,
+  useLazyDescribeLiveUpdatesQuery,
   usePreviewFlightImportMutation,
   useImportFlightsMutation,
 } = injectedRtkApi;
