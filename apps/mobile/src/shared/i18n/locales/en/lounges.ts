@@ -1,1 +1,72 @@
-export const lounges = {};
+export const lounges = {
+  title: 'Lounges',
+  count_one: '{{count}} lounge',
+  count_other: '{{count}} lounges',
+  add: 'Add lounge',
+  seats_one: '{{count}} seat',
+  seats_other: '{{count}} seats',
+  noLocation: 'No location',
+  empty: {
+    title: 'No lounges yet',
+    message: 'Each lounge has its own front desk, capacity and time zone.',
+  },
+  detail: {
+    title: 'Lounge',
+    location: 'Location',
+    coordinates: '{{coordinates}} · within {{radius}} m',
+    locationMissing:
+      'The front desk stays closed until you set the location from inside the lounge.',
+    notAssigned: 'To work at this front desk, add the lounge to your account under Users.',
+    localTime: 'Local time',
+    setLocation: 'Set location',
+    updateLocation: 'Update location',
+    openDesk: 'Open front desk',
+  },
+  form: {
+    editTitle: 'Edit lounge',
+    name: 'Name',
+    airport: 'Airport',
+    airportHint: 'IATA code, such as LHR',
+    airportInvalid: 'Enter the three-letter airport code',
+    airportFixed: 'A lounge with admissions cannot move. Add a new lounge instead.',
+    terminal: 'Terminal',
+    terminalHint: 'Optional, such as Terminal 2',
+    capacity: 'Capacity',
+    capacityHint: 'People, guests included',
+    capacityInvalid: 'Enter a whole number from 1 to {{max}}',
+    timezone: 'Time zone',
+    timezoneHint: 'Days, reports and bills follow this time zone',
+    saved: '{{name}} saved',
+  },
+  setup: {
+    title: 'Finish setting up',
+    progress: '{{done}} of {{total}} done',
+    stepDone: '{{step}}, done',
+    hasLounge: { name: 'Lounge', action: 'Add a lounge', hint: 'Start with your first lounge.' },
+    hasLocation: {
+      name: 'Location',
+      action: 'Set the location',
+      hint: 'Stand in the lounge and save its position.',
+    },
+    hasPartner: {
+      name: 'Partner',
+      action: 'Add a partner',
+      hint: 'Add an airline or programme whose customers you admit.',
+    },
+    hasContract: {
+      name: 'Contract',
+      action: 'Add a contract',
+      hint: 'An active contract says who may enter and what a visit costs.',
+    },
+    hasStaff: {
+      name: 'Staff',
+      action: 'Invite staff',
+      hint: 'Agents and supervisors get their code by e-mail.',
+    },
+    hasFlights: {
+      name: 'Flights',
+      action: 'Add flights',
+      hint: 'With departure times, the desk checks the 30-minute limit and checks people out.',
+    },
+  },
+};

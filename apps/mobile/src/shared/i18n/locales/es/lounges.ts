@@ -1,3 +1,73 @@
 import type { lounges as english } from '../en/lounges';
 
-export const lounges: typeof english = {};
+export const lounges: typeof english = {
+  title: 'Salas',
+  count_one: '{{count}} sala',
+  count_other: '{{count}} salas',
+  add: 'Añadir sala',
+  seats_one: '{{count}} plaza',
+  seats_other: '{{count}} plazas',
+  noLocation: 'Sin ubicación',
+  empty: {
+    title: 'Aún no hay salas',
+    message: 'Cada sala tiene su recepción, su aforo y su zona horaria.',
+  },
+  detail: {
+    title: 'Sala',
+    location: 'Ubicación',
+    coordinates: '{{coordinates}} · radio de {{radius}} m',
+    locationMissing: 'La recepción sigue cerrada hasta que fijes la ubicación desde la sala.',
+    notAssigned: 'Para trabajar en esta recepción, añade la sala a tu cuenta en Usuarios.',
+    localTime: 'Hora local',
+    setLocation: 'Fijar ubicación',
+    updateLocation: 'Actualizar ubicación',
+    openDesk: 'Abrir recepción',
+  },
+  form: {
+    editTitle: 'Editar sala',
+    name: 'Nombre',
+    airport: 'Aeropuerto',
+    airportHint: 'Código IATA, como MAD',
+    airportInvalid: 'Escribe el código de tres letras del aeropuerto',
+    airportFixed: 'Una sala con entradas no puede cambiar de aeropuerto. Añade otra sala.',
+    terminal: 'Terminal',
+    terminalHint: 'Opcional, como Terminal 4',
+    capacity: 'Aforo',
+    capacityHint: 'Personas, invitados incluidos',
+    capacityInvalid: 'Escribe un número entero de 1 a {{max}}',
+    timezone: 'Zona horaria',
+    timezoneHint: 'Los días, informes y facturas siguen esta zona horaria',
+    saved: 'Se ha guardado {{name}}',
+  },
+  setup: {
+    title: 'Completa la configuración',
+    progress: '{{done}} de {{total}}',
+    stepDone: '{{step}}, hecho',
+    hasLounge: { name: 'Sala', action: 'Añadir una sala', hint: 'Empieza por tu primera sala.' },
+    hasLocation: {
+      name: 'Ubicación',
+      action: 'Fijar la ubicación',
+      hint: 'Ve a la sala y guarda su posición.',
+    },
+    hasPartner: {
+      name: 'Socio',
+      action: 'Añadir un socio',
+      hint: 'Añade una aerolínea o un programa cuyos clientes admites.',
+    },
+    hasContract: {
+      name: 'Contrato',
+      action: 'Añadir un contrato',
+      hint: 'Un contrato activo indica quién puede entrar y cuánto cuesta la visita.',
+    },
+    hasStaff: {
+      name: 'Personal',
+      action: 'Invitar al personal',
+      hint: 'Agentes y supervisores reciben su código por correo.',
+    },
+    hasFlights: {
+      name: 'Vuelos',
+      action: 'Añadir vuelos',
+      hint: 'Con las horas de salida, la recepción aplica el límite de 30 minutos y registra las salidas.',
+    },
+  },
+};

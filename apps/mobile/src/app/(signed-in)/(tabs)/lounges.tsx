@@ -1,0 +1,1 @@
+export { LoungesScreen as default } from '@/features/lounges/screens/lounges-screen';

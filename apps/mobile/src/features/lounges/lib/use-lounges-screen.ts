@@ -1,0 +1,66 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+
+import { type Lounge, useListLoungesQuery } from '@/shared/api';
+import { useLayout } from '@/shared/lib/use-layout';
+import { useOpenTab } from '@/shared/lib/use-open-tab';
+import { loungeSelected, selectLounge, useAppDispatch, useAppSelector } from '@/store';
+
+import type { SetupStep } from './setup-steps';
+
+export function useLoungesScreen() {
+  const router = useRouter();
+  const openTab = useOpenTab();
+  const dispatch = useAppDispatch();
+  const { isWide } = useLayout();
+  const hasDeskLounge = useAppSelector(selectLounge) !== null;
+  const query = useListLoungesQuery();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [formMode, setFormMode] = useState<'add' | 'edit' | null>(null);
+
+  const lounges = query.data ?? [];
+  const selectedLounge =
+    lounges.find((lounge) => lounge.id === selectedId) ?? (isWide ? lounges[0] : undefined);
+
+  /** The detail dialog of a narrow window would stay above the next screen. */
+  function closeDetailDialog() {
+    if (!isWide) setSelectedId(null);
+  }
+
+  function openLocationScreen(lounge: Lounge) {
+    closeDetailDialog();
+    router.push(`/set-location/${lounge.id}`);
+  }
+
+  function openDesk(lounge: Lounge) {
+    closeDetailDialog();
+    dispatch(loungeSelected(lounge));
+    openTab('/desk');
+  }
+
+  function finishForm(savedLounge: Lounge) {
+    setFormMode(null);
+    if (isWide) setSelectedId(savedLounge.id);
+  }
+
+  const stepActions: Record<SetupStep, () => void> = {
+    hasLounge: () => setFormMode('add'),
+    hasLocation: () => lounges[0] && openLocationScreen(selectedLounge ?? lounges[0]),
+    hasPartner: () => router.push('/partners/new'),
+    hasContract: () => router.push('/contracts/new'),
+    hasStaff: () => openTab('/users'),
+    hasFlights: () => (hasDeskLounge ? openTab('/flights') : router.push('/select-lounge')),
+  };
+
+  return {
+    query,
+    selectedLounge,
+    setSelectedId,
+    formMode,
+    setFormMode,
+    finishForm,
+    openLocationScreen,
+    openDesk,
+    startSetupStep: (step: SetupStep) => stepActions[step](),
+  };
+}

@@ -1,0 +1,62 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildLounge, createFakeServer } from '@/store/testing';
+import { renderScreen } from '@/testing/render-screen';
+
+import { SETUP_STEPS } from '../lib/setup-steps';
+import { LoungesScreen } from './lounges-screen';
+
+function renderLounges(doneStepCount = SETUP_STEPS.length) {
+  const server = createFakeServer({ role: 'admin' });
+  const status = SETUP_STEPS.map((step, index) => [step, index < doneStepCount]);
+  server.on('GET /setup-status', Object.fromEntries(status));
+  server.on('GET /time-zones', ['America/New_York', 'Europe/London']);
+  server.on('POST /lounges', ({ body }) => buildLounge(body));
+  return renderScreen(<LoungesScreen />, { server });
+}
+
+async function submitNewLounge(capacity) {
+  await userEvent.press(screen.getByRole('button', { name: 'Add lounge' }));
+  await userEvent.paste(screen.getByLabelText('Name'), 'Hudson Lounge');
+  await userEvent.paste(screen.getByLabelText('Airport'), 'jfk');
+  await userEvent.paste(screen.getByLabelText('Capacity'), capacity);
+  await userEvent.press(await screen.findByRole('button', { name: /Time zone/ }));
+  await userEvent.press(screen.getByRole('radio', { name: 'New York' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+}
+
+test('a new lounge is sent with an upper-case airport and a numeric capacity', async () => {
+  const { server } = await renderLounges();
+
+  await submitNewLounge('80');
+
+  await waitFor(() =>
+    expect(server.getRequests('POST /lounges')).toMatchObject([
+      { body: { airportIata: 'JFK', capacity: 80, timezone: 'America/New_York' } },
+    ]),
+  );
+});
+
+test.each(['0', '12.5', '5001'])('capacity %s is rejected inline', async (capacity) => {
+  await renderLounges();
+
+  await submitNewLounge(capacity);
+
+  expect(await screen.findByText('Enter a whole number from 1 to 5000')).toBeOnTheScreen();
+});
+
+test('the checklist leads to the first step that is not done', async () => {
+  await renderLounges(2);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Add a partner' }));
+
+  expect(screen).toHavePathname('/partners/new');
+});
+
+test('the checklist is hidden once every step is done', async () => {
+  await renderLounges();
+
+  await screen.findByText('1 lounge');
+
+  expect(screen.queryByText('Finish setting up')).not.toBeOnTheScreen();
+});

@@ -1,0 +1,68 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Lounge, User } from '@/shared/api';
+import { ChipsField, MultiChipsField, TextField } from '@/shared/components/form';
+import { FormDialog } from '@/shared/components/ui';
+
+import { ROLES, useUserForm } from '../lib/use-user-form';
+
+type UserFormDialogProps = {
+  user: User | null;
+  lounges: Lounge[];
+  onSaved: (user: User) => void;
+  onClose: () => void;
+};
+
+export function UserFormDialog({ user, lounges, onSaved, onClose }: UserFormDialogProps) {
+  const { t } = useTranslation(['users', 'common']);
+  const { form, submitForm } = useUserForm(user, lounges, onSaved);
+  const { control, formState } = form;
+  const role = useWatch({ control, name: 'role' });
+
+  return (
+    <FormDialog
+      isVisible
+      title={t(user ? 'form.editTitle' : 'form.inviteTitle')}
+      submitLabel={user ? undefined : t('form.send')}
+      isBusy={formState.isSubmitting}
+      isDirty={formState.isDirty}
+      error={formState.errors.root?.message}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        maxLength={100}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <TextField
+        control={control}
+        name="email"
+        label={t('form.email')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <ChipsField
+        control={control}
+        name="role"
+        label={t('form.role')}
+        hint={t(`roleHints.${role}`)}
+        options={ROLES.map((value) => ({ value, label: t(`common:roles.${value}`) }))}
+      />
+      {lounges.length > 0 && (
+        <MultiChipsField
+          control={control}
+          name="loungeIds"
+          label={t('form.lounges')}
+          hint={t('form.loungesHint')}
+          options={lounges.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+    </FormDialog>
+  );
+}

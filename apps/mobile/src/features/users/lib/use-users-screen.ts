@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { useListLoungesQuery, useListUsersQuery, type User } from '@/shared/api';
+import { matchesSearch } from '@/shared/lib/matches-search';
+import { useLayout } from '@/shared/lib/use-layout';
+
+export function useUsersScreen() {
+  const { isWide } = useLayout();
+  const query = useListUsersQuery();
+  const { data: lounges = [] } = useListLoungesQuery();
+  const [searchText, setSearchText] = useState('');
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [formMode, setFormMode] = useState<'invite' | 'edit' | null>(null);
+
+  const users = query.data ?? [];
+  const matchingUsers = users.filter((user) =>
+    matchesSearch(`${user.name} ${user.email}`, searchText),
+  );
+  const selectedUser =
+    users.find((user) => user.id === selectedId) ?? (isWide ? matchingUsers[0] : undefined);
+
+  function getLoungeNames(user: User): string[] {
+    return lounges.filter(({ id }) => user.loungeIds.includes(id)).map(({ name }) => name);
+  }
+
+  function finishForm(savedUser: User) {
+    setFormMode(null);
+    setSelectedId(savedUser.id);
+  }
+
+  return {
+    query,
+    lounges,
+    matchingUsers,
+    activeCount: users.filter((user) => user.active).length,
+    searchText,
+    setSearchText,
+    selectedUser,
+    setSelectedId,
+    formMode,
+    setFormMode,
+    finishForm,
+    getLoungeNames,
+  };
+}

@@ -1,0 +1,101 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+
+import {
+  EmptyState,
+  HeaderAction,
+  List,
+  ListDetail,
+  QueryState,
+  Screen,
+  SearchField,
+} from '@/shared/components/ui';
+import { usePullToRefresh, useRefetchOnReturn } from '@/shared/lib/use-refresh';
+import { useNow } from '@/store';
+
+import { UserDetail } from '../components/user-detail';
+import { UserFormDialog } from '../components/user-form-dialog';
+import { UserRow } from '../components/user-row';
+import { useUsersScreen } from '../lib/use-users-screen';
+import { getUserStatus } from '../lib/user-status';
+
+export function UsersScreen() {
+  const { t } = useTranslation('users');
+  const now = useNow();
+  const { query, selectedUser, setSelectedId, formMode, setFormMode, getLoungeNames, ...state } =
+    useUsersScreen();
+  const refreshProps = usePullToRefresh(query.refetch);
+  useRefetchOnReturn(query.refetch);
+
+  const list = (
+    <>
+      <SearchField
+        value={state.searchText}
+        onChange={state.setSearchText}
+        placeholder={t('search')}
+      />
+      <List
+        {...refreshProps}
+        data={state.matchingUsers}
+        keyExtractor={(user) => user.id}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title={t('noMatches.title')}
+            message={t('noMatches.message')}
+          />
+        }
+        renderItem={({ item: user }) => (
+          <UserRow
+            user={user}
+            status={getUserStatus(user, now)}
+            loungeNames={getLoungeNames(user)}
+            isSelected={user.id === selectedUser?.id}
+            onPress={() => setSelectedId(user.id)}
+          />
+        )}
+      />
+    </>
+  );
+
+  const detail = selectedUser && (
+    <UserDetail
+      key={selectedUser.id}
+      user={selectedUser}
+      status={getUserStatus(selectedUser, now)}
+      loungeNames={getLoungeNames(selectedUser)}
+      onEdit={() => setFormMode('edit')}
+    />
+  );
+
+  return (
+    <Screen
+      layout="fixed"
+      title={t('title')}
+      subtitle={query.data && t('activeCount', { count: state.activeCount })}
+      actions={
+        <HeaderAction icon={UserPlus} label={t('invite')} onPress={() => setFormMode('invite')} />
+      }
+    >
+      <QueryState query={query}>
+        {() => (
+          <ListDetail
+            list={list}
+            detail={detail}
+            dialogTitle={t('detail.title')}
+            onCloseDetail={() => setSelectedId(null)}
+          />
+        )}
+      </QueryState>
+      {formMode && (
+        <UserFormDialog
+          user={formMode === 'edit' ? (selectedUser ?? null) : null}
+          lounges={state.lounges}
+          onSaved={state.finishForm}
+          onClose={() => setFormMode(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Whether `text` contains every word of `searchText`, ignoring case, accents and order. */
+export function matchesSearch(text: string, searchText: string): boolean {
+  const foldedText = foldText(text);
+  return foldText(searchText)
+    .split(/\s+/)
+    .every((word) => foldedText.includes(word));
+}
