@@ -1,9 +1,23 @@
+import { router } from 'expo-router';
+
 import { AppRoot } from '@/app-root';
-import { nativeAdapters } from '@/shared/platform/native';
 
 import { apiUrl } from './api-url';
 import { fakeDevice } from './browser-device';
+import { nativeDevice } from './native-device';
+import { DeveloperPanel } from './panel/developer-panel';
+import { getTabOption } from './tab-options';
+
+const device = fakeDevice ?? nativeDevice;
+const isPanelVisible = getTabOption('panel') !== 'hidden';
+
+// Playwright opens a screen through this global without reloading the app.
+Object.assign(globalThis, { devRouter: router });
 
 export function DevApp() {
-  return <AppRoot adapters={fakeDevice?.adapters ?? nativeAdapters} apiUrl={apiUrl} />;
+  return (
+    <AppRoot adapters={device.adapters} apiUrl={apiUrl}>
+      {isPanelVisible && <DeveloperPanel apiUrl={apiUrl} presentScan={device.presentScan} />}
+    </AppRoot>
+  );
 }

@@ -5,7 +5,9 @@ import json
 import socket
 import sys
 import threading
+from collections.abc import Awaitable, Callable
 from contextlib import nullcontext, suppress
+from datetime import datetime
 from functools import partial
 from typing import Literal
 
@@ -13,6 +15,7 @@ import click
 import uvicorn
 from fastapi import APIRouter
 from pydantic import AwareDatetime
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.core.context import Session
 from loungeway.core.schemas import ApiModel
@@ -24,7 +27,7 @@ from loungeway_dev.mail_catcher import MailCatcher, run_mail_catcher
 from loungeway_dev.seeding.scenarios import seed_basic, seed_demo, seed_empty
 from loungeway_dev.server import create_dev_app, create_http_server
 
-SEED_FUNCTIONS = {
+SEED_FUNCTIONS: dict[str, Callable[[AsyncSession, datetime], Awaitable[None]]] = {
     "empty": seed_empty,
     "basic": seed_basic,
     "demo": partial(seed_demo, history_volume=0.06),

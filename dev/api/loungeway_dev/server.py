@@ -2,6 +2,7 @@
 
 import logging
 
+import structlog
 import uvicorn
 from fastapi import FastAPI
 from pydantic import SecretStr
@@ -61,6 +62,7 @@ def add_dev_controls(app: FastAPI, clock: Clock, switch: FaultSwitch, catcher: M
 
 def create_http_server(app: FastAPI, host: str = "127.0.0.1", port: int = 0) -> uvicorn.Server:
     config = uvicorn.Config(app, host, port, log_level="warning", timeout_graceful_shutdown=1)
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
     # The offline and drop-response faults abort responses on purpose.
     logging.getLogger("uvicorn.error").addFilter(
         lambda record: record.msg != ABORTED_RESPONSE_MESSAGE

@@ -3,6 +3,7 @@
 from datetime import datetime, timedelta
 from functools import partial
 from random import Random
+from typing import Any
 
 from loungeway.admission.local_time import get_local_date
 from loungeway.core.schemas import ApiModel
@@ -46,7 +47,7 @@ def build_sample_documents(lounge: Lounge, now: datetime, random: Random) -> lis
         cabin="J",
     )
 
-    def build_pass(**fields: object) -> str:
+    def build_pass(**fields: Any) -> str:
         return encode_pass(
             passenger_name=pick_customer(random).pass_name,
             booking_reference=generate_code(random, 6),

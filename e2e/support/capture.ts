@@ -1,0 +1,85 @@
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import type { Tablet } from './tablet';
+
+const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIR ?? 'screenshots';
+const VARIANT_PATTERN = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
+
+const VIEWPORTS = {
+  landscape: { width: 1194, height: 834 },
+  portrait: { width: 834, height: 1194 },
+  phone: { width: 390, height: 844 },
+};
+
+const VARIANTS = Object.entries(VIEWPORTS)
+  .flatMap(([viewportName, viewport]) =>
+    (['light', 'dark'] as const).map((colorScheme) => ({
+      name: `${viewportName}-${colorScheme}`,
+      viewport,
+      colorScheme,
+    })),
+  )
+  .filter(({ name }) => VARIANT_PATTERN.test(name));
+
+/** Warnings that libraries print about their own code when it runs in a browser. */
+const LIBRARY_WARNINGS = [
+  /props\.pointerEvents is deprecated/,
+  /"shadow\*" style props are deprecated/,
+  /`useNativeDriver` is not supported/,
+  /\[Reanimated\] Reduced motion setting is enabled/,
+  /BackHandler is not supported on web/,
+  /Disconnected from Metro/,
+];
+
+/** Saves the current screen in every size and color scheme, then checks it. */
+export async function captureVariants(tablet: Tablet, fileStem: string): Promise<void> {
+  const { page } = tablet;
+  for (const { name, viewport, colorScheme } of VARIANTS) {
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme });
+    await waitUntilLayoutStable(page);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileStem}-${name}.png`) });
+  }
+
+  // Colors depend on the scheme and navigation on the size, so two scans cover the variants.
+  const violations = await findSeriousViolations(page);
+  await page.setViewportSize(VIEWPORTS.landscape);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await waitUntilLayoutStable(page);
+  violations.push(...(await findSeriousViolations(page)));
+
+  const ownWarnings = tablet.warnings.filter(
+    (warning) => !LIBRARY_WARNINGS.some((pattern) => pattern.test(warning)),
+  );
+  expect.soft([...new Set(violations)], 'serious accessibility violations').toEqual([]);
+  expect.soft(ownWarnings, 'console warnings').toEqual([]);
+}
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+}
+
+/** Waits until no element has moved or been added for several consecutive samples. */
+async function waitUntilLayoutStable(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    const requiredStableSamples = 3;
+    const maxSamples = 30;
+    let previousLayout = '';
+    let stableSamples = 0;
+    for (let index = 0; index < maxSamples && stableSamples < requiredStableSamples; index += 1) {
+      await new Promise((resolve) => setTimeout(resolve, 70));
+      const layout = Array.from(document.querySelectorAll('[dir]'), (textElement) => {
+        const { x, y } = textElement.getBoundingClientRect();
+        return `${x},${y}`;
+      }).join();
+      stableSamples = layout === previousLayout ? stableSamples + 1 : 0;
+      previousLayout = layout;
+    }
+  });
+}

@@ -1,0 +1,27 @@
+import { expect, type Page } from '@playwright/test';
+
+import { buildBoardingPass } from './boarding-pass';
+import type { Tablet } from './tablet';
+
+export async function confirmAdmission(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Admit customer', exact: true }).click();
+  await expect(page.getByRole('dialog', { name: 'Validation result' })).toBeHidden();
+}
+
+/** Scans a pass on Front Desk and admits its holder. */
+export async function admitPass(tablet: Tablet, pass = buildBoardingPass()): Promise<void> {
+  await tablet.presentScan(pass);
+  await confirmAdmission(tablet.page);
+}
+
+/** Waits for the header's sync indicator to read `status`, such as "Synced" or "1 pending". */
+export async function expectSyncStatus(page: Page, status: string): Promise<void> {
+  // The queue's back-off can reach 30 s.
+  await expect(page.getByRole('button', { name: `Sync: ${status}` })).toBeVisible({
+    timeout: 45_000,
+  });
+}
+
+export async function expectOccupancy(page: Page, occupied: number): Promise<void> {
+  await expect(page.getByRole('img', { name: `Occupancy ${occupied} of` })).toBeVisible();
+}
