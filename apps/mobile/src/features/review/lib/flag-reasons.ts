@@ -1,0 +1,20 @@
+import type { TFunction } from 'i18next';
+
+import { type Reason, REASONS } from '@/domain/types';
+import type { Visit } from '@/shared/api';
+
+export type FlagReason = Visit['flagReasons'][number];
+
+function isRuleReason(reason: FlagReason): reason is Reason {
+  return REASONS.some((ruleReason) => ruleReason === reason);
+}
+
+export function getFlagReasonTitle(t: TFunction<['review', 'desk']>, reason: FlagReason): string {
+  return isRuleReason(reason)
+    ? t(`desk:reasons.${reason}.title`)
+    : t(`flagReasons.${reason}.title`);
+}
+
+export function isDuplicate(visit: Visit): boolean {
+  return visit.flagReasons.includes('duplicate');
+}
