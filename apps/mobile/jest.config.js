@@ -32,6 +32,8 @@ function createProject(platform) {
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
+      // Metro bundles this source too. The CommonJS build breaks the capture of worklet closures.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^react-native-gesture-handler/ReanimatedSwipeable$': `${gestureHandlerDirectory}/src/components/ReanimatedSwipeable`,
     },
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],

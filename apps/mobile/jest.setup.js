@@ -23,4 +23,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// The test renderer has no native views, so the sheet cannot find the handle of its scroll view.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 configure({ asyncUtilTimeout: 10_000 });

@@ -1,5 +1,4 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetFooter,
   type BottomSheetFooterProps,
@@ -15,6 +14,7 @@ import {
 } from 'react';
 import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/shared/lib/use-layout';
@@ -37,19 +37,10 @@ function SheetFooter(props: BottomSheetFooterProps) {
 }
 
 /** A stray tap outside the sheet must not discard an undecided customer. */
-function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      accessibilityRole="none"
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      pressBehavior="none"
-      style={[style, { backgroundColor: backdropColor }]}
-    />
-  );
+function SheetBackdrop({ style, animatedIndex }: BottomSheetBackdropProps) {
+  // The index runs from -1 (closed) to 0 (open).
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
+  return <Animated.View style={[style, { backgroundColor: backdropColor }, fadeStyle]} />;
 }
 
 function SheetBackground({ style }: Pick<BottomSheetBackdropProps, 'style'>) {
@@ -119,9 +110,10 @@ export function DeskSheet({
           >
             <BottomSheetScrollView
               keyboardShouldPersistTaps="always"
-              contentContainerStyle={{ padding: gutter, paddingBottom: footerHeight + 16 }}
+              contentContainerStyle={{ padding: gutter, paddingBottom: 16 }}
             >
               {children}
+              <View style={{ height: footerHeight }} />
             </BottomSheetScrollView>
           </BottomSheet>
         </SlotsContext>

@@ -72,7 +72,7 @@ export function AdmissionTerms({ admission }: { admission: Admission }) {
   return (
     <View>
       {contractRow}
-      <GuestControls admission={admission} />
+      <GuestControls {...admission.guestControls} />
       {tierChips && (
         <View className="flex-row flex-wrap items-center justify-between gap-2 border-b border-divider py-2.5">
           <Text variant="label">{t('result.statusCard')}</Text>

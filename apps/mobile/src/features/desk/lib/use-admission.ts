@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatCustomerName } from '@/domain/names';
 import { checkCapacity, getPartySize } from '@/domain/party-rules';
 import type { AccessDocument, Party, Reason } from '@/domain/types';
-import type { ApiError, Visit } from '@/shared/api';
+import type { ApiError, GuestFeeType, Visit } from '@/shared/api';
 import { useSnackbar } from '@/shared/components/ui';
 import { useErrorMessage } from '@/shared/lib/use-error-message';
 import {
@@ -29,7 +29,6 @@ const FAILURE_CODES = [
 ] as const;
 
 export type Admission = ReturnType<typeof useAdmission>;
-export type GuestFeeType = NonNullable<Visit['guestFeeType']>;
 export type Override = Pick<VisitDraft, 'id' | 'overrideReason' | 'approval'>;
 export type Outcome = 'admit' | 'loungeFull' | 'refuse';
 type Action = 'admit' | 'refuse' | 'override' | 'letBackIn';
@@ -129,13 +128,19 @@ export function useAdmission(
     reasons,
     rejection,
     failure,
-    guestFeeType,
     outcome: getOutcome(reasons),
     isOverAllowance: allReasons.includes('guestAllowanceExceeded'),
     pendingAction: pending?.action ?? null,
-    setGuestFeeType,
+    guestControls: {
+      party,
+      guestFeeType,
+      guestAllowance: evaluation.guestAllowance,
+      contract: assessment.contract,
+      isDisabled: pending !== null,
+      onChangeParty: (changes: Partial<Party>) => adjust(() => setParty({ ...party, ...changes })),
+      onChangeGuestFeeType: setGuestFeeType,
+    },
     changeTier: (nextTier: string | null) => adjust(() => setTier(nextTier)),
-    changeParty: (changes: Partial<Party>) => adjust(() => setParty({ ...party, ...changes })),
     admit: () => runWrite('admit', () => record('admitted')),
     refuse: () =>
       runWrite('refuse', () => record('refused'), t('result.refused', { name: customerName })),

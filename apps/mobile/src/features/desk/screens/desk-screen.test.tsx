@@ -1,0 +1,163 @@
+import { screen, waitFor } from 'expo-router/testing-library';
+
+import { buildPartner, buildVoucher } from '@/store/testing';
+import { createFakeDevice } from '@/testing/fake-device';
+import { renderScreen } from '@/testing/render-screen';
+
+import {
+  BUSINESS_PASS,
+  createDeskServer,
+  ECONOMY_PASS,
+  findVerdict,
+  pressControl,
+  scanWithCamera,
+  scanWithWedge,
+} from '../testing/desk-harness';
+import { DeskScreen } from './desk-screen';
+
+function renderDesk(options: Parameters<typeof renderScreen>[1] = {}) {
+  return renderScreen(<DeskScreen />, { server: createDeskServer(), ...options });
+}
+
+test('admits a scanned pass, then shows it in the gauge and the last admissions', async () => {
+  const { server, device } = await renderDesk();
+
+  await scanWithCamera(device, BUSINESS_PASS);
+  await pressControl('Admit customer');
+
+  expect(await screen.findByLabelText('Occupancy 1 of 50')).toBeOnTheScreen();
+  expect(screen.getByText('A7 412 · Business')).toBeOnTheScreen();
+  expect(server.getRequests('POST /visits')).toMatchObject([
+    { body: { verdict: 'admitted', source: 'camera', document: { docNumber: 'K7Q2ZP' } } },
+  ]);
+});
+
+test('ignores the camera’s repeated reads of a pass that is still in view', async () => {
+  const { device } = await renderDesk();
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(0);
+  await scanWithCamera(device, BUSINESS_PASS);
+  await pressControl('Close without a decision');
+
+  await scanWithCamera(device, BUSINESS_PASS);
+  clock.mockRestore();
+
+  expect(screen.queryByText('Isabel Ferreira')).toBeNull();
+});
+
+test('keeps the screen awake', async () => {
+  const { device } = await renderDesk();
+
+  await waitFor(() => expect(device.systemState.isScreenKeptAwake).toBe(true));
+});
+
+test('stops the camera in reader mode', async () => {
+  const { device } = await renderDesk();
+
+  await pressControl('Reader', 'radio');
+
+  expect(device.presentScan(BUSINESS_PASS)).toBe(false);
+});
+
+test('accepts a reader’s scan while camera permission is denied', async () => {
+  const device = createFakeDevice();
+  device.setCameraPermission('blocked');
+  await renderDesk({ device });
+  expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
+
+  await scanWithWedge(BUSINESS_PASS);
+
+  expect(await findVerdict('Admit')).toBeOnTheScreen();
+});
+
+test('opens Manual Entry, prefilled, for a scanned voucher', async () => {
+  await renderDesk({ server: createDeskServer({ vouchers: [buildVoucher({ code: 'HALO42' })] }) });
+
+  await scanWithWedge('halo-42');
+
+  expect(screen).toHavePathname('/manual-entry');
+  expect(screen).toHaveSearchParams(
+    expect.objectContaining({ docType: 'voucher', docNumber: 'HALO42' }),
+  );
+});
+
+test('carries a card scanned during a refusal into "Use card or voucher"', async () => {
+  const partners = [buildPartner({ cardPrefixes: ['6041'] })];
+  await renderDesk({ server: createDeskServer({ partners }) });
+  await scanWithWedge(ECONOMY_PASS);
+  await scanWithWedge('60410007');
+
+  await pressControl('Use card or voucher');
+
+  expect(screen).toHaveSearchParams(
+    expect.objectContaining({ docNumber: '60410007', customerName: 'WEBER/JONAS MR' }),
+  );
+});
+
+describe('keyboard wedge', () => {
+  test.each([
+    ['an AIM prefix', `]L2${BUSINESS_PASS}`],
+    ['inverted case', BUSINESS_PASS.toLowerCase()],
+  ])('reads a pass with %s', async (_, text) => {
+    const { server } = await renderDesk();
+
+    await scanWithWedge(text);
+    await pressControl('Admit customer');
+
+    expect(server.getRequests('POST /visits')).toMatchObject([
+      { body: { source: 'wedge', document: { customerName: 'FERREIRA/ISABEL MRS' } } },
+    ]);
+  });
+
+  test('takes no action on a lone Enter while a result is open', async () => {
+    const { server } = await renderDesk();
+    await scanWithWedge(BUSINESS_PASS);
+
+    await scanWithWedge('');
+
+    expect(await findVerdict('Admit')).toBeOnTheScreen();
+    expect(server.getRequests('POST /visits')).toEqual([]);
+  });
+
+  test('holds a second scan until the first customer is decided', async () => {
+    await renderDesk();
+    await scanWithWedge(BUSINESS_PASS);
+
+    await scanWithWedge(BUSINESS_PASS + ECONOMY_PASS);
+
+    expect(screen.getByText(/Another scan is waiting/)).toBeOnTheScreen();
+    expect(screen.queryByText('Jonas Weber')).toBeNull();
+    await pressControl('Admit customer');
+    expect(await screen.findByText('Jonas Weber')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['the same pass', BUSINESS_PASS],
+    ['unrecognised text', 'https://example.com'],
+  ])('keeps the open result and queues nothing for %s', async (_, text) => {
+    await renderDesk();
+    await scanWithWedge(BUSINESS_PASS);
+
+    await scanWithWedge(text);
+
+    expect(await findVerdict('Admit')).toBeOnTheScreen();
+    expect(screen.queryByText(/waiting/)).toBeNull();
+  });
+
+  test('shows a valid scan that follows an invalid one', async () => {
+    await renderDesk();
+    await scanWithWedge('https://example.com');
+    expect(await findVerdict('Unrecognised document')).toBeOnTheScreen();
+
+    await scanWithWedge(BUSINESS_PASS);
+
+    expect(await findVerdict('Admit')).toBeOnTheScreen();
+  });
+
+  test('discards a swiped payment card', async () => {
+    await renderDesk();
+
+    await scanWithWedge(';4000001234567899=2912101000000?');
+
+    expect(await screen.findByText(/not read by swiping/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,107 @@
+import { screen } from 'expo-router/testing-library';
+
+import { buildContract, buildPartner, buildVoucher, PARTNER_ID } from '@/store/testing';
+import { renderScreen } from '@/testing/render-screen';
+
+import {
+  BUSINESS_PASS,
+  createDeskServer,
+  findVerdict,
+  pressControl,
+  scanWithCamera,
+  scanWithWedge,
+  TODAY,
+  typeText,
+} from '../testing/desk-harness';
+import { ManualEntryScreen } from './manual-entry-screen';
+
+const VOUCHER_QUERY = '?docType=voucher&docNumber=HALO42';
+const VOUCHER_POLICY = {
+  contracts: [buildContract({ docTypes: ['voucher'] })],
+  vouchers: [buildVoucher({ code: 'HALO42' })],
+};
+
+function renderManualEntry(query = '', options?: Parameters<typeof createDeskServer>[0]) {
+  return renderScreen(<ManualEntryScreen />, {
+    server: createDeskServer(options),
+    route: 'manual-entry',
+    url: `/manual-entry${query}`,
+  });
+}
+
+async function typePass() {
+  typeText('Booking reference', 'k7q-2zp');
+  typeText('Customer name', 'Isabel Ferreira');
+  typeText('Flight number', 'a7 0412');
+  await pressControl('Business', 'radio');
+  await pressControl('Check access');
+}
+
+test('admits a typed pass with normalized values and returns to Front Desk', async () => {
+  const { server } = await renderManualEntry();
+
+  await typePass();
+  await pressControl('Admit customer');
+
+  const document = { docNumber: 'K7Q2ZP', carrier: 'A7', flightNo: 'A7412', flightDate: TODAY };
+  expect(server.getRequests('POST /visits')).toMatchObject([
+    { body: { source: 'manual', document } },
+  ]);
+  expect(screen).toHavePathname('/desk');
+});
+
+test('shows an error beside each missing field', async () => {
+  await renderManualEntry();
+
+  await pressControl('Check access');
+
+  expect(await screen.findAllByText('Fill in this field')).toHaveLength(2);
+  expect(screen.getByText('Enter one letter')).toBeOnTheScreen();
+  expect(screen.getByText(/Enter the airline code and number/)).toBeOnTheScreen();
+});
+
+test('keeps the typed values when the result is closed without a decision', async () => {
+  await renderManualEntry();
+  await typePass();
+
+  await pressControl('Close without a decision');
+
+  expect(screen.getByLabelText('Booking reference')).toHaveDisplayValue('k7q-2zp');
+});
+
+test('admits a prefilled voucher without a flight', async () => {
+  await renderManualEntry(VOUCHER_QUERY, VOUCHER_POLICY);
+
+  typeText('Customer name', 'Mei Tanaka');
+  await pressControl('Check access');
+
+  expect(await findVerdict('Admit')).toBeOnTheScreen();
+});
+
+test('completes a voucher with the name and flight of a pass from a reader', async () => {
+  await renderManualEntry(VOUCHER_QUERY, VOUCHER_POLICY);
+
+  await scanWithWedge(BUSINESS_PASS);
+
+  expect(screen.getByLabelText('Voucher code')).toHaveDisplayValue('HALO42');
+  expect(screen.getByLabelText('Customer name')).toHaveDisplayValue('FERREIRA/ISABEL MRS');
+  expect(screen.getByLabelText('Flight number (optional)')).toHaveDisplayValue('A7412');
+});
+
+test('fills in a pass from the camera', async () => {
+  const { device } = await renderManualEntry();
+
+  await pressControl('Scan pass');
+  await scanWithCamera(device, BUSINESS_PASS);
+
+  expect(screen.getByLabelText('Booking reference')).toHaveDisplayValue('K7Q2ZP');
+});
+
+test('keeps only the last four digits of a typed payment card', async () => {
+  const partners = [buildPartner({ kind: 'card' })];
+  await renderManualEntry(`?docType=membership&partnerId=${PARTNER_ID}`, { partners });
+
+  typeText('Last four digits', '4000 0012 3456 7899');
+
+  expect(screen.getByLabelText('Last four digits')).toHaveDisplayValue('7899');
+});

@@ -1,0 +1,208 @@
+import type { Page } from '@playwright/test';
+
+import { admitCustomers, buildBoardingPass, createVisit, expect, PASSWORD, test } from './support';
+import type { TestServer } from './support/test-server';
+
+const SECOND_TRAVELLER = { customerName: 'FERREIRA/RUI MR', seat: '4B', sequenceNumber: '26' };
+
+const getSheet = (page: Page) => page.getByRole('dialog', { name: 'Validation result' });
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+async function expectVerdict(page: Page, verdict: string) {
+  await expect(getSheet(page).getByRole('heading', { name: verdict, exact: true })).toBeVisible();
+}
+
+async function expectOccupancy(page: Page, occupied: number) {
+  await expect(page.getByRole('img', { name: `Occupancy ${occupied} of 50` })).toBeVisible();
+}
+
+async function admitCustomer(page: Page) {
+  await getButton(page, 'Admit customer').click();
+  await expect(getSheet(page)).toBeHidden();
+}
+
+function listVisits(server: TestServer) {
+  return server.queryRows('SELECT * FROM visits ORDER BY check_in_at');
+}
+
+test('acceptance 3: a business-cabin pass is admitted and appears in In Lounge', async ({
+  page,
+  tablet,
+  server,
+}) => {
+  await tablet.signIn('agent');
+  await expectOccupancy(page, 0);
+
+  await tablet.presentScan(buildBoardingPass());
+  await expectVerdict(page, 'Admit');
+  await admitCustomer(page);
+
+  await expectOccupancy(page, 1);
+  await getButton(page, 'See all').click();
+  await expect(page).toHaveURL(/in-lounge/);
+  await expect(page.getByText('Isabel Ferreira').last()).toBeVisible();
+  await expect.poll(() => listVisits(server)).toMatchObject([{ verdict: 'admitted' }]);
+  expect(await server.queryRows("SELECT 1 FROM audit_entries WHERE action = 'admit'")).toHaveLength(
+    1,
+  );
+});
+
+test('acceptance 4: a pass that was admitted is refused as a duplicate', async ({
+  page,
+  tablet,
+}) => {
+  await tablet.signIn('agent');
+  await tablet.presentScan(buildBoardingPass());
+  await admitCustomer(page);
+  await page.clock.fastForward('00:05');
+
+  await tablet.presentScan(buildBoardingPass());
+
+  await expectVerdict(page, 'Refuse');
+  await expect(getSheet(page).getByText('Duplicate')).toBeVisible();
+});
+
+test('acceptance 5: a typed voucher with no use left is refused', async ({
+  page,
+  tablet,
+  server,
+}) => {
+  await tablet.signIn('agent');
+  await getButton(page, 'Enter manually').click();
+  await page.getByRole('radio', { name: 'Voucher' }).click();
+  await page.getByRole('textbox', { name: 'Voucher code' }).fill('halo-used');
+  await page.getByRole('textbox', { name: 'Customer name' }).fill('Mei Tanaka');
+
+  await getButton(page, 'Check access').click();
+
+  await expectVerdict(page, 'Refuse');
+  await expect(page.getByText('Voucher used up')).toBeVisible();
+  await getButton(page, 'Refuse').click();
+  await expect(page).toHaveURL(/desk/);
+  await expect
+    .poll(() => listVisits(server))
+    .toMatchObject([{ verdict: 'refused', source: 'manual', reasons: ['voucherUsedUp'] }]);
+});
+
+test('acceptance 6: two free guests on an allowance of one disable Admit', async ({
+  page,
+  tablet,
+}) => {
+  await tablet.signIn('agent');
+  await tablet.presentScan(buildBoardingPass());
+
+  await getButton(page, 'Increase Free guests').click();
+  await getButton(page, 'Increase Free guests').click();
+
+  await expect(page.getByText('Only 1 free guest is allowed.')).toBeVisible();
+  await expect(getButton(page, 'Admit customer + 2 guests')).toBeDisabled();
+});
+
+test('acceptance 7: a party above capacity needs a supervisor’s override', async ({
+  page,
+  tablet,
+  server,
+}) => {
+  await admitCustomers(server, 49);
+  await tablet.signIn('agent');
+  await expectOccupancy(page, 49);
+  await tablet.presentScan(buildBoardingPass());
+
+  await getButton(page, 'Increase Free guests').click();
+  await expectVerdict(page, 'Lounge full');
+  await getButton(page, 'Ask a supervisor').click();
+  await page.getByRole('radio', { name: 'Flight disruption' }).click();
+  await page.getByLabel('Supervisor e-mail').fill('supervisor@loungeway.example');
+  await page.getByLabel('Supervisor password').fill(PASSWORD);
+  await getButton(page, 'Approve and admit').click();
+
+  await expectOccupancy(page, 51);
+  await expect
+    .poll(async () => (await listVisits(server)).at(-1))
+    .toMatchObject({
+      verdict: 'overridden',
+      override_reason: 'Flight disruption',
+      reasons: ['loungeFull'],
+      agent_id: await server.findId('users', 'Elena Rossi'),
+      supervisor_id: await server.findId('users', 'Marcus Bell'),
+    });
+});
+
+test('two travellers on one booking are both admitted', async ({ page, tablet, server }) => {
+  await tablet.signIn('agent');
+
+  await tablet.presentScan(buildBoardingPass());
+  await admitCustomer(page);
+  await tablet.presentScan(buildBoardingPass(SECOND_TRAVELLER));
+  await admitCustomer(page);
+
+  await expect
+    .poll(() => listVisits(server))
+    .toMatchObject([
+      { seat: '4A', is_flagged: false },
+      { seat: '4B', is_flagged: false },
+    ]);
+});
+
+test('a connecting pass is judged on its leg from this airport', async ({
+  page,
+  tablet,
+  server,
+}) => {
+  const inboundLeg = { fromAirport: 'LIS', toAirport: 'LHR', flightNo: 'M4301', cabin: 'Y' };
+  await tablet.signIn('agent');
+
+  await tablet.presentScan(buildBoardingPass(inboundLeg, {}));
+  await admitCustomer(page);
+
+  await expect.poll(() => listVisits(server)).toMatchObject([{ flight_no: 'A7412', cabin: 'J' }]);
+});
+
+test('a customer who checked out is let back in on the same visit', async ({
+  page,
+  tablet,
+  server,
+}) => {
+  const { id, agentId } = await createVisit(server);
+  const client = await server.signIn('agent');
+  const checkOut = { id: crypto.randomUUID(), agentId, occurredAt: await server.getTime() };
+  await client.post(`/visits/${id}/checkout`, { ...checkOut, capturedOffline: false });
+  await tablet.signIn('agent');
+  await tablet.presentScan(buildBoardingPass());
+
+  await getButton(page, 'Let back in').click();
+
+  await expectOccupancy(page, 1);
+  await expect.poll(() => listVisits(server)).toMatchObject([{ id, state: 'open' }]);
+});
+
+test('a wedge scan presses no button while a result is open, and opens after it', async ({
+  page,
+  tablet,
+  server,
+}) => {
+  await tablet.signIn('supervisor');
+  await expect(page.getByText('Scan a boarding pass, card or voucher')).toBeVisible();
+  await page.keyboard.type(`${buildBoardingPass({ cabin: 'Y' })}\n`);
+  await getButton(page, 'Override').click();
+  await getButton(page, 'Cancel').click();
+  await expect(page.getByTestId('wedge-input')).toBeFocused();
+
+  await page.keyboard.type(`${buildBoardingPass(SECOND_TRAVELLER)}\n`);
+
+  await expect(page.getByText('Another scan is waiting.')).toBeVisible();
+  expect(await listVisits(server)).toEqual([]);
+  await getButton(page, 'Refuse').click();
+  await expect(getSheet(page).getByText('Rui Ferreira')).toBeVisible();
+});
+
+test('a wedge delivers two scans that follow each other at once', async ({ page, tablet }) => {
+  await tablet.signIn('agent');
+  await expect(page.getByText('Scan a boarding pass, card or voucher')).toBeVisible();
+
+  await page.keyboard.type(`${buildBoardingPass()}\n${buildBoardingPass(SECOND_TRAVELLER)}\n`);
+
+  await expect(getSheet(page).getByText('Isabel Ferreira')).toBeVisible();
+  await getButton(page, 'Admit customer').click();
+  await expect(getSheet(page).getByText('Rui Ferreira')).toBeVisible();
+});

@@ -1,0 +1,107 @@
+import type { Page } from '@playwright/test';
+
+import { admitCustomers, buildBoardingPass, createVisit, describeScreen } from '../support';
+import type { Tablet } from '../support/tablet';
+
+const REFUSED_PASS = buildBoardingPass({
+  customerName: 'WEBER/JONAS MR',
+  flightNo: 'A7906',
+  toAirport: 'MUC',
+  cabin: 'Y',
+  seat: '23C',
+});
+
+const findText = (text: string) => (page: Page) => page.getByText(text).first();
+
+/** Returns an action that scans `text` and then presses each named button. */
+function scanAndPress(text: string, ...buttonNames: string[]) {
+  return async ({ page, tablet }: { page: Page; tablet: Tablet }) => {
+    await tablet.presentScan(text);
+    for (const name of buttonNames) await page.getByRole('button', { name, exact: true }).click();
+  };
+}
+
+describeScreen('desk', {
+  url: '/desk',
+  getContent: findText('See all'),
+  states: {
+    empty: { scenario: 'basic', getContent: findText('No admissions yet today') },
+    offline: { act: ({ tablet }) => tablet.goOffline() },
+    reader: { act: ({ page }) => page.getByRole('radio', { name: 'Reader' }).click() },
+    'camera-denied': {
+      scenario: 'basic',
+      arrange: ({ tablet }) => tablet.setCameraPermission('blocked'),
+      getContent: findText('Camera access is off'),
+    },
+    'not-synced': {
+      scenario: 'basic',
+      arrange: ({ server }) => server.setFaults({ refusalStatus: 503, pathPrefix: '/sync' }),
+      getContent: findText('View sync status'),
+    },
+  },
+});
+
+describeScreen('result', {
+  url: '/desk',
+  scenario: 'basic',
+  role: 'agent',
+  getContent: findText('Scan a boarding pass, card or voucher'),
+  states: {
+    admit: {
+      act: scanAndPress(buildBoardingPass(), 'Increase Free guests'),
+      getContent: findText('Stay until'),
+    },
+    guests: {
+      act: scanAndPress(
+        buildBoardingPass(),
+        'Increase Free guests',
+        'Increase Free guests',
+        'Increase Paid guests',
+      ),
+      getContent: findText('Bill partner'),
+    },
+    refuse: { act: scanAndPress(REFUSED_PASS), getContent: findText('Departs too soon') },
+    duplicate: {
+      arrange: async ({ server }) => void (await createVisit(server)),
+      act: scanAndPress(buildBoardingPass()),
+      getContent: findText('Let back in'),
+    },
+    full: {
+      arrange: ({ server }) => admitCustomers(server, 50),
+      act: scanAndPress(buildBoardingPass()),
+      getContent: findText('Lounge full'),
+    },
+    approval: {
+      act: scanAndPress(REFUSED_PASS, 'Ask a supervisor'),
+      getContent: findText('Approve and admit'),
+    },
+    voucher: {
+      act: async ({ page, tablet }) => {
+        await tablet.presentScan('HALOMULTI');
+        await page.getByLabel('Customer name').fill('Maria Wiśniewska-Featherstonehaugh');
+        await page.getByRole('button', { name: 'Check access' }).click();
+      },
+      getContent: findText('Uses left'),
+    },
+    unrecognised: {
+      act: scanAndPress('https://example.com/menu'),
+      getContent: findText('Unrecognised document'),
+    },
+  },
+});
+
+describeScreen('manual-entry', {
+  url: '/manual-entry',
+  scenario: 'basic',
+  getContent: findText('Booking reference'),
+  states: {
+    invalid: {
+      act: ({ page }) => page.getByRole('button', { name: 'Check access' }).click(),
+      getContent: findText('Fill in this field'),
+    },
+    camera: {
+      act: ({ page }) => page.getByRole('button', { name: 'Scan pass' }).click(),
+      getContent: findText('It fills in the name and the flight'),
+    },
+  },
+});
