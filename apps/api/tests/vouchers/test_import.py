@@ -4,7 +4,7 @@ from datetime import date
 import pytest
 
 from loungeway.vouchers.models import Voucher
-from loungeway.vouchers.publication import CHUNK_SIZE, publish_imported_vouchers
+from loungeway.vouchers.publication import CHUNK_SIZE, publish_in_new_session
 
 CONTENT = "code,valid to,uses,note\nHALO-1,2027-12-31,2,\nHALO-2,2027-12-31,0,spent\n"
 
@@ -101,7 +101,7 @@ async def test_publication_completes_an_interrupted_import(
 ):
     await factory.create_voucher(partner, version=None)
 
-    await publish_imported_vouchers(session_factory)
+    await publish_in_new_session(session_factory)
 
     [stored] = await fetch_rows(Voucher)
     assert stored.version > partner.version

@@ -14,16 +14,21 @@ from loungeway.vouchers.models import Voucher
 CHUNK_SIZE = 250
 
 
-async def publish_imported_vouchers(session_factory: async_sessionmaker[AsyncSession]) -> None:
-    """Safe to run in several workers at once, and to rerun after an interruption."""
+async def publish_imported_vouchers(session: AsyncSession) -> None:
+    """Commits each chunk. Safe to run in several workers at once, and after an interruption."""
     has_published = False
+    while await _assign_chunk_version(session):
+        await session.commit()
+        has_published = True
+    if has_published:
+        await publish_event(session, Event(type="policy"))
+        await session.commit()
+
+
+async def publish_in_new_session(session_factory: async_sessionmaker[AsyncSession]) -> None:
+    """For a background task, which runs after the request's session has closed."""
     async with session_factory() as session:
-        while await _assign_chunk_version(session):
-            await session.commit()
-            has_published = True
-        if has_published:
-            await publish_event(session, Event(type="policy"))
-            await session.commit()
+        await publish_imported_vouchers(session)
 
 
 async def _assign_chunk_version(session: AsyncSession) -> bool:

@@ -7,7 +7,7 @@ from loungeway.auth.dependencies import Admin
 from loungeway.core.context import Context, Now, Session
 from loungeway.core.csv_import.schemas import CsvUpload, ImportResult
 from loungeway.vouchers import batches, import_service, service
-from loungeway.vouchers.publication import publish_imported_vouchers
+from loungeway.vouchers.publication import publish_in_new_session
 from loungeway.vouchers.schemas import (
     Voucher,
     VoucherBatch,
@@ -66,7 +66,7 @@ async def import_vouchers(
     background_tasks: BackgroundTasks,
 ) -> ImportResult:
     """Imports every row, or fails with 422 `importRejected` and imports none."""
-    background_tasks.add_task(publish_imported_vouchers, context.session_factory)
+    background_tasks.add_task(publish_in_new_session, context.session_factory)
     return await import_service.import_vouchers(
         session, context.process_pool, actor, partner_id, body, now
     )

@@ -1,15 +1,17 @@
+import { getCurrencyPrecision } from '@/shared/lib/amounts';
+
 type CurrencyFormat = { precision: number; positivePattern: string; negativePattern: string };
 
 /** The patterns are the formatted amounts 1 and -1; the digit marks the amount's position. */
 function createCurrencyFormat(locale: string, currency: string): CurrencyFormat {
-  const options = { style: 'currency', currency } as const;
   const wholeUnits = new Intl.NumberFormat(locale, {
-    ...options,
+    style: 'currency',
+    currency,
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
   });
   return {
-    precision: new Intl.NumberFormat(locale, options).resolvedOptions().maximumFractionDigits ?? 2,
+    precision: getCurrencyPrecision(currency),
     positivePattern: wholeUnits.format(1),
     negativePattern: wholeUnits.format(-1),
   };

@@ -56,6 +56,21 @@ const darkColors: Colors = {
 
 export const palettes: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
 
+/** The swatches offered for a new partner. White text has a contrast of 4.5 or more on each. */
+export const partnerColors = {
+  teal: '#0e7490',
+  blue: '#1d4ed8',
+  navy: '#1e3a8a',
+  violet: '#6d28d9',
+  wine: '#9d174d',
+  red: '#b91c1c',
+  orange: '#c2410c',
+  bronze: '#a16207',
+  olive: '#4d7c0f',
+  green: '#047857',
+  slate: '#334155',
+};
+
 export const backdropColor = 'rgba(6, 12, 23, 0.6)';
 
 export const radii = { mark: 14, input: 22, card: 28, sheet: 32 };

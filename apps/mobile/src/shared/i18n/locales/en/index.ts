@@ -4,6 +4,7 @@ export { billing } from './billing';
 export { common } from './common';
 export { desk } from './desk';
 export { flights } from './flights';
+export { imports } from './imports';
 export { loungeSelect } from './lounge-select';
 export { lounges } from './lounges';
 export { navigation } from './navigation';

@@ -1,1 +1,63 @@
-export const vouchers = {};
+export const vouchers = {
+  phases: {
+    upcoming: 'Not valid yet',
+    expired: 'Expired',
+    used: 'Used up',
+    void: 'Void',
+  },
+  filters: {
+    all: 'All',
+    issued: 'Issued',
+    used: 'Used up',
+    void: 'Void',
+  },
+  list: {
+    title: 'Vouchers',
+    import: 'Import CSV',
+    search: 'Search by code',
+    status: 'Status',
+    count_one: '{{total}} voucher',
+    count_other: '{{total}} vouchers',
+    usesLeft_one: '{{count}} use left',
+    usesLeft_other: '{{count}} uses left',
+    menu: 'Actions for {{code}}',
+    empty: 'No vouchers yet',
+    emptyHint: 'Issue random codes to print, or import the partner’s own from a CSV file.',
+    noMatch: 'No voucher matches',
+    noMatchHint: 'Try part of the code, or another status.',
+    notAccepted:
+      'Desks refuse these vouchers until {{name}} is active and has a contract that accepts vouchers.',
+  },
+  issue: {
+    title: 'Issue vouchers',
+    voucherCount: 'Number of vouchers',
+    useCount: 'Visits per voucher',
+    validFrom: 'Valid from',
+    validTo: 'Valid to',
+    submit: 'Issue',
+    done_one: '{{count}} voucher issued',
+    done_other: '{{count}} vouchers issued',
+    printHint:
+      'Each prints with a QR code for the desk, eight to a page. You can also print them later from the list.',
+    later: 'Later',
+    errors: {
+      count: 'Enter a number from 1 to {{max}}',
+      endsBeforeStart: 'The end can’t be before the start',
+    },
+  },
+  print: {
+    action: 'Print',
+    batch: 'Print whole batch',
+    title: 'Lounge voucher',
+    uses_one: 'Valid for {{count}} visit',
+    uses_other: 'Valid for {{count}} visits',
+    instruction: 'Show this code at the front desk.',
+    failed: 'The vouchers could not be printed. Try again.',
+  },
+  void: {
+    action: 'Void',
+    question: 'Void {{code}}?',
+    effect: 'Every desk will refuse this voucher. This can’t be undone.',
+    done: '{{code}} is void',
+  },
+};

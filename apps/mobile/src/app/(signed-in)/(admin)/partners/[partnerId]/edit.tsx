@@ -1,0 +1,1 @@
+export { EditPartnerScreen as default } from '@/features/partners/screens/partner-form-screens';

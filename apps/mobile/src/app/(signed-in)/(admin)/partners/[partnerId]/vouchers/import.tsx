@@ -1,0 +1,1 @@
+export { VoucherImportScreen as default } from '@/features/vouchers/screens/voucher-import-screen';

@@ -1,0 +1,1 @@
+export { NewPartnerScreen as default } from '@/features/partners/screens/partner-form-screens';

@@ -1,0 +1,1 @@
+export { FlightImportScreen as default } from '@/features/imports/screens/flight-import-screen';

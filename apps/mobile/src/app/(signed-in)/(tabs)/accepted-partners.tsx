@@ -1,0 +1,1 @@
+export { AcceptedPartnersScreen as default } from '@/features/partners/screens/accepted-partners-screen';

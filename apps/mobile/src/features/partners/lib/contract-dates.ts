@@ -1,0 +1,72 @@
+import { add } from 'date-fns/add';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+import { countDaysBetween } from '@/domain/local-time';
+import type { Contract } from '@/shared/api';
+
+const EXPIRY_WARNING_DAY_COUNT = 30;
+
+type DatedContract = Pick<Contract, 'status' | 'validFrom' | 'validTo'>;
+export type ContractPhase = 'active' | 'upcoming' | 'draft' | 'expired';
+
+export function shiftDay(day: string, duration: { years?: number; days?: number }): string {
+  return lightFormat(add(parseISO(day), duration), 'yyyy-MM-dd');
+}
+
+export function getOneYearTerm(validFrom: string) {
+  return { validFrom, validTo: shiftDay(validFrom, { years: 1, days: -1 }) };
+}
+
+/** A renewal starts the day after the contract ends, or today if that day has passed. */
+export function getRenewalTerm(contract: DatedContract, today: string) {
+  const nextDay = shiftDay(contract.validTo, { days: 1 });
+  return getOneYearTerm(nextDay > today ? nextDay : today);
+}
+
+/** The stored status stays `active` outside the validity dates; the phase accounts for them. */
+export function getContractPhase(contract: DatedContract, today: string): ContractPhase {
+  if (contract.status !== 'active') return contract.status;
+  if (contract.validTo < today) return 'expired';
+  return contract.validFrom > today ? 'upcoming' : 'active';
+}
+
+export function listActiveContracts<Item extends DatedContract>(
+  contracts: readonly Item[],
+  today: string,
+): Item[] {
+  return contracts.filter((contract) => getContractPhase(contract, today) === 'active');
+}
+
+function isSuccessor(candidate: Contract, contract: Contract): boolean {
+  return (
+    candidate.status === 'active' &&
+    countDaysBetween(contract.validTo, candidate.validFrom) === 1 &&
+    contract.loungeIds.every((loungeId) => candidate.loungeIds.includes(loungeId)) &&
+    contract.docTypes.every((docType) => candidate.docTypes.includes(docType))
+  );
+}
+
+/** The days left of an active contract that ends soon without a successor; otherwise null. */
+export function getExpiryWarning(
+  contract: Contract,
+  partnerContracts: readonly Contract[],
+  today: string,
+): number | null {
+  const dayCount = countDaysBetween(today, contract.validTo);
+  const needsRenewal =
+    getContractPhase(contract, today) === 'active' &&
+    dayCount <= EXPIRY_WARNING_DAY_COUNT &&
+    !partnerContracts.some((candidate) => isSuccessor(candidate, contract));
+  return needsRenewal ? dayCount : null;
+}
+
+export function getEarliestExpiryWarning(
+  contracts: readonly Contract[],
+  today: string,
+): number | null {
+  const dayCounts = contracts.flatMap(
+    (contract) => getExpiryWarning(contract, contracts, today) ?? [],
+  );
+  return dayCounts.length > 0 ? Math.min(...dayCounts) : null;
+}
