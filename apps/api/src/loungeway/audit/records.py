@@ -4,7 +4,18 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, cast, null, select, union_all
+from sqlalchemy import (
+    ARRAY,
+    CompoundSelect,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    null,
+    select,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.billing.models import BillingPeriod
@@ -26,7 +37,7 @@ class NamedRecord:
 ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
 NO_CURRENCY = cast(null(), Text)
 
-SELECT_NAMED_RECORDS = union_all(
+SELECT_NAMED_RECORDS: CompoundSelect[UUID, str, str | None] = union_all(
     select(User.id, User.name, NO_CURRENCY).where(User.id == ANY_ID),
     select(Lounge.id, Lounge.name, NO_CURRENCY).where(Lounge.id == ANY_ID),
     select(Partner.id, Partner.name, NO_CURRENCY).where(Partner.id == ANY_ID),

@@ -24,6 +24,8 @@ from loungeway.users.models import User
 from loungeway.visits.models import Visit
 
 MAX_EXPORT_ROWS = 20_000
+# Other requests are served between batches.
+BATCH_SIZE = 500
 
 COLUMNS = {
     "Check-in": Visit.check_in_at,
@@ -71,7 +73,10 @@ async def export_visits(
     ids = await find_visit_ids(session, actor, filters, cursor=None, limit=MAX_EXPORT_ROWS + 1)
     if len(ids) > MAX_EXPORT_ROWS:
         raise ExportTooLargeError(f"The filters match more than {MAX_EXPORT_ROWS} visits")
-    rows = await load_visit_rows(session, SELECT_EXPORT_ROWS, ids)
+    rows: list[Sequence[CsvCell]] = []
+    for start in range(0, len(ids), BATCH_SIZE):
+        batch = await load_visit_rows(session, SELECT_EXPORT_ROWS, ids[start : start + BATCH_SIZE])
+        rows.extend(map(format_row, batch))
     await record_audit_entry(
         session,
         AuditEntity.SEARCH,
@@ -81,7 +86,7 @@ async def export_visits(
         at=now,
         after=filters.model_dump() | {"rowCount": len(rows)},
     )
-    return await asyncio.to_thread(encode_csv, list(COLUMNS), map(format_row, rows))
+    return await asyncio.to_thread(encode_csv, list(COLUMNS), rows)
 
 
 def format_row(row: Row[*tuple[Any, ...]]) -> Sequence[CsvCell]:

@@ -12,17 +12,15 @@ from sqlalchemy import (
     Select,
     Uuid,
     any_,
-    case,
-    false,
     literal,
     select,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.auth.actor import Actor
-from loungeway.core.days import get_day_end, get_day_start
 from loungeway.core.paging import Keyset
 from loungeway.core.queries import force_custom_plans
+from loungeway.search.filters import build_filter_conditions
 from loungeway.search.schemas import SearchFilters
 from loungeway.search.text_matcher import load_text_matcher
 from loungeway.visits.models import Visit
@@ -76,30 +74,6 @@ async def select_newest_ids(
         .limit(limit)
     )
     return ids.all()
-
-
-def build_filter_conditions(actor: Actor, filters: SearchFilters) -> list[ColumnElement[bool]]:
-    lounges = (
-        [actor.require_desk_access(filters.lounge_id)] if filters.lounge_id else actor.desk_lounges
-    )
-    if not lounges:
-        return [false()]
-
-    conditions: list[ColumnElement[bool]] = [Visit.lounge_id.in_(lounge.id for lounge in lounges)]
-    # A day bound is stated twice: as the widest one, which an index can use, and per lounge.
-    if filters.from_day:
-        starts = {lounge.id: get_day_start(filters.from_day, lounge.timezone) for lounge in lounges}
-        conditions.append(Visit.check_in_at >= min(starts.values()))
-        conditions.append(Visit.check_in_at >= case(starts, value=Visit.lounge_id))
-    if filters.to_day:
-        ends = {lounge.id: get_day_end(filters.to_day, lounge.timezone) for lounge in lounges}
-        conditions.append(Visit.check_in_at < max(ends.values()))
-        conditions.append(Visit.check_in_at < case(ends, value=Visit.lounge_id))
-    if filters.verdict:
-        conditions.append(Visit.verdict == filters.verdict)
-    if filters.agent_id:
-        conditions.append(Visit.agent_id == filters.agent_id)
-    return conditions
 
 
 async def load_visit_rows(

@@ -68,7 +68,7 @@ async def sum_desk_fees(
 ) -> defaultdict[UUID, list[DeskFeeTotal]]:
     """Return the guest fees paid at the desk, by agent id, with one total per currency."""
     rows = await session.execute(
-        select(Visit.agent_id, Visit.currency, func.sum(Visit.guests_paid * Visit.guest_fee))
+        select(Visit.agent_id, Visit.currency, func.sum(Visit.guest_fee * Visit.guests_paid))
         .where(in_day, IS_ADMISSION, Visit.guest_fee_type == GuestFeeType.PAID_AT_DESK)
         .group_by(Visit.agent_id, Visit.currency)
         .order_by(Visit.currency)

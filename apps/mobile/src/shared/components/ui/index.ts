@@ -16,6 +16,7 @@ export { Avatar, Logo, PartnerMark } from './marks';
 export { Menu, type MenuItem } from './menu';
 export type { Option } from './option';
 export { PagedList } from './paged-list';
+export { PeriodSwitcher } from './period-switcher';
 export { QueryState } from './query-state';
 export { DetailRow, LabelWithHint, ListRow } from './rows';
 export { Screen } from './screen';

@@ -1,1 +1,69 @@
-export const search = {};
+export const search = {
+  title: 'Search',
+  fieldPlaceholder: 'Name, document, flight or partner',
+  filters: {
+    lounge: 'Lounge',
+    verdict: 'Verdict',
+    agent: 'Agent',
+  },
+  empty: {
+    title: 'No visits yet',
+    message: 'Every admission and refusal at the desk appears here.',
+  },
+  noMatches: {
+    title: 'No visits found',
+    message: 'Check the spelling, or try a surname, booking reference or flight number.',
+    withFilters: 'Nothing matches with these filters.',
+  },
+  placeholder: {
+    title: 'Choose a visit',
+    message: 'See its document, verdict and audit trail.',
+  },
+  export: {
+    action: 'Export CSV',
+    tooLarge: 'That is too many visits for one file. Choose a shorter date range.',
+  },
+  badges: {
+    void: 'Void',
+    flagged: 'In review',
+    inLounge: 'In lounge',
+    offline: 'Recorded offline',
+  },
+  visit: {
+    title: 'Visit',
+    notAssigned:
+      'This visit is at a lounge that you are not assigned to. An administrator can add it to your account under Users.',
+    document: 'Document',
+    route: 'Route',
+    frequentFlyer: 'Frequent flyer',
+    admission: 'Admission',
+    overrideReason: 'Reason for the override',
+    guests: 'Guests',
+    freeGuests_one: '{{count}} free',
+    freeGuests_other: '{{count}} free',
+    paidGuests_one: '{{count}} paid',
+    paidGuests_other: '{{count}} paid',
+    billing: 'Billing',
+    notBilled: 'Not billed',
+    lateMonth: '{{month}}, arrived late',
+    auditTrail: 'Audit trail',
+    refusedBecause: 'Why it was refused',
+    overrideOf: 'Admitted despite: {{reasons}}',
+    refusedByAgent: 'The customer was eligible, and the agent decided to refuse.',
+    flaggedTitle: 'Awaiting review, and not billed until then',
+    voidTitle: 'Void: this visit is not counted or billed',
+    lockedTitle: 'Locked: {{month}} is closed',
+    lockedMessage:
+      'Statement {{statementNumber}} was issued on {{day}}, so this visit can no longer be corrected or voided.',
+    correct: 'Correct',
+    void: 'Void visit',
+    adjust: 'Add credit or debit',
+  },
+  correction: {
+    title: 'Correct visit',
+    submit: 'Save correction',
+    done: 'Visit corrected',
+    unchanged: 'Change the name, guests or contract first.',
+    overAllowance: 'The contract allows fewer free guests.',
+  },
+};

@@ -1,3 +1,43 @@
 import type { traffic as english } from '../en/traffic';
 
-export const traffic: typeof english = {};
+export const traffic: typeof english = {
+  title: 'Afluencia',
+  day: { previous: 'Día anterior', next: 'Día siguiente', choose: '{{day}}, elegir un día' },
+  admissions: 'Admisiones',
+  peakOccupancy: 'Ocupación máxima',
+  guests: 'Invitados',
+  refused: 'Rechazos',
+  comparison: {
+    wholeDay: '{{change}} frente al {{weekday}} anterior',
+    soFar: '{{change}} frente al {{weekday}} a esta hora',
+  },
+  byHour: 'Por hora',
+  capacity: 'Aforo {{capacity}}',
+  hour: {
+    admitted_one: '{{count}} admisión',
+    admitted_other: '{{count}} admisiones',
+    peak: 'máx. {{count}}',
+    guests_one: '{{count}} invitado',
+    guests_other: '{{count}} invitados',
+    refused_one: '{{count}} rechazo',
+    refused_other: '{{count}} rechazos',
+    upcoming: 'aún por llegar',
+    previous: 'Hora anterior',
+    next: 'Hora siguiente',
+  },
+  byPartner: 'Por socio',
+  noPartner: 'Sin socio',
+  refusalsByReason: 'Rechazos por motivo',
+  noReason: 'Decisión del agente',
+  byAgent: 'Por agente',
+  overrides: 'Excepciones',
+  manualEntries: 'Entradas manuales',
+  deskFees: 'Pagado en recepción',
+  noFees: '–',
+  empty: {
+    today: 'Aún no hay visitas hoy',
+    pastDay: 'No hubo visitas este día',
+    message: 'El gráfico se completa a medida que se admite a los clientes.',
+    action: 'Ver el día anterior',
+  },
+};

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import type { AuditEntry } from '@/shared/api';
+import { Badge, DayAndTime, IconTile, ListRow } from '@/shared/components/ui';
+import { joinDetails } from '@/shared/lib/join-details';
+
+import { useEntryWording } from '../lib/use-entry-wording';
+
+type AuditEntryRowProps = { entry: AuditEntry; isSelected: boolean; onPress: () => void };
+
+export function AuditEntryRow({ entry, ...rowProps }: AuditEntryRowProps) {
+  const { t } = useTranslation('audit');
+  const { appearance, title, subject, author } = useEntryWording(entry);
+  return (
+    <ListRow
+      title={title}
+      subtitle={subject ? joinDetails(subject, t('byAuthor', { author })) : author}
+      leading={<IconTile {...appearance} />}
+      trailing={
+        <>
+          {entry.void && <Badge label={t('void.badge')} />}
+          <DayAndTime instant={entry.at} />
+        </>
+      }
+      {...rowProps}
+    />
+  );
+}

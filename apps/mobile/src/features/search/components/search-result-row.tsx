@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatCustomerName } from '@/domain/names';
+import { formatFlightNumber } from '@/domain/normalization';
+import type { SearchResult } from '@/shared/api';
+import { Badge, DayAndTime, ListRow, PartnerMark } from '@/shared/components/ui';
+import { joinDetails } from '@/shared/lib/join-details';
+
+import { useDocumentNumber } from '../lib/use-document-number';
+import { VerdictBadge } from './verdict-badge';
+
+/** Only exceptions get a badge, so that they stand out in a list of ordinary admissions. */
+function ExceptionBadge({ result }: { result: SearchResult }) {
+  const { t } = useTranslation('search');
+  if (result.isVoid) return <Badge label={t('badges.void')} />;
+  if (result.flagged) return <Badge tone="warning" label={t('badges.flagged')} />;
+  return result.verdict === 'admitted' ? null : <VerdictBadge verdict={result.verdict} />;
+}
+
+type SearchResultRowProps = {
+  result: SearchResult;
+  showsLounge: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+export function SearchResultRow({ result, showsLounge, ...rowProps }: SearchResultRowProps) {
+  const name = formatCustomerName(result.customerName);
+  const documentNumber = useDocumentNumber(result, result.partner);
+  return (
+    <ListRow
+      title={result.guestCount > 0 ? `${name} +${result.guestCount}` : name}
+      subtitle={joinDetails(
+        result.flightNo && formatFlightNumber(result.flightNo),
+        documentNumber,
+        showsLounge ? result.loungeName : null,
+      )}
+      leading={<PartnerMark partner={result.partner} />}
+      trailing={
+        <>
+          <ExceptionBadge result={result} />
+          <DayAndTime instant={result.checkInAt} timeZone={result.timezone} />
+        </>
+      }
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+
+import { getLocalDate } from '@/domain/local-time';
+import { useGetTrafficQuery } from '@/shared/api';
+import { usePullToRefresh, useRefetchOnReturn } from '@/shared/lib/use-refresh';
+import { useLounge, useNow } from '@/store';
+
+const POLLING_INTERVAL_MS = 60_000;
+
+export function useTraffic() {
+  const lounge = useLounge();
+  const today = getLocalDate(useNow().getTime(), lounge.timezone);
+  // Null follows the current day across midnight.
+  const [pastDay, setPastDay] = useState<string | null>(null);
+  const day = pastDay ?? today;
+  const isFocused = useIsFocused();
+  const query = useGetTrafficQuery(
+    { loungeId: lounge.id, day },
+    { pollingInterval: isFocused && day === today ? POLLING_INTERVAL_MS : 0 },
+  );
+  useRefetchOnReturn(query.refetch);
+
+  return {
+    lounge,
+    day,
+    today,
+    query,
+    refreshProps: usePullToRefresh(query.refetch),
+    selectDay: (nextDay: string) => setPastDay(nextDay < today ? nextDay : null),
+  };
+}

@@ -1,0 +1,3 @@
+export { ActiveFilters, hasFilters } from './active-filters';
+export { FilterButton } from './filter-button';
+export type { DayRange, FilterChoice, FilterProps } from './types';
