@@ -45,6 +45,7 @@ async def set_password(
     kept_session_id: UUID | None = None,
 ) -> None:
     """Store `password`, and end the user's other sessions and any outstanding code."""
+    before = {"name": user.name, "hasPassword": user.password_hash is not None}
     user.password_hash = await hash_password(password)
     await session.execute(delete(Invitation).where(Invitation.user_id == user.id))
     await end_user_sessions(session, user.id, kept_session_id)
@@ -55,7 +56,8 @@ async def set_password(
         AuditAction.UPDATE,
         user_id=user.id,
         at=now,
-        after={"name": user.name, "email": user.email},
+        before=before,
+        after=before | {"hasPassword": True},
     )
 
 

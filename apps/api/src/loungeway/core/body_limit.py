@@ -16,7 +16,7 @@ class BodyLimitMiddleware:
         if scope["type"] != "http":
             return await self.app(scope, receive, send)
 
-        is_import = scope["path"].endswith(("/import", "/import-preview"))
+        is_import = "import" in scope["path"].split("/")
         max_bytes = MAX_IMPORT_BODY_BYTES if is_import else MAX_BODY_BYTES
         received_bytes = 0
 
