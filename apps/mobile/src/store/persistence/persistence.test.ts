@@ -15,12 +15,8 @@ import {
   createFakeServer,
   LOUNGE_ID,
 } from '../testing';
-import {
-  advanceTime,
-  buildDraft,
-  installStoreHarness,
-  setUpTablet,
-} from '../testing/store-harness';
+import { advanceTime, installStoreHarness, setUpTablet } from '../testing/store-harness';
+import { buildDraft } from '../testing/visit-draft';
 import { selectVisits } from '../visits/visit-selectors';
 import { serializeEnvelope } from './envelope';
 import { getCacheKeys, STATE_VERSION } from './state-entries';

@@ -2,12 +2,12 @@ import { selectSyncStatus } from '../sync/sync-selectors';
 import { errorResponse, NO_RESPONSE } from '../testing';
 import {
   advanceTime,
-  buildDraft,
   createDeferred,
   installStoreHarness,
   RETRY_WAIT_MS,
   setUpTablet,
 } from '../testing/store-harness';
+import { buildDraft } from '../testing/visit-draft';
 import { selectVisits } from '../visits/visit-selectors';
 import { confirmWrite, discardWrite, recordVisit } from './desk-writes';
 import { selectUnconfirmedWrites } from './queue-selectors';

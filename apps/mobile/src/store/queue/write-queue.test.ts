@@ -13,11 +13,11 @@ import {
 import type { FakeServer } from '../testing';
 import {
   advanceTime,
-  buildDraft,
   installStoreHarness,
   RETRY_WAIT_MS,
   setUpTablet,
 } from '../testing/store-harness';
+import { buildDraft } from '../testing/visit-draft';
 import { selectVisits } from '../visits/visit-selectors';
 import { confirmWrite, recordVisit } from './desk-writes';
 import { selectRejectedWrites } from './queue-selectors';

@@ -5,9 +5,10 @@ import { errorResponse } from './fake-transport';
 import type { FakeRequest, RouteHandler } from './fake-transport';
 
 /** Desk writes that are idempotent by id. They apply no admission rules. */
-export function createDeskRoutes(data: { visits: Visit[] }): Record<string, RouteHandler> {
-  const visitIdsByWriteId = new Map<string, string>();
-
+export function createDeskRoutes(
+  data: { visits: Visit[] },
+  visitIdsByWriteId: Map<string, string>,
+): Record<string, RouteHandler> {
   function getVisit(visitId: string | undefined, errorCode = 'visitNotFound'): Visit {
     const visit = data.visits.find(({ id }) => id === visitId);
     if (!visit) throw errorResponse(404, errorCode);

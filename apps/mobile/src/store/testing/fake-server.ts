@@ -75,7 +75,6 @@ function createDefaultRoutes(data: FakeServerData): Record<string, RouteHandler>
       visits: data.visits.filter(({ loungeId }) => loungeId === params.loungeId),
     }),
     'GET /lounges/:loungeId/review/count': () => ({ count: data.reviewCount }),
-    ...createDeskRoutes(data),
   };
 }
 
@@ -98,7 +97,11 @@ export function createFakeServer({
     ...overrides,
   };
   const transport = createFakeTransport(() => Date.now() + data.clockOffsetMs);
-  const defaultRoutes = createDefaultRoutes(data);
+  const visitIdsByWriteId = new Map<string, string>();
+  const defaultRoutes = {
+    ...createDefaultRoutes(data),
+    ...createDeskRoutes(data, visitIdsByWriteId),
+  };
   Object.entries(defaultRoutes).forEach(([route, handler]) => transport.on(route, handler));
 
   const subscribedSockets = new Set<SocketHandlers>();
@@ -126,6 +129,7 @@ export function createFakeServer({
     ...transport,
     data,
     defaultRoutes,
+    visitIdsByWriteId,
     subscriptions,
     createSocket,
     closeSockets,

@@ -1,8 +1,4 @@
-import { getLocalDate } from '@/domain/local-time';
-
 import { QUEUE_KEY_PREFIX } from '../queue/queue-storage';
-import type { VisitDraft } from '../queue/expected-visit';
-import { buildContract, buildLounge, PARTNER_ID } from './builders';
 import { createFakeServer } from './fake-server';
 import { createTestDependencies } from './test-dependencies';
 import { startTestTablet } from './test-tablet';
@@ -48,35 +44,4 @@ export function createDeferred<Value>() {
     resolve = resolvePromise;
   });
   return { promise, resolve };
-}
-
-/** The admission of a business-class passenger. */
-export function buildDraft(
-  document: Partial<VisitDraft['document']> = {},
-  overrides: Partial<VisitDraft> = {},
-): VisitDraft {
-  return {
-    document: {
-      docType: 'boardingPass',
-      docNumber: 'K7Q2ZP',
-      customerName: 'FERREIRA/ISABEL MRS',
-      carrier: 'A7',
-      flightNo: 'A7412',
-      flightDate: getLocalDate(Date.now(), buildLounge().timezone),
-      cabin: 'J',
-      ...document,
-    },
-    source: 'camera',
-    verdict: 'admitted',
-    reasons: [],
-    guestsFree: 0,
-    guestsPaid: 0,
-    evaluation: {
-      contract: buildContract(),
-      partnerId: PARTNER_ID,
-      guestAllowance: 1,
-      stayUntil: Date.now() + 3 * 3_600_000,
-    },
-    ...overrides,
-  };
 }

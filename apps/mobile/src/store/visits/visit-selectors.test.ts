@@ -13,12 +13,8 @@ import {
   getInstantFromNow,
   NO_RESPONSE,
 } from '../testing';
-import {
-  advanceTime,
-  buildDraft,
-  installStoreHarness,
-  setUpTablet,
-} from '../testing/store-harness';
+import { advanceTime, installStoreHarness, setUpTablet } from '../testing/store-harness';
+import { buildDraft } from '../testing/visit-draft';
 import type { TestTablet } from '../testing/test-tablet';
 import { selectOccupancy } from './visit-selectors';
 

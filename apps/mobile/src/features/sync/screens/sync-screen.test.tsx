@@ -1,0 +1,106 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen as routerScreen } from 'expo-router/testing-library';
+
+import type { Role } from '@/shared/api';
+import { Button } from '@/shared/components/ui';
+import { recordVisit, useAppDispatch } from '@/store';
+import { createFakeServer, errorResponse } from '@/store/testing';
+import { buildDraft } from '@/store/testing/visit-draft';
+import { renderScreen } from '@/testing/render-screen';
+
+import { SyncIndicator } from '../components/sync-indicator';
+import { SyncScreen } from './sync-screen';
+
+function SyncScreenWithDesk() {
+  const dispatch = useAppDispatch();
+  return (
+    <>
+      <SyncIndicator />
+      <Button label="Admit" onPress={() => void dispatch(recordVisit(buildDraft()))} />
+      <SyncScreen />
+    </>
+  );
+}
+
+async function admitOffline(role: Role = 'agent') {
+  const setup = await renderScreen(<SyncScreenWithDesk />, { server: createFakeServer({ role }) });
+  act(() => setup.device.setOnline(false));
+  fireEvent.press(await screen.findByRole('button', { name: 'Admit' }));
+  await screen.findByText('Isabel Ferreira');
+  return setup;
+}
+
+async function rejectAdmission(role?: Role) {
+  const { device, server } = await admitOffline(role);
+  const stopRejecting = server.on('POST /visits', errorResponse(423, 'periodClosed'));
+  act(() => device.setOnline(true));
+  await screen.findByText('Needs attention');
+  return { server, stopRejecting };
+}
+
+it('lists a write made offline, and counts it in the indicator', async () => {
+  await admitOffline();
+
+  expect(screen.getByText(/^Admission · A7 412/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Sync: Offline · 1 pending' })).toBeOnTheScreen();
+});
+
+it('is up to date once the connection is back', async () => {
+  const { device } = await admitOffline();
+
+  act(() => device.setOnline(true));
+
+  expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing waiting')).toBeOnTheScreen();
+});
+
+it('opens from the indicator', async () => {
+  await renderScreen(<SyncIndicator />);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Sync: Synced' }));
+
+  await waitFor(() => expect(routerScreen).toHavePathname('/sync'));
+});
+
+it('reports a write that the device could not save', async () => {
+  const { dependencies } = await renderScreen(<SyncScreenWithDesk />);
+  jest.spyOn(dependencies.storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Admit' }));
+
+  expect(await screen.findByText('This device can’t save')).toBeOnTheScreen();
+});
+
+describe('a rejected write', () => {
+  it('is explained in plain words', async () => {
+    await rejectAdmission();
+
+    expect(screen.getByText('The billing month of this visit is closed.')).toBeOnTheScreen();
+  });
+
+  it('is sent again by Retry', async () => {
+    const { server, stopRejecting } = await rejectAdmission();
+    stopRejecting();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    await screen.findByText('Up to date');
+    expect(server.data.visits).toHaveLength(1);
+  });
+
+  it('cannot be discarded by an agent', async () => {
+    await rejectAdmission('agent');
+
+    expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  });
+
+  it('is discarded by a supervisor after a confirmation', async () => {
+    await rejectAdmission('supervisor');
+    fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+    await screen.findByText(/will never be recorded or billed/);
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1)!);
+
+    expect(await screen.findByText('Nothing waiting')).toBeOnTheScreen();
+  });
+});

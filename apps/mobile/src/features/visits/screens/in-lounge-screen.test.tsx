@@ -1,0 +1,176 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import {
+  buildFlight,
+  buildLounge,
+  buildVisit,
+  createFakeServer,
+  errorResponse,
+  getInstantFromNow,
+} from '@/store/testing';
+import { renderScreen } from '@/testing/render-screen';
+
+import { InLoungeScreen } from './in-lounge-screen';
+
+const ISABEL = buildVisit();
+const TOMAS = buildVisit({
+  customerName: 'Tomás Vega',
+  flightNo: 'S9204',
+  checkInAt: getInstantFromNow(-60),
+});
+
+function renderInLounge(data: Parameters<typeof createFakeServer>[0] = {}) {
+  const server = createFakeServer({ visits: [ISABEL, TOMAS], ...data });
+  return renderScreen(<InLoungeScreen />, { server });
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function chooseAction(customerName: string, action: string) {
+  fireEvent.press(await screen.findByText(customerName));
+  await pressButton(action);
+}
+
+it('lists open visits with their guests, and the occupancy', async () => {
+  const closedVisit = buildVisit({ customerName: 'Mei Tanaka', state: 'closed' });
+  await renderInLounge({ visits: [{ ...ISABEL, guestsFree: 1 }, closedVisit] });
+
+  expect(await screen.findByText('Isabel Ferreira +1')).toBeOnTheScreen();
+  expect(screen.getByText('2 of 50')).toBeOnTheScreen();
+  expect(screen.queryByText('Mei Tanaka')).toBeNull();
+});
+
+it('says so when the lounge is empty', async () => {
+  await renderInLounge({ visits: [] });
+
+  expect(await screen.findByText('The lounge is empty')).toBeOnTheScreen();
+});
+
+it.each(['tomas', 'vega tom', 's9 0204'])(
+  'finds a customer with the filter "%s"',
+  async (filter) => {
+    await renderInLounge();
+
+    fireEvent.changeText(await screen.findByLabelText('Name or flight'), filter);
+
+    expect(screen.getByText('Tomás Vega')).toBeOnTheScreen();
+    expect(screen.queryByText('Isabel Ferreira')).toBeNull();
+  },
+);
+
+describe('checking out', () => {
+  it('works by swiping the row', async () => {
+    const { server } = await renderInLounge({ visits: [ISABEL] });
+    await screen.findByText('Isabel Ferreira');
+
+    fireEvent(screen.UNSAFE_getByType(ReanimatedSwipeable), 'swipeableOpen');
+
+    await waitFor(() => expect(server.data.visits).toMatchObject([{ state: 'closed' }]));
+  });
+
+  it('is reversed by Undo', async () => {
+    const { server } = await renderInLounge({ visits: [ISABEL] });
+    await chooseAction('Isabel Ferreira', 'Check out');
+    await screen.findByText('The lounge is empty');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText('Isabel Ferreira')).toBeOnTheScreen();
+    expect(server.data.visits).toMatchObject([{ state: 'open', revision: 3 }]);
+  });
+
+  it('explains an Undo that the server rejects', async () => {
+    const { server } = await renderInLounge();
+    server.on(
+      'POST /visits/:id/reopen',
+      errorResponse(409, 'admissionRejected', { reasons: ['loungeFull'] }),
+    );
+    await chooseAction('Isabel Ferreira', 'Check out');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText(/The lounge is full now/)).toBeOnTheScreen();
+  });
+
+  it('of all departed takes only flights that left over 15 minutes ago', async () => {
+    const flights = [
+      buildFlight({ status: 'departed', sched: getInstantFromNow(-5) }),
+      buildFlight({ flightNo: 'S9204', status: 'departed', sched: getInstantFromNow(-20) }),
+    ];
+    const { server } = await renderInLounge({ flights });
+
+    await pressButton('Check out all departed (1)');
+
+    await waitFor(() =>
+      expect(server.data.visits).toMatchObject([{ state: 'open' }, { state: 'closed' }]),
+    );
+  });
+});
+
+describe('adding a guest', () => {
+  it('adds a free guest while the allowance lasts', async () => {
+    const { server } = await renderInLounge();
+    await chooseAction('Isabel Ferreira', 'Add a guest');
+
+    await pressButton('Add 1 guest');
+
+    expect(await screen.findByText('Isabel Ferreira +1')).toBeOnTheScreen();
+    expect(server.data.visits[0]).toMatchObject({ guestsFree: 1, guestsPaid: 0 });
+  });
+
+  it('adds a paid guest once the allowance is used', async () => {
+    const { server } = await renderInLounge({ visits: [{ ...ISABEL, guestsFree: 1 }] });
+    await chooseAction('Isabel Ferreira +1', 'Add a guest');
+
+    await pressButton('Add 1 guest');
+
+    await screen.findByText('Isabel Ferreira +2');
+    expect(server.data.visits[0]).toMatchObject({ guestsPaid: 1, guestFeeType: 'billedToPartner' });
+  });
+
+  it('is disabled above the allowance', async () => {
+    await renderInLounge();
+    await chooseAction('Isabel Ferreira', 'Add a guest');
+
+    await pressButton('Increase Free guests');
+
+    expect(screen.getByRole('button', { name: 'Add 2 guests' })).toBeDisabled();
+  });
+
+  it('shows as pending while offline', async () => {
+    const { device } = await renderInLounge();
+    act(() => device.setOnline(false));
+    await chooseAction('Isabel Ferreira', 'Add a guest');
+
+    await pressButton('Add 1 guest');
+
+    expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  });
+
+  it('needs a supervisor in a full lounge', async () => {
+    await renderInLounge({ lounges: [buildLounge({ capacity: 2 })] });
+
+    await chooseAction('Isabel Ferreira', 'Add a guest');
+
+    expect(screen.getByText('Lounge full')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Ask a supervisor' })).toBeOnTheScreen();
+  });
+
+  it("sends a supervisor's reason for exceeding the capacity", async () => {
+    const { server } = await renderInLounge({
+      role: 'supervisor',
+      lounges: [buildLounge({ capacity: 2 })],
+    });
+    await chooseAction('Isabel Ferreira', 'Add a guest');
+    await pressButton('Override');
+
+    fireEvent.press(await screen.findByText('Goodwill'));
+    await pressButton('Override and admit');
+
+    await screen.findByText('Isabel Ferreira +1');
+    expect(server.getRequests('POST /visits/:id/guests')[0]?.body.overrideReason).toBe('Goodwill');
+  });
+});
