@@ -60,6 +60,7 @@ async def test_every_billable_visit_is_on_one_statement_whose_formats_agree(simu
     for partner in simulation.partners.values():
         billing = BillingClient(simulation.client, partner)
         for month in MONTHS:
+            assert await billing.get_overview_amounts(month) == await billing.get_amounts(month)
             for statement in (await billing.get_month(month))["statements"]:
                 billed_visits += [
                     (line["visitId"], (partner.id, statement["currency"], Decimal(line["amount"])))

@@ -21,6 +21,7 @@ START_OF_MAY_TIME = datetime(2027, 5, 1, 9, 0, tzinfo=UTC)
 class BillingClient:
     def __init__(self, client, partner):
         self.client = client
+        self.partner_id = str(partner.id)
         self.url = f"/billing/{partner.id}"
 
     async def get_month(self, month):
@@ -33,6 +34,11 @@ class BillingClient:
     async def get_amounts(self, month):
         statements = (await self.get_month(month))["statements"]
         return {statement["currency"]: statement["amount"] for statement in statements}
+
+    async def get_overview_amounts(self, month):
+        items = (await self.client.get("/billing", params={"month": month})).json()["items"]
+        [item] = [item for item in items if item["partner"]["id"] == self.partner_id]
+        return {total["currency"]: total["amount"] for total in item["totals"]}
 
     async def list_lines(self, month, currency="GBP", limit=50):
         lines, params = [], {"limit": limit}

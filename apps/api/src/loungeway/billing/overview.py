@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from loungeway.billing.amounts import sum_amounts
+from loungeway.billing.amounts import ContractPrice, calculate_amount, sum_amounts
 from loungeway.billing.models import BillingAdjustment, BillingPeriod, PeriodState
 from loungeway.billing.schemas import (
     BillingOverview,
@@ -15,9 +15,9 @@ from loungeway.billing.schemas import (
     BillingPartner,
     BillingTotal,
 )
-from loungeway.billing.totals import AWAITS_REVIEW, IS_BILLED, list_visit_groups
+from loungeway.billing.totals import AWAITS_REVIEW, IS_BILLED
 from loungeway.partners.models import Partner
-from loungeway.visits.models import Visit
+from loungeway.visits.models import GuestFeeType, Visit
 
 
 async def get_overview(session: AsyncSession, month: str) -> BillingOverview:
@@ -52,17 +52,31 @@ async def _list_partial_totals(
 ) -> dict[UUID, list[BillingTotal]]:
     """By partner id: the totals of closed periods, and the visits and adjustments of open ones."""
     open_periods = {period.id: period for period in periods if period.state == PeriodState.OPEN}
-    groups = await list_visit_groups(session, open_periods.values())
+    # Fewer keys and aggregates than `list_visit_groups`: this one reads every visit of the month.
+    keys = (Visit.billing_period_id, Visit.visit_rate, Visit.guest_fee)
+    is_billed_to_partner = Visit.guest_fee_type == GuestFeeType.BILLED_TO_PARTNER
+    groups = await session.execute(
+        select(
+            *keys,
+            func.count().label("visit_count"),
+            func.sum(Visit.guests_paid).filter(is_billed_to_partner).label("guests_billed"),
+        )
+        .where(Visit.billing_period_id.in_(open_periods), IS_BILLED)
+        .group_by(*keys)
+    )
     adjustments = await session.execute(
         select(BillingAdjustment.billing_period_id, func.sum(BillingAdjustment.amount))
         .where(BillingAdjustment.billing_period_id.in_(open_periods))
         .group_by(BillingAdjustment.billing_period_id)
     )
-    parts = [
-        *((period, period.amount, period.visits or 0) for period in periods),
-        *((open_periods[group.period_id], group.amount, group.visit_count) for group in groups),
-        *((open_periods[period_id], amount, 0) for period_id, amount in adjustments),
-    ]
+    parts = [(period, period.amount, period.visits or 0) for period in periods]
+    parts += [(open_periods[period_id], amount, 0) for period_id, amount in adjustments]
+    for row in groups:
+        period = open_periods[row.billing_period_id]
+        price = ContractPrice(row.visit_rate, row.guest_fee, period.currency)
+        group_amount = calculate_amount(price, row.visit_count, row.guests_billed or 0)
+        parts.append((period, group_amount, row.visit_count))
+
     totals = defaultdict(list)
     for period, amount, visit_count in parts:
         if amount is not None:

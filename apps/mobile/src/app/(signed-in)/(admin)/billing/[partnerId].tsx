@@ -1,0 +1,1 @@
+export { PartnerBillingScreen as default } from '@/features/billing/screens/partner-billing-screen';
