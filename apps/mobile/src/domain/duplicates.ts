@@ -28,7 +28,7 @@ export function canReenter(visit: PriorVisit, loungeId: string, now: number): bo
   return isAdmission(visit) && visit.loungeId === loungeId && now < Date.parse(visit.stayUntil);
 }
 
-export function isAdmission(visit: Pick<PriorVisit, 'state' | 'isVoid'>): boolean {
+export function isAdmission(visit: Pick<PriorVisit, 'state' | 'voidedAt'>): boolean {
   return visit.state !== 'refused' && visit.voidedAt === null;
 }
 

@@ -6,25 +6,15 @@ import {
   findCandidates,
   getLargestAllowance,
   listTierOptions,
-} from "./contract-rules";
-import { findIssuer } from "./documents";
-import { canReenter, findDuplicate } from "./duplicates";
-import { checkAirport, checkDeparture } from "./flight-rules";
-import { getLocalDate } from "./local-time";
-import { getStayUntil } from "./occupancy";
-import {
-  checkCapacity,
-  checkGuestAllowance,
-  getPartySize,
-} from "./party-rules";
-import type {
-  AccessDocument,
-  AdmissionContext,
-  Evaluation,
-  Party,
-  Reason,
-} from "./types";
-import { checkVoucher } from "./voucher-rules";
+} from './contract-rules';
+import { findIssuer } from './documents';
+import { canReenter, findDuplicate } from './duplicates';
+import { checkAirport, checkDeparture } from './flight-rules';
+import { getLocalDate } from './local-time';
+import { getStayUntil } from './occupancy';
+import { checkCapacity, checkGuestAllowance, getPartySize } from './party-rules';
+import type { AccessDocument, AdmissionContext, Evaluation, Party, Reason } from './types';
+import { checkVoucher } from './voucher-rules';
 
 /** Returns the verdict for `document`, which `normalizeDocument` has processed. */
 export function evaluateAdmission(
@@ -37,7 +27,7 @@ export function evaluateAdmission(
   const today = getLocalDate(now, lounge.timezone);
   const issuer = findIssuer(document, context.partners, context.voucher);
   const candidates = findCandidates(document, issuer, context, today);
-  const bestCandidates = keepFewestReasons(document, candidates, context, now);
+  const bestCandidates = findBestCandidates(document, candidates, context, now);
   const candidate = chooseCandidate(bestCandidates, party.guestsFree);
   const contract = candidate?.contract ?? null;
   const guestAllowance = getLargestAllowance(bestCandidates);
@@ -45,14 +35,14 @@ export function evaluateAdmission(
 
   const results: (Reason | null)[] = [
     ...checkCandidate(document, candidate, context, now),
-    duplicate ? "duplicate" : null,
+    duplicate ? 'duplicate' : null,
     ...checkVoucher(document, context.voucher, today),
     checkGuestAllowance(party.guestsFree, guestAllowance),
     checkCapacity(context.occupancy, getPartySize(party), lounge.capacity),
   ];
   const reasons = results.filter((reason) => reason !== null);
   return {
-    verdict: reasons.length > 0 ? "refuse" : "admit",
+    verdict: reasons.length > 0 ? 'refuse' : 'admit',
     reasons,
     contract,
     partnerId: contract?.partnerId ?? issuer?.id ?? null,
@@ -75,28 +65,23 @@ function checkCandidate(
   now: number,
 ): Reason[] {
   const results: (Reason | null)[] = [
-    candidate ? checkDocType(document, candidate.contract) : "noContract",
+    candidate ? checkDocType(document, candidate.contract) : 'noContract',
     candidate ? checkCabinOrTier(document, candidate) : null,
     checkAirport(document, context.lounge),
-    checkDeparture(
-      document,
-      context,
-      candidate?.contract.nextDayCutoffTime ?? null,
-      now,
-    ),
+    checkDeparture(document, context, candidate?.contract.nextDayCutoffTime ?? null, now),
   ];
   return results.filter((reason) => reason !== null);
 }
 
-function keepFewestReasons(
+/** Returns the candidates that admit or, if none does, the one with the fewest reasons. */
+function findBestCandidates(
   document: AccessDocument,
   candidates: readonly Candidate[],
   context: AdmissionContext,
   now: number,
 ): Candidate[] {
-  const counts = candidates.map(
-    (item) => checkCandidate(document, item, context, now).length,
-  );
+  const counts = candidates.map((item) => checkCandidate(document, item, context, now).length);
   const fewest = Math.min(...counts);
-  return candidates.filter((_, index) => counts[index] === fewest);
+  const best = candidates.filter((_, index) => counts[index] === fewest);
+  return fewest === 0 ? best : best.slice(0, 1);
 }

@@ -12,6 +12,7 @@ export type RenderOptions = {
   device?: FakeDevice;
   isSignedIn?: boolean;
   hasLounge?: boolean;
+  hasSynced?: boolean;
   url?: string;
 };
 
@@ -21,8 +22,8 @@ export type RenderOptions = {
  */
 export async function renderRoutes(routes: MockContextConfig, options: RenderOptions) {
   const { server = createFakeServer(), device = createFakeDevice(), url = '/' } = options;
-  const { isSignedIn = true, hasLounge = isSignedIn } = options;
-  const dependencies = await createTestDependencies(server, { isSignedIn, hasLounge });
+  const { isSignedIn = true, hasLounge = isSignedIn, hasSynced } = options;
+  const dependencies = await createTestDependencies(server, { isSignedIn, hasLounge, hasSynced });
   const storeDependencies = { ...dependencies, connectivity: device.adapters.connectivity };
   const onRouteRender = jest.fn<void, [{ pathname: string; params: object }]>();
 

@@ -30,7 +30,7 @@ def evaluate_admission(
     today = get_local_date(now, lounge.timezone)
     issuer = find_issuer(document, context.partners, context.voucher)
     candidates = find_candidates(document, issuer, context, today)
-    best_candidates = _keep_fewest_reasons(document, candidates, context, now)
+    best_candidates = _find_best_candidates(document, candidates, context, now)
     candidate = choose_candidate(best_candidates, party.guests_free) if candidates else None
     contract = candidate.contract if candidate else None
     guest_allowance = get_largest_allowance(best_candidates)
@@ -72,12 +72,14 @@ def _check_candidate(
     return [reason for reason in results if reason]
 
 
-def _keep_fewest_reasons(
+def _find_best_candidates(
     document: AccessDocument,
     candidates: Sequence[Candidate],
     context: AdmissionContext,
     now: datetime,
 ) -> list[Candidate]:
+    """Return the candidates that admit or, if none does, the one with the fewest reasons."""
     counts = [len(_check_candidate(document, candidate, context, now)) for candidate in candidates]
     fewest = min(counts, default=0)
-    return [item for item, count in zip(candidates, counts, strict=True) if count == fewest]
+    best = [item for item, count in zip(candidates, counts, strict=True) if count == fewest]
+    return best if fewest == 0 else best[:1]

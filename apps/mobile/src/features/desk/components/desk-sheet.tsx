@@ -99,6 +99,7 @@ export function DeskSheet({
             accessibilityRole="none"
             accessibilityLabel={null}
             animationConfigs={ANIMATION}
+            enableOverDrag={false}
             enablePanDownToClose={!isLocked}
             maxDynamicContentSize={height - insets.top - TOP_MARGIN}
             backdropComponent={SheetBackdrop}

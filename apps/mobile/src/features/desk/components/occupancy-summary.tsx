@@ -13,7 +13,7 @@ import { selectOpenVisits, useAppSelector, useNow, useOccupancy } from '@/store'
 import { useAdmissionsToday } from '../lib/use-admissions-today';
 import { OccupancyGauge } from './occupancy-gauge';
 
-const LEVEL_TONES = { normal: 'success', busy: 'warning', full: 'danger' } as const;
+export const LEVEL_TONES = { normal: 'success', busy: 'warning', full: 'danger' } as const;
 const LEAVING_SOON_MINUTES = 30;
 
 export function OccupancySummary() {

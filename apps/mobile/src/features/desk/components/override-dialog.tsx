@@ -25,7 +25,9 @@ export function OverrideDialog({ admission, onClose }: OverrideDialogProps) {
         {reasons.length > 0
           ? t('override.summary', {
               name: admission.customerName,
-              reasons: formatList(reasons.map((reason) => t(`reasons.${reason}.title`))),
+              reasons: formatList(
+                reasons.map((reason) => t(`reasons.${reason}.title`)),
+              ).toLowerCase(),
             })
           : t('override.notNeeded')}
       </Text>

@@ -2,8 +2,10 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Visit } from '@/shared/api';
 import { DetailRow, Icon, Text } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
+import { joinDetails } from '@/shared/lib/join-details';
 
 import { describeReason } from '../lib/describe-reason';
 import type { Admission } from '../lib/use-admission';
@@ -29,8 +31,22 @@ export function ReasonList({ admission }: { admission: Admission }) {
           </View>
         </View>
       ))}
+      {assessment.earlierVisit && <EarlierVisitRow visit={assessment.earlierVisit} />}
     </View>
   );
+}
+
+function EarlierVisitRow({ visit }: { visit: Visit }) {
+  const { t } = useTranslation('desk');
+  const { formatTime } = useFormatters();
+  const count = visit.guestsFree + visit.guestsPaid;
+  const value = joinDetails(
+    count > 0 ? t('lastAdmissions.guests', { count }) : t('result.noGuests'),
+    visit.checkOutAt
+      ? t('result.checkedOut', { time: formatTime(visit.checkOutAt) })
+      : t('result.notCheckedOut'),
+  );
+  return <DetailRow label={t('result.earlierVisit')} value={value} />;
 }
 
 /** The terms of an eligible customer; for a refused one, only what can change the verdict. */

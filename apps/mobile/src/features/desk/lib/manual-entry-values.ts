@@ -26,7 +26,7 @@ export function toFormValues(draft: DocumentDraft): Partial<ManualEntryValues> {
 }
 
 export function getInitialValues(
-  params: Partial<Record<string, string>>,
+  params: Record<string, unknown>,
   defaults: Pick<ManualEntryValues, 'flightDate' | 'fromAirport'>,
 ): ManualEntryValues {
   return {
@@ -38,7 +38,7 @@ export function getInitialValues(
     toAirport: '',
     tier: '',
     ...defaults,
-    ...params,
+    ...Object.fromEntries(Object.entries(params).filter(([, value]) => typeof value === 'string')),
     docType: DOC_TYPES.find((docType) => docType === params.docType) ?? 'boardingPass',
   };
 }

@@ -47,6 +47,7 @@ export function useAssessment(document: AccessDocument, party: Party) {
     now,
     evaluation,
     issuer: findIssuer(document, partners, voucher),
+    earlierVisit: priorVisits.find(({ id }) => id === evaluation.duplicate?.id) ?? null,
     billedPartner: findPartner(partners, evaluation.partnerId),
     contract: contracts.find(({ id }) => id === evaluation.contract?.id) ?? null,
   };

@@ -15,6 +15,7 @@ import { selectPartners, useAppSelector, useLounge, useNow } from '@/store';
 
 import { createManualEntrySchema } from './manual-entry-schema';
 import {
+  BLANK_PASS_VALUES,
   getCardDraft,
   getInitialValues,
   getTravellerDraft,
@@ -26,7 +27,7 @@ import { useFeedback } from './use-feedback';
 
 export function useManualEntry() {
   const { t } = useTranslation(['desk', 'common']);
-  const params = useLocalSearchParams<Record<string, string>>();
+  const params = useLocalSearchParams();
   const lounge = useLounge();
   const partners = useAppSelector(selectPartners);
   const today = getLocalDate(useNow().getTime(), lounge.timezone);
@@ -51,7 +52,7 @@ export function useManualEntry() {
   function fillInFromScan(scanned: DocumentDraft) {
     const isPass = scanned.docType === 'boardingPass';
     if (isPass && form.getValues('docType') !== 'boardingPass') fillIn(getTravellerDraft(scanned));
-    else fillIn({ ...scanned, partnerId: scanned.partnerId ?? '', tier: '' });
+    else fillIn({ ...BLANK_PASS_VALUES, partnerId: '', tier: '', ...toFormValues(scanned) });
     setIsCameraOpen(false);
     giveFeedback('success');
   }

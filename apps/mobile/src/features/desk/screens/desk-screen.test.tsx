@@ -50,6 +50,17 @@ test('keeps the screen awake', async () => {
   await waitFor(() => expect(device.systemState.isScreenKeptAwake).toBe(true));
 });
 
+test('gives no verdict before the first sync', async () => {
+  const server = createDeskServer();
+  server.setOffline(true);
+  await renderDesk({ server, hasSynced: false });
+  expect(await screen.findByText('This tablet has not synced yet')).toBeOnTheScreen();
+
+  await scanWithWedge(BUSINESS_PASS);
+
+  expect(screen.queryByText('Isabel Ferreira')).toBeNull();
+});
+
 test('stops the camera in reader mode', async () => {
   const { device } = await renderDesk();
 
