@@ -21,6 +21,7 @@ export const test = base.extend<TestFixtures, { workerServer: TestServer }>({
   scenario: ['basic', { option: true }],
 
   workerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provide) => {
       const apiProcess = await startApiProcess();
       await provide(new TestServer(apiProcess));

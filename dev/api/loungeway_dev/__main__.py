@@ -11,11 +11,11 @@ from sqlalchemy import make_url
 from loungeway.migrations import upgrade_database
 from loungeway_dev.banner import format_banner
 from loungeway_dev.clock import AdjustableClock
-from loungeway_dev.database import create_database_if_missing
+from loungeway_dev.database import create_database_if_missing, has_foreign_data
 from loungeway_dev.faults import FaultSwitch
 from loungeway_dev.flight_simulator import FlightSimulator
 from loungeway_dev.mail_catcher import run_mail_catcher
-from loungeway_dev.seeding.scenarios import ForeignDataError, seed_or_extend_demo
+from loungeway_dev.seeding.scenarios import seed_or_extend_demo
 from loungeway_dev.server import create_dev_app, create_http_server
 
 
@@ -39,16 +39,14 @@ def run_dev_server(database_url: str, host: str, port: int, start_time: datetime
             f"Start PostgreSQL, or set DATABASE_URL to a server that lets you create a database"
             f" ({cause})."
         ) from error
-    upgrade_database(database_url)
-
-    try:
-        with suppress(KeyboardInterrupt):
-            asyncio.run(serve_api(database_url, host, port, AdjustableClock(start_time)))
-    except ForeignDataError as error:
+    if has_foreign_data(database_url):
         raise click.ClickException(
-            f"Database {make_url(database_url).database} holds other data ({error}), so it was"
-            " not seeded. Set DATABASE_URL to an empty or new database."
-        ) from error
+            f"Database {make_url(database_url).database} holds other data, so it was left as it is."
+            " Set DATABASE_URL to an empty or new database."
+        )
+    upgrade_database(database_url)
+    with suppress(KeyboardInterrupt):
+        asyncio.run(serve_api(database_url, host, port, AdjustableClock(start_time)))
 
 
 async def serve_api(database_url: str, host: str, port: int, clock: AdjustableClock) -> None:

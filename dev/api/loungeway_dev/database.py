@@ -12,6 +12,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.tables import metadata
+from loungeway_dev.demo.catalog import ADMIN
 
 CONNECT_TIMEOUT_SECONDS = 10
 
@@ -25,6 +26,25 @@ def create_database_if_missing(database_url: str) -> None:
     with _connect(replace_database_name(database_url, "postgres")) as connection:
         if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
             connection.execute(SQL("CREATE DATABASE {}").format(Identifier(name)))
+
+
+def has_foreign_data(database_url: str) -> bool:
+    """Whether the database has rows, yet was not seeded with the demo data."""
+    with _connect(database_url) as connection:
+        tables = connection.execute(
+            "SELECT schemaname, relname FROM pg_stat_user_tables WHERE relname <> 'alembic_version'"
+        ).fetchall()
+        if ("public", "users") in tables:
+            # Another application's `users` table may have any columns.
+            admin = connection.execute(
+                "SELECT FROM users WHERE to_jsonb(users) ->> 'id' = %s", [str(ADMIN.id)]
+            )
+            if admin.rowcount:
+                return False
+        return any(
+            connection.execute(SQL("SELECT FROM {} LIMIT 1").format(Identifier(*table))).rowcount
+            for table in tables
+        )
 
 
 @contextmanager

@@ -1,6 +1,7 @@
 """The demo operator's lounges, staff and partners. All of them are invented."""
 
 from dataclasses import dataclass, field
+from functools import lru_cache
 from uuid import NAMESPACE_URL, UUID, uuid5
 
 from loungeway.lounges.models import LOCATION_RADIUS_M
@@ -13,6 +14,7 @@ OPERATOR_NAME = "Skyline Hospitality Ltd"
 OPERATOR_ADDRESS = "1 Example Way\nHounslow TW6 0XX\nUnited Kingdom"
 
 
+@lru_cache
 def derive_id(key: str) -> UUID:
     """Return the same id for the same key, so a later start recognizes its own rows."""
     return uuid5(NAMESPACE_URL, f"https://loungeway.example/{key}")

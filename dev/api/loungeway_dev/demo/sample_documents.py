@@ -36,7 +36,6 @@ def build_sample_documents(lounge: Lounge, now: datetime, random: Random) -> lis
     closing_flight = max(
         (departure for departure in departures if departure.actual_time < now + ADMISSION_CUTOFF),
         key=lambda departure: departure.actual_time,
-        default=departures[0],
     )
     encode_pass = partial(
         encode_boarding_pass,

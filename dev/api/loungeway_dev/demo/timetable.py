@@ -105,7 +105,8 @@ def _build_departures(airport: str, timezone: str, day: date) -> tuple[Departure
             to_airport=destinations[(4 * hour + minute) % len(destinations)],
             gate=f"{random.choice('AB')}{random.randint(10, 48)}",
             sched=datetime.combine(day, time(hour, minute), ZoneInfo(timezone)).astimezone(UTC),
-            delay=timedelta(minutes=random.choice(DELAY_MINUTES)),
+            # The first hour is punctual, so that a flight closes soon even right after midnight.
+            delay=timedelta(minutes=random.choice(DELAY_MINUTES) if hour > 0 else 0),
         )
         for hour in range(24)
         for carrier, minute, first_number in _HOURLY_DEPARTURES

@@ -15,7 +15,7 @@ from loungeway.lounges.schemas import Lounge
 from loungeway.partners.models import PartnerKind
 from loungeway.users.models import Role
 from loungeway.visits.models import GuestFeeType, Verdict, VisitSource
-from loungeway_dev.demo.catalog import SUPERVISOR, USERS
+from loungeway_dev.demo.catalog import LOUNGES, SUPERVISOR, USERS
 from loungeway_dev.demo.contracts import DemoContract
 from loungeway_dev.demo.documents import generate_document
 from loungeway_dev.demo.timetable import Departure, find_departure
@@ -32,6 +32,14 @@ OVERRIDE_REASONS = [
     "Rebooked after a cancelled flight",
     "Customer needs assistance",
 ]
+DESK_STAFF_IDS = {
+    lounge.id: [
+        user.id
+        for user in USERS
+        if user.active and user.role != Role.ADMIN and lounge in user.lounges
+    ]
+    for lounge in LOUNGES
+}
 SCAN_SOURCES = [VisitSource.CAMERA, VisitSource.BLE_READER, VisitSource.WEDGE, VisitSource.MANUAL]
 
 
@@ -80,9 +88,6 @@ def generate_admission(random: Random, contract: DemoContract, check_in_at: date
     lounge = contract.lounge
     departure = _pick_departure(random, contract, check_in_at)
     today = get_local_date(check_in_at, lounge.timezone)
-    agents = [
-        user for user in USERS if user.active and user.role != Role.ADMIN and lounge in user.lounges
-    ]
     due_at = get_stay_until(check_in_at, contract.max_stay_h)
     if departure:
         due_at = min(due_at, departure.actual_time + DEPARTURE_GRACE)
@@ -96,7 +101,7 @@ def generate_admission(random: Random, contract: DemoContract, check_in_at: date
         contract=contract,
         document=generate_document(random, contract, departure, today),
         source=_pick_source(random, contract),
-        agent_id=random.choice(agents).id,
+        agent_id=random.choice(DESK_STAFF_IDS[lounge.id]),
         check_in_at=check_in_at,
         check_out_at=due_at - time_saved,
         is_checked_out_by_agent=is_checked_out_by_agent,

@@ -3,13 +3,12 @@
 from dataclasses import replace
 from datetime import datetime, timedelta
 
-from sqlalchemy import exists, func, select, text
+from sqlalchemy import func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.admission.local_time import get_local_date
 from loungeway.flights.service import upsert_flights
 from loungeway.lounges.schemas import Lounge
-from loungeway.tables import metadata
 from loungeway.users.models import User
 from loungeway.visits.models import Visit
 from loungeway_dev.demo import catalog
@@ -24,11 +23,9 @@ from loungeway_dev.seeding.visit_rows import insert_visits
 
 HISTORY_DURATION = timedelta(days=90)
 RECENT_DURATION = timedelta(days=8)
+# At full volume the older history would take most of the first start.
+HISTORY_VOLUME = 0.4
 BASIC_CAPACITY = 50
-
-
-class ForeignDataError(Exception):
-    """The database holds rows that the demo seed did not write."""
 
 
 async def seed_empty(session: AsyncSession, now: datetime) -> None:
@@ -45,7 +42,9 @@ async def seed_basic(session: AsyncSession, now: datetime) -> None:
     await upsert_flights(session, build_fixed_flights(now), now)
 
 
-async def seed_demo(session: AsyncSession, now: datetime, history_volume: float = 1.0) -> None:
+async def seed_demo(
+    session: AsyncSession, now: datetime, history_volume: float = HISTORY_VOLUME
+) -> None:
     """Three months of operation. `history_volume` scales the visits before the last 8 days."""
     contracts = await _insert_setup(session, catalog.LOUNGES, now)
     recent_start = now - RECENT_DURATION
@@ -64,13 +63,10 @@ async def seed_demo(session: AsyncSession, now: datetime, history_volume: float 
 async def seed_or_extend_demo(session: AsyncSession, now: datetime) -> None:
     """Seed an empty database, or add the visits since the previous start to a demo database."""
     admin = await session.get(User, catalog.ADMIN.id)
-    if admin is not None:
+    if admin is None:
+        await seed_demo(session, now)
+    else:
         await _extend_demo(session, admin.created_at + HISTORY_DURATION, now)
-        return
-    for table in metadata.sorted_tables:
-        if await session.scalar(select(exists().select_from(table))):
-            raise ForeignDataError(f"table {table.name} has rows")
-    await seed_demo(session, now)
 
 
 async def _extend_demo(session: AsyncSession, seeded_at: datetime, now: datetime) -> None:

@@ -85,7 +85,7 @@ def _build_audit_rows(visit: DemoVisit, row: Row) -> Iterator[Row]:
         "action": AUDIT_ACTIONS[visit.verdict],
         "user_id": visit.agent_id,
         "at": row["received_at"],
-        "after": Jsonb(snapshot.model_dump(exclude_none=True, exclude={"id", "revision"}), to_json),
+        "after": snapshot.model_dump_json(exclude_none=True, exclude={"id", "revision"}),
         "reason": visit.override_reason,
     }
     if row["check_out_at"] is not None:
