@@ -4,7 +4,7 @@ import { describeScreen, type TestServer } from '../support';
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first();
 const getHeading = (page: Page, name: string) => page.getByRole('heading', { name });
-const getFirstRow = (page: Page) => getButton(page, /\d{4}$/);
+const getFirstRow = (page: Page) => getButton(page, /\d+ May$/);
 
 /** Returns the URL of the newest Skyline visit that meets the SQL `condition`. */
 function findVisitUrl(condition: string) {
@@ -37,7 +37,7 @@ describeScreen('search', {
         await page.getByRole('radio', { name: 'Last 7 days' }).click();
         await page.getByRole('radio', { name: 'Override' }).click();
         await getButton(page, 'Apply').click();
-        await getButton(page, /Override.*\d{4}$/).click();
+        await getButton(page, /Override.*May$/).click();
       },
       getContent: (page) => getHeading(page, 'Audit trail'),
     },

@@ -38,8 +38,8 @@ async def test_ids_in_changes_become_names(factory, lounge, agent, list_entries)
     assert entry["changes"] == [
         {
             "field": "loungeIds",
-            "before": ["Skyline Lounge"],
-            "after": ["Harbour Lounge", "Skyline Lounge"],
+            "before": "Skyline Lounge",
+            "after": "Harbour Lounge, Skyline Lounge",
         }
     ]
 

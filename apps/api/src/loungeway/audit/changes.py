@@ -34,8 +34,8 @@ def describe_value(field: str, value: Any, names: Mapping[UUID, str]) -> AuditVa
     if value in EMPTY_VALUES:
         return None
     if is_reference_field(field):
-        known_names = [names[key] for key in parse_ids(value) if key in names]
-        return sorted(known_names) or None
+        known_names = sorted(names[key] for key in parse_ids(value) if key in names)
+        return ", ".join(known_names) or None
     if isinstance(value, list):
         return [str(item) for item in value]
     return value if isinstance(value, int | float | str) else str(value)

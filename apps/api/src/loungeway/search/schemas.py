@@ -45,6 +45,7 @@ class SearchResult(ApiModel):
     flagged: bool
     is_void: bool
     check_in_at: datetime
+    lounge_id: UUID
     lounge_name: str
     timezone: str
     partner: Partner | None

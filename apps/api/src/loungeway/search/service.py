@@ -24,6 +24,7 @@ SELECT_RESULTS = (
         Visit.flagged,
         Visit.voided_at.is_not(None).label("is_void"),
         Visit.check_in_at,
+        Visit.lounge_id,
         Lounge.name.label("lounge_name"),
         Lounge.timezone,
         VisitPartner,

@@ -1397,6 +1397,7 @@ export type SearchResult = {
   flagged: boolean;
   isVoid: boolean;
   checkInAt: string;
+  loungeId: string;
   loungeName: string;
   timezone: string;
   partner: Partner | null;

@@ -6,9 +6,14 @@ import { joinDetails } from '@/shared/lib/join-details';
 
 import { useEntryWording } from '../lib/use-entry-wording';
 
-type AuditEntryRowProps = { entry: AuditEntry; isSelected: boolean; onPress: () => void };
+type AuditEntryRowProps = {
+  entry: AuditEntry;
+  today: string;
+  isSelected: boolean;
+  onPress: () => void;
+};
 
-export function AuditEntryRow({ entry, ...rowProps }: AuditEntryRowProps) {
+export function AuditEntryRow({ entry, today, ...rowProps }: AuditEntryRowProps) {
   const { t } = useTranslation('audit');
   const { appearance, title, subject, author } = useEntryWording(entry);
   return (
@@ -19,7 +24,7 @@ export function AuditEntryRow({ entry, ...rowProps }: AuditEntryRowProps) {
       trailing={
         <>
           {entry.void && <Badge label={t('void.badge')} />}
-          <DayAndTime instant={entry.at} />
+          <DayAndTime instant={entry.at} today={today} />
         </>
       }
       {...rowProps}

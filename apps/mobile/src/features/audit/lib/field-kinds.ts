@@ -9,6 +9,7 @@ export const FIELD_KINDS = {
   email: 'text',
   role: 'role',
   active: 'text',
+  hasPassword: 'text',
   code: 'text',
   kind: 'choice',
   colour: 'text',

@@ -59,6 +59,7 @@ export function AuditLogScreen() {
               renderItem={({ item }) => (
                 <AuditEntryRow
                   entry={item}
+                  today={filterProps.today}
                   isSelected={isWide && item.id === selectedEntry?.id}
                   onPress={() => setSelectedEntry(item)}
                 />

@@ -5,6 +5,7 @@ import { formatFlightNumber } from '@/domain/normalization';
 import type { SearchResult } from '@/shared/api';
 import { Badge, DayAndTime, ListRow, PartnerMark } from '@/shared/components/ui';
 import { joinDetails } from '@/shared/lib/join-details';
+import { useLounge } from '@/store';
 
 import { useDocumentNumber } from '../lib/use-document-number';
 import { VerdictBadge } from './verdict-badge';
@@ -19,13 +20,14 @@ function ExceptionBadge({ result }: { result: SearchResult }) {
 
 type SearchResultRowProps = {
   result: SearchResult;
-  showsLounge: boolean;
+  today: string;
   isSelected: boolean;
   onPress: () => void;
 };
 
-export function SearchResultRow({ result, showsLounge, ...rowProps }: SearchResultRowProps) {
+export function SearchResultRow({ result, today, ...rowProps }: SearchResultRowProps) {
   const name = formatCustomerName(result.customerName);
+  const isOtherLounge = result.loungeId !== useLounge().id;
   const documentNumber = useDocumentNumber(result, result.partner);
   return (
     <ListRow
@@ -33,13 +35,13 @@ export function SearchResultRow({ result, showsLounge, ...rowProps }: SearchResu
       subtitle={joinDetails(
         result.flightNo && formatFlightNumber(result.flightNo),
         documentNumber,
-        showsLounge ? result.loungeName : null,
+        isOtherLounge ? result.loungeName : null,
       )}
       leading={<PartnerMark partner={result.partner} />}
       trailing={
         <>
           <ExceptionBadge result={result} />
-          <DayAndTime instant={result.checkInAt} timeZone={result.timezone} />
+          <DayAndTime instant={result.checkInAt} today={today} timeZone={result.timezone} />
         </>
       }
       {...rowProps}

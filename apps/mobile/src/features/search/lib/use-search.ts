@@ -43,12 +43,5 @@ export function useSearch() {
   ];
   const filterProps: FilterProps<SearchFilters> = { filters, choices, today, onChange: setFilters };
 
-  return {
-    text,
-    setText,
-    params,
-    query,
-    filterProps,
-    spansLounges: lounges.length > 1 && !filters.loungeId,
-  };
+  return { text, setText, params, query, filterProps };
 }

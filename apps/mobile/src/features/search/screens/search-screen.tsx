@@ -22,7 +22,7 @@ export function SearchScreen() {
   const router = useRouter();
   const { isWide } = useLayout();
   const canExport = useHasRole('supervisor');
-  const { text, setText, params, query, filterProps, spansLounges } = useSearch();
+  const { text, setText, params, query, filterProps } = useSearch();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const hasResults = Boolean(query.currentData?.pages[0]?.items.length);
 
@@ -54,7 +54,7 @@ export function SearchScreen() {
         renderItem={({ item }) => (
           <SearchResultRow
             result={item}
-            showsLounge={spansLounges}
+            today={filterProps.today}
             isSelected={isWide && item.id === selectedId}
             onPress={() => openVisit(item.id)}
           />

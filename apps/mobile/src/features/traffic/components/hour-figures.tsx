@@ -9,7 +9,8 @@ import { IconButton, Text } from '@/shared/components/ui';
 import type { ChartScale } from '../lib/chart-scale';
 import { useHourSummary } from '../lib/use-hour-summary';
 
-const TOOLTIP_HEIGHT = 56;
+const TOOLTIP_HEIGHT = 60;
+const MIN_TOOLTIP_TOP = 4;
 
 function HourFigures({ hour }: { hour: TrafficHour }) {
   const { headline, details } = useHourSummary()(hour);
@@ -29,13 +30,12 @@ function HourFigures({ hour }: { hour: TrafficHour }) {
 
 type HourTooltipProps = { hour: TrafficHour; index: number; scale: ChartScale };
 
-/** Floats beside the hour's peak, on the side of the plot that has more room. */
+/** Floats above the hour's peak, on the side of the plot that has more room. */
 export function HourTooltip({ hour, index, scale }: HourTooltipProps) {
   const x = scale.getX(index);
   const offset = scale.columnWidth / 2;
   const side = x < scale.width / 2 ? { left: x + offset } : { right: scale.width - x + offset };
-  const centeredTop = scale.getY(hour.peakOccupancy ?? 0) - TOOLTIP_HEIGHT / 2;
-  const top = Math.min(Math.max(centeredTop, 6), scale.height - TOOLTIP_HEIGHT);
+  const top = Math.max(scale.getY(hour.peakOccupancy ?? 0) - TOOLTIP_HEIGHT, MIN_TOOLTIP_TOP);
   return (
     <View
       className="pointer-events-none absolute rounded-mark border border-divider bg-control px-4 py-2"

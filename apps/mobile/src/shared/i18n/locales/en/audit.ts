@@ -145,6 +145,7 @@ export const audit = {
     customerName: 'Name',
     visitId: 'Visit',
     email: 'E-mail',
+    hasPassword: 'Has a password',
     role: 'Role',
     active: 'Active',
     code: 'Code',

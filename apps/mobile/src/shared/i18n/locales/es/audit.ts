@@ -147,6 +147,7 @@ export const audit: typeof english = {
     customerName: 'Nombre',
     visitId: 'Visita',
     email: 'Correo electrónico',
+    hasPassword: 'Tiene contraseña',
     role: 'Rol',
     active: 'Activo',
     code: 'Código',

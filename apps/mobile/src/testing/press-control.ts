@@ -1,0 +1,7 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+/** Waits for the control and presses it. Of several, it takes the last: the topmost dialog's. */
+export async function pressControl(name: string | RegExp, role: 'button' | 'radio' = 'button') {
+  const controls = await screen.findAllByRole(role, { name });
+  await userEvent.press(controls.at(-1)!);
+}
