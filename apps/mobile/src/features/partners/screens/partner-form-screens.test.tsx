@@ -1,0 +1,64 @@
+import { screen, waitFor } from 'expo-router/testing-library';
+
+import { buildPartner, errorResponse, PARTNER_ID } from '@/store/testing';
+import { renderScreen } from '@/testing/render-screen';
+
+import { createAdminServer, fillField, pressButton, pressByRole } from '../testing/fixtures';
+import { NewPartnerScreen } from './partner-form-screens';
+
+async function renderFilledForm() {
+  const server = createAdminServer();
+  server.on('POST /partners', buildPartner());
+  await renderScreen(<NewPartnerScreen />, { server });
+  await fillField('Name', ' Solaris ');
+  await fillField('Code', 's9');
+  return server;
+}
+
+test('sends normalized values and opens the new partner', async () => {
+  const server = await renderFilledForm();
+  await pressByRole('radio', 'Orange');
+  await fillField('Card numbers start with', '60 41, 6042,');
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(screen).toHavePathname(`/partners/${PARTNER_ID}`));
+  expect(server.getRequests('POST /partners')[0]?.body).toEqual({
+    name: 'Solaris',
+    code: 'S9',
+    kind: 'airline',
+    colour: '#c2410c',
+    carrierAliases: [],
+    cardPrefixes: ['6041', '6042'],
+  });
+});
+
+test('an invalid colour is reported without a request', async () => {
+  const server = await renderFilledForm();
+  await fillField('Exact brand colour', 'red');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/Enter # and six characters/)).toBeOnTheScreen();
+  expect(server.getRequests('POST /partners')).toEqual([]);
+});
+
+test('a code that is taken is reported on its field', async () => {
+  const server = await renderFilledForm();
+  const fieldErrors = [{ field: 'code', code: 'codeTaken', message: '' }];
+  server.on('POST /partners', () => errorResponse(422, 'invalidInput', { fieldErrors }));
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Another partner uses this code')).toBeOnTheScreen();
+});
+
+test('saving offline explains why and keeps the input', async () => {
+  const server = await renderFilledForm();
+  server.setOffline(true);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('s9');
+});

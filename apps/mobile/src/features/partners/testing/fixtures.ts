@@ -1,0 +1,41 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { getLocalDate } from '@/domain/local-time';
+import type { Contract, PartnerOverview } from '@/shared/api';
+import { buildContract, buildLounge, buildPartner, createFakeServer } from '@/store/testing';
+
+import { shiftDay } from '../lib/contract-dates';
+
+export function getDayFromToday(days: number): string {
+  return shiftDay(getLocalDate(Date.now(), buildLounge().timezone), { days });
+}
+
+export function buildStoredContract(overrides: Partial<Contract> = {}): Contract {
+  return { ...buildContract(), version: 7, ...overrides };
+}
+
+export function buildOverview(overrides: Partial<PartnerOverview> = {}): PartnerOverview {
+  const contracts = [buildStoredContract()];
+  return { ...buildPartner(), contracts, monthVisitCount: 2214, ...overrides };
+}
+
+/** A server with an admin and `partners`; the routes of one partner serve the first. */
+export function createAdminServer(partners = [buildOverview()]) {
+  const server = createFakeServer({ role: 'admin' });
+  server.on('GET /partners', partners);
+  server.on('GET /partners/:id', () => partners[0]);
+  server.on('GET /partners/:id/vouchers', { items: [], nextCursor: null, totalCount: 0 });
+  return server;
+}
+
+export async function pressByRole(role: string, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressByRole('button', name);
+}
+
+export async function fillField(label: string, text: string) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
