@@ -12,6 +12,7 @@ import { selectUser, useAppSelector, useNow } from '@/store';
 
 import { describeTimeZone } from '../lib/time-zones';
 import { AirportMark } from './airport-mark';
+import { LoungeStaff } from './lounge-staff';
 
 type LoungeDetailProps = {
   lounge: Lounge;
@@ -78,6 +79,7 @@ export function LoungeDetail({ lounge, onEdit, onSetLocation, onOpenDesk }: Loun
           className="grow"
         />
       </View>
+      <LoungeStaff loungeId={lounge.id} />
     </>
   );
 }

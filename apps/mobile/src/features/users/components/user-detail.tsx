@@ -6,9 +6,19 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { User } from '@/shared/api';
+import { AirportMark } from '@/features/lounges/components/airport-mark';
+import type { Lounge, User } from '@/shared/api';
 import { FormError } from '@/shared/components/form';
-import { Avatar, Badge, Banner, Button, DetailRow, Text } from '@/shared/components/ui';
+import {
+  Avatar,
+  Badge,
+  Banner,
+  Button,
+  DetailRow,
+  ListRow,
+  Section,
+  Text,
+} from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
 
 import { useUserActions } from '../lib/use-user-actions';
@@ -17,11 +27,11 @@ import { STATUS_TONES, type UserStatus } from '../lib/user-status';
 type UserDetailProps = {
   user: User;
   status: UserStatus;
-  loungeNames: string[];
+  lounges: Lounge[];
   onEdit: () => void;
 };
 
-export function UserDetail({ user, status, loungeNames, onEdit }: UserDetailProps) {
+export function UserDetail({ user, status, lounges, onEdit }: UserDetailProps) {
   const { t } = useTranslation(['users', 'common']);
   const format = useFormatters();
   const { sendCode, toggleActive, isSending, isToggling, errorMessage } = useUserActions(user);
@@ -30,12 +40,14 @@ export function UserDetail({ user, status, loungeNames, onEdit }: UserDetailProp
   return (
     <>
       <View className="flex-row items-center gap-4">
-        <Avatar name={user.name} size={64} />
+        <Avatar name={user.name} size={56} />
         <View className="flex-1">
           <Text role="heading" variant="title">
             {user.name}
           </Text>
-          <Text color="muted">{user.email}</Text>
+          <Text variant="caption" color="muted">
+            {user.email}
+          </Text>
         </View>
       </View>
       {status !== 'active' && (
@@ -46,7 +58,6 @@ export function UserDetail({ user, status, loungeNames, onEdit }: UserDetailProp
           <Badge tone={STATUS_TONES[status]} label={t(`status.${status}`)} />
         </DetailRow>
         <DetailRow label={t('form.role')} value={t(`common:roles.${user.role}`)} />
-        <DetailRow label={t('form.lounges')} value={loungeNames.join(', ') || t('noLounges')} />
         <DetailRow label={t('detail.added')} value={format.formatDate(user.createdAt)} />
       </View>
       <FormError message={errorMessage} />
@@ -77,6 +88,17 @@ export function UserDetail({ user, status, loungeNames, onEdit }: UserDetailProp
           className="grow"
         />
       </View>
+      <Section title={t('form.lounges')} className="mt-2">
+        {lounges.length === 0 && <Text color="muted">{t('noLounges')}</Text>}
+        {lounges.map((lounge) => (
+          <ListRow
+            key={lounge.id}
+            leading={<AirportMark code={lounge.airportIata} />}
+            title={lounge.name}
+            subtitle={lounge.terminal}
+          />
+        ))}
+      </Section>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { User } from '@/shared/api';
+import type { Lounge, User } from '@/shared/api';
 import { Avatar, Badge, ListRow } from '@/shared/components/ui';
 import { joinDetails } from '@/shared/lib/join-details';
 
@@ -9,20 +9,21 @@ import { STATUS_TONES, type UserStatus } from '../lib/user-status';
 type UserRowProps = {
   user: User;
   status: UserStatus;
-  loungeNames: string[];
+  lounges: Lounge[];
   isSelected: boolean;
   onPress: () => void;
 };
 
-export function UserRow({ user, status, loungeNames, ...rowProps }: UserRowProps) {
+export function UserRow({ user, status, lounges, ...rowProps }: UserRowProps) {
   const { t } = useTranslation(['users', 'common', 'lounges']);
   const loungeSummary =
-    loungeNames.length > 1
-      ? t('lounges:count', { count: loungeNames.length })
-      : (loungeNames[0] ?? t('noLounges'));
+    lounges.length > 1
+      ? t('lounges:count', { count: lounges.length })
+      : (lounges[0]?.name ?? t('noLounges'));
   return (
     <ListRow
       {...rowProps}
+      className="md:px-3"
       leading={<Avatar name={user.name} />}
       title={user.name}
       subtitle={joinDetails(t(`common:roles.${user.role}`), loungeSummary)}

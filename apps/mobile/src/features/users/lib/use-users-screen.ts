@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useListLoungesQuery, useListUsersQuery, type User } from '@/shared/api';
+import { type Lounge, useListLoungesQuery, useListUsersQuery, type User } from '@/shared/api';
 import { matchesSearch } from '@/shared/lib/matches-search';
 import { useLayout } from '@/shared/lib/use-layout';
 
@@ -19,8 +19,8 @@ export function useUsersScreen() {
   const selectedUser =
     users.find((user) => user.id === selectedId) ?? (isWide ? matchingUsers[0] : undefined);
 
-  function getLoungeNames(user: User): string[] {
-    return lounges.filter(({ id }) => user.loungeIds.includes(id)).map(({ name }) => name);
+  function getAssignedLounges(user: User): Lounge[] {
+    return lounges.filter(({ id }) => user.loungeIds.includes(id));
   }
 
   function finishForm(savedUser: User) {
@@ -40,6 +40,6 @@ export function useUsersScreen() {
     formMode,
     setFormMode,
     finishForm,
-    getLoungeNames,
+    getAssignedLounges,
   };
 }

@@ -23,8 +23,15 @@ import { getUserStatus } from '../lib/user-status';
 export function UsersScreen() {
   const { t } = useTranslation('users');
   const now = useNow();
-  const { query, selectedUser, setSelectedId, formMode, setFormMode, getLoungeNames, ...state } =
-    useUsersScreen();
+  const {
+    query,
+    selectedUser,
+    setSelectedId,
+    formMode,
+    setFormMode,
+    getAssignedLounges,
+    ...state
+  } = useUsersScreen();
   const refreshProps = usePullToRefresh(query.refetch);
   useRefetchOnReturn(query.refetch);
 
@@ -50,7 +57,7 @@ export function UsersScreen() {
           <UserRow
             user={user}
             status={getUserStatus(user, now)}
-            loungeNames={getLoungeNames(user)}
+            lounges={getAssignedLounges(user)}
             isSelected={user.id === selectedUser?.id}
             onPress={() => setSelectedId(user.id)}
           />
@@ -64,7 +71,7 @@ export function UsersScreen() {
       key={selectedUser.id}
       user={selectedUser}
       status={getUserStatus(selectedUser, now)}
-      loungeNames={getLoungeNames(selectedUser)}
+      lounges={getAssignedLounges(selectedUser)}
       onEdit={() => setFormMode('edit')}
     />
   );

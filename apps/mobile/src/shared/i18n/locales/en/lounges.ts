@@ -17,6 +17,8 @@ export const lounges = {
     locationMissing:
       'The front desk stays closed until you set the location from inside the lounge.',
     notAssigned: 'To work at this front desk, add the lounge to your account under Users.',
+    staff: 'Staff',
+    noStaff: 'No one is assigned yet. Invite staff under Users.',
     localTime: 'Local time',
     setLocation: 'Set location',
     updateLocation: 'Update location',

@@ -18,6 +18,8 @@ export const lounges: typeof english = {
     coordinates: '{{coordinates}} · radio de {{radius}} m',
     locationMissing: 'La recepción sigue cerrada hasta que fijes la ubicación desde la sala.',
     notAssigned: 'Para trabajar en esta recepción, añade la sala a tu cuenta en Usuarios.',
+    staff: 'Personal',
+    noStaff: 'Aún no hay nadie asignado. Invita al personal en Usuarios.',
     localTime: 'Hora local',
     setLocation: 'Fijar ubicación',
     updateLocation: 'Actualizar ubicación',
