@@ -25,3 +25,22 @@ export async function expectSyncStatus(page: Page, status: string): Promise<void
 export async function expectOccupancy(page: Page, occupied: number): Promise<void> {
   await expect(page.getByRole('img', { name: `Occupancy ${occupied} of` })).toBeVisible();
 }
+
+/** Restarts the app while an admission is waiting for a server that never received it. */
+export async function interruptAdmission(tablet: Tablet): Promise<void> {
+  const { page } = tablet;
+  const isVisitsUrl = (url: URL) => url.pathname === '/visits';
+  await page.route(isVisitsUrl, () => undefined);
+  await tablet.presentScan(buildBoardingPass());
+  const admitButton = page.getByRole('button', { name: 'Admit customer', exact: true });
+  await admitButton.hover();
+  // A paused clock keeps the submission from timing out before the restart.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5_000);
+  const request = page.waitForRequest((candidate) => isVisitsUrl(new URL(candidate.url())));
+  await admitButton.dispatchEvent('click');
+  await request;
+  await page.goto('about:blank');
+  await page.clock.resume();
+  await page.unroute(isVisitsUrl);
+  await tablet.restartApp();
+}
