@@ -30,7 +30,7 @@ export function LoungeOption({ lounge, isCurrent, onPress }: LoungeOptionProps) 
       </View>
       <LabelWithHint
         label={lounge.name}
-        hint={joinDetails(lounge.terminal, t('seats', { count: lounge.capacity }))}
+        hint={joinDetails(lounge.terminal, hasLocation && t('seats', { count: lounge.capacity }))}
       />
       {isCurrent && <Badge tone="accent" label={t('current')} />}
       {hasLocation ? (

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Badge, IconTile, ListRow, Screen, Section } from '@/shared/components/ui';
+import { useLayout } from '@/shared/lib/use-layout';
 import { useOpenTab } from '@/shared/lib/use-open-tab';
 import { selectLounge, selectReviewCount, useAppSelector } from '@/store';
 
@@ -13,14 +15,16 @@ function DestinationRow({ name, icon }: Destination) {
   const { t } = useTranslation('navigation');
   const reviewCount = useAppSelector(selectReviewCount);
   const openTab = useOpenTab();
+  const { isTablet } = useLayout();
   const hasBadge = name === 'review' && reviewCount > 0;
   return (
     <ListRow
       title={t(`destinations.${name}.title`)}
       subtitle={t(`destinations.${name}.description`)}
-      leading={<IconTile icon={icon} />}
+      leading={<IconTile icon={icon} size={isTablet ? 48 : 40} />}
       trailing={hasBadge && <Badge tone="danger" label={String(reviewCount)} />}
       hasChevron
+      className={isTablet ? 'min-h-[88px] grow rounded-card border bg-surface px-5' : undefined}
       onPress={() => openTab(`/${name}`)}
     />
   );
@@ -29,18 +33,23 @@ function DestinationRow({ name, icon }: Destination) {
 export function MoreScreen() {
   const { t } = useTranslation('navigation');
   const lounge = useAppSelector(selectLounge);
+  const { isTablet } = useLayout();
   const { overflowDestinations } = useDestinations();
 
   return (
-    <Screen title={t('destinations.more.title')} subtitle={lounge?.name} layout="form">
+    <Screen title={t('destinations.more.title')} subtitle={lounge?.name}>
       {GROUPS.map((group) => {
         const destinations = overflowDestinations.filter((item) => item.group === group);
         if (destinations.length === 0) return null;
         return (
           <Section key={group} title={t(`groups.${group}`)}>
-            {destinations.map((destination) => (
-              <DestinationRow key={destination.name} {...destination} />
-            ))}
+            <View className={isTablet ? '-m-1.5 mt-0 flex-row flex-wrap' : undefined}>
+              {destinations.map((destination) => (
+                <View key={destination.name} className={isTablet ? 'w-1/2 p-1.5' : undefined}>
+                  <DestinationRow {...destination} />
+                </View>
+              ))}
+            </View>
           </Section>
         );
       })}

@@ -32,7 +32,10 @@ function ProfileCard() {
       <View className="flex-1 gap-0.5">
         <Text variant="section">{user.name}</Text>
         <Text variant="caption" color="muted">
-          {joinDetails(t(`roles.${user.role}`), user.email)}
+          {t(`roles.${user.role}`)}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {user.email}
         </Text>
       </View>
     </Card>

@@ -14,7 +14,9 @@ export function useUnsavedChangesGuard(isDirty: boolean): () => void {
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isLeavingAllowed.current && !(await confirmDiscard())) return;
+    // `dispatch` defaults `source` to this route, and a parent stack ignores an unknown source.
+    navigation.dispatch({ source: undefined, ...data.action });
   });
 
   return useCallback(() => {

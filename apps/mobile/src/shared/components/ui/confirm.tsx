@@ -1,4 +1,11 @@
-import { createContext, type PropsWithChildren, useCallback, useContext, useState } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './button';
@@ -8,6 +15,8 @@ import { Text } from './text';
 type ConfirmOptions = {
   title: string;
   message: string;
+  /** Shown below `message`, such as the figures behind the decision. */
+  details?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -59,6 +68,7 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
           }
         >
           <Text color="muted">{request.message}</Text>
+          {request.details}
         </Dialog>
       )}
     </ConfirmContext>

@@ -10,6 +10,8 @@ import { Text } from './text';
 type ListRowProps = {
   title: string;
   subtitle?: string;
+  /** Shown after the subtitle. */
+  badge?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
@@ -24,6 +26,7 @@ type ListRowProps = {
 export function ListRow({
   title,
   subtitle,
+  badge,
   leading,
   trailing,
   onPress,
@@ -47,9 +50,12 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted" numberOfLines={2}>
-            {subtitle}
-          </Text>
+          <View className="flex-row items-center gap-2">
+            <Text className="shrink" variant="caption" color="muted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+            {badge}
+          </View>
         ) : null}
       </View>
       {trailing ? <View className="flex-row items-center gap-3">{trailing}</View> : null}

@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable } from 'react-native';
 
+import { matchesSearch } from '@/shared/lib/matches-search';
+
 import { Dialog } from './dialog';
 import { Icon } from './icon';
 import type { Option } from './option';
@@ -18,20 +20,6 @@ type ChoiceProps<Value extends string> = {
   onChange: (value: Value) => void;
   isSearchable?: boolean;
 };
-
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
-function filterOptions<Value extends string>(options: readonly Option<Value>[], query: string) {
-  const normalizedQuery = normalizeText(query.trim());
-  return options.filter(({ label, description = '' }) =>
-    normalizeText(`${label} ${description}`).includes(normalizedQuery),
-  );
-}
 
 function OptionList<Value extends string>({
   options,
@@ -48,7 +36,9 @@ function OptionList<Value extends string>({
       )}
       <FlatList
         role="radiogroup"
-        data={filterOptions(options, query)}
+        data={options.filter(({ label, description = '' }) =>
+          matchesSearch(`${label} ${description}`, query),
+        )}
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
         // A fixed height keeps the dialog still while the results narrow.

@@ -1,0 +1,75 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { palettes } from '@/shared/theme';
+import { renderScreen } from '@/testing/render-screen';
+
+import { SettingsScreen } from './settings-screen';
+
+function pressButton(name: string | RegExp) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+test('choosing Dark applies the dark palette', async () => {
+  await renderScreen(<SettingsScreen />);
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  expect(screen.getByText('Settings')).toHaveStyle({ color: palettes.dark.ink });
+});
+
+test('choosing Español translates the screen', async () => {
+  await renderScreen(<SettingsScreen />);
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Español' }));
+
+  expect(await screen.findByText('Ajustes')).toBeOnTheScreen();
+});
+
+test('the verdict sound is previewed only when it is turned on', async () => {
+  const { device } = await renderScreen(<SettingsScreen />);
+
+  await userEvent.press(screen.getByRole('switch', { name: 'Verdict sound', checked: true }));
+  await userEvent.press(screen.getByRole('switch', { name: 'Verdict sound', checked: false }));
+
+  expect(device.sounds).toEqual(['success']);
+});
+
+test.each([
+  [/Switch lounge/, '/select-lounge'],
+  [/Change password/, '/change-password'],
+])('%s opens %s', async (name, expectedPathname) => {
+  await renderScreen(<SettingsScreen />);
+
+  await pressButton(name);
+
+  expect(screen).toHavePathname(expectedPathname);
+});
+
+test('signing out while online asks nothing', async () => {
+  await renderScreen(<SettingsScreen />);
+
+  await pressButton('Sign out');
+
+  await waitFor(() => expect(screen.queryByText('Elena Rossi')).toBeNull());
+});
+
+test('cancelling the offline warning keeps the session', async () => {
+  const { device } = await renderScreen(<SettingsScreen />);
+  act(() => device.setOnline(false));
+  await pressButton('Sign out');
+  await screen.findByText('Sign out while offline?');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByText('Elena Rossi')).toBeOnTheScreen();
+});
+
+test('confirming the offline warning ends the session', async () => {
+  const { device } = await renderScreen(<SettingsScreen />);
+  act(() => device.setOnline(false));
+  await pressButton('Sign out');
+
+  await pressButton('Sign out anyway');
+
+  await waitFor(() => expect(screen.queryByText('Elena Rossi')).toBeNull());
+});

@@ -1,0 +1,31 @@
+import { getContrastColor, getContrastRatio } from './color';
+import { palettes } from './tokens';
+
+const TEXT_ON_BACKGROUND = [
+  ['ink', 'screen'],
+  ['muted', 'screen'],
+  ['muted', 'control'],
+  ['muted', 'accentTint'],
+  ['accent', 'screen'],
+  ['accent', 'accentTint'],
+  ['onAccent', 'accent'],
+  ['success', 'successTint'],
+  ['warning', 'warningTint'],
+  ['danger', 'dangerTint'],
+  ['white', 'admit'],
+  ['white', 'refuse'],
+  ['white', 'caution'],
+] as const;
+
+describe.each(Object.entries(palettes))('%s palette', (_scheme, colors) => {
+  test.each(TEXT_ON_BACKGROUND)('%s on %s has a contrast of 4.5 or more', (text, background) => {
+    expect(getContrastRatio(colors[text], colors[background])).toBeGreaterThanOrEqual(4.5);
+  });
+});
+
+test.each([
+  ['#0e7490', '#ffffff'],
+  ['#facc15', '#000000'],
+])('the text color on %s is %s', (background, expected) => {
+  expect(getContrastColor(background)).toBe(expected);
+});
