@@ -24,7 +24,7 @@ export function AdjustmentForm({ visitId, charge }: { visitId: string; charge: V
           subtitle={joinDetails(partner.name, formatDay(charge.visitDay))}
           leading={<PartnerMark partner={partner} />}
         />
-        <DetailRow label={t('adjustment.statement')} value={charge.statementNumber} />
+        <DetailRow label={t('statement.title')} value={charge.statementNumber} />
         <DetailRow label={t('adjustment.billed')} value={formatMoney(billedAmount, currency)} />
         {netAmount !== billedAmount && (
           <DetailRow label={t('adjustment.net')} value={formatMoney(netAmount, currency)} />

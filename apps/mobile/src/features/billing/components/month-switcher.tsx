@@ -1,11 +1,7 @@
-import CalendarIcon from 'lucide-react-native/icons/calendar';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button, IconButton, OptionDialog } from '@/shared/components/ui';
+import { OptionDialog, PeriodSwitcher } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
 
 import { addMonths } from '../lib/months';
@@ -22,26 +18,13 @@ export function MonthSwitcher({ month, latestMonth, selectMonth }: MonthSelectio
   );
 
   return (
-    <View className="flex-row items-center gap-2">
-      <IconButton
-        icon={ChevronLeft}
-        label={t('month.previous')}
-        onPress={() => selectMonth(addMonths(month, -1))}
-      />
-      <Button
-        variant="neutral"
-        icon={CalendarIcon}
-        label={formatMonth(month)}
-        accessibilityLabel={t('month.choose', { month: formatMonth(month) })}
-        onPress={() => setIsPickerOpen(true)}
-        className="min-w-48 shrink grow"
-      />
-      <IconButton
-        icon={ChevronRight}
-        label={t('month.next')}
-        isDisabled={month >= latestMonth}
-        onPress={() => selectMonth(addMonths(month, 1))}
-      />
+    <PeriodSwitcher
+      label={formatMonth(month)}
+      accessibilityLabels={t('month', { returnObjects: true, month: formatMonth(month) })}
+      isLatest={month >= latestMonth}
+      onStep={(offset) => selectMonth(addMonths(month, offset))}
+      onChoose={() => setIsPickerOpen(true)}
+    >
       <OptionDialog
         isVisible={isPickerOpen}
         title={t('month.pickerTitle')}
@@ -50,6 +33,6 @@ export function MonthSwitcher({ month, latestMonth, selectMonth }: MonthSelectio
         onChange={selectMonth}
         onClose={() => setIsPickerOpen(false)}
       />
-    </View>
+    </PeriodSwitcher>
   );
 }

@@ -25,17 +25,19 @@ export function OverviewRow({ item, isSelected, onPress }: OverviewRowProps) {
           ? t('visitCount', { count, formattedCount: formatNumber(count) })
           : t(hasTotals ? 'overview.adjustmentsOnly' : 'overview.nothingToBill')
       }
+      badge={
+        flaggedCount > 0 ? (
+          <Badge tone="warning" label={t('overview.toReview', { count: flaggedCount })} />
+        ) : (
+          hasTotals && <PeriodBadge state={state} />
+        )
+      }
       leading={<PartnerMark partner={partner} />}
       trailing={
-        <View className="items-end gap-1">
+        <View className="items-end gap-0.5">
           {totals.map(({ amount, currency }) => (
             <AmountText key={currency} amount={amount} currency={currency} />
           ))}
-          {flaggedCount > 0 ? (
-            <Badge tone="warning" label={t('overview.toReview', { count: flaggedCount })} />
-          ) : (
-            hasTotals && <PeriodBadge state={state} />
-          )}
         </View>
       }
       isSelected={isSelected}

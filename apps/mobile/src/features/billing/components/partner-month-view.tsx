@@ -57,6 +57,7 @@ function Statements({ partnerMonth, refetch }: StatementsProps) {
                 options={statements.map(({ currency }) => ({ value: currency, label: currency }))}
                 value={statement.currency}
                 onChange={setChosenCurrency}
+                className="max-w-sm"
               />
             )}
             <StatementSummary statement={statement} />

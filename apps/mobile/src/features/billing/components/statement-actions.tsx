@@ -29,37 +29,43 @@ export function StatementActions({ partnerMonth, statement }: StatementActionsPr
   return (
     <View className="gap-2 border-t border-divider py-3">
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
-      {status ? (
-        <Text variant="caption" color="muted">
-          {status}
-        </Text>
-      ) : null}
-      <View className="flex-row items-center gap-2">
-        <Menu
-          label={t('export.more')}
-          items={[
-            { label: t('export.print'), icon: Printer, onPress: printPdf },
-            { label: t('export.csv'), icon: FileSpreadsheet, onPress: shareCsv },
-          ]}
-        />
-        <Button
-          variant={state === 'open' ? 'neutral' : 'primary'}
-          icon={isTablet ? FileText : undefined}
-          label={t('export.pdf')}
-          isBusy={isExporting}
-          onPress={sharePdf}
-          className="shrink grow"
-        />
-        {state === 'open' && (
+      <View
+        className={
+          isTablet ? 'flex-row flex-wrap items-center justify-end gap-x-4 gap-y-2' : 'gap-2'
+        }
+      >
+        {status ? (
+          <Text variant="caption" color="muted" className="shrink grow">
+            {status}
+          </Text>
+        ) : null}
+        <View className="flex-row items-center gap-2">
+          <Menu
+            label={t('export.more')}
+            items={[
+              { label: t('export.print'), icon: Printer, onPress: printPdf },
+              { label: t('export.csv'), icon: FileSpreadsheet, onPress: shareCsv },
+            ]}
+          />
           <Button
-            icon={isTablet ? Lock : undefined}
-            label={t('closing.action')}
-            isBusy={isClosing}
-            isDisabled={!canClose}
-            onPress={requestClosing}
+            variant={state === 'open' ? 'neutral' : 'primary'}
+            icon={isTablet ? FileText : undefined}
+            label={t('export.pdf')}
+            isBusy={isExporting}
+            onPress={sharePdf}
             className="shrink grow"
           />
-        )}
+          {state === 'open' && (
+            <Button
+              icon={isTablet ? Lock : undefined}
+              label={t('closing.action')}
+              isBusy={isClosing}
+              isDisabled={!canClose}
+              onPress={requestClosing}
+              className="shrink grow"
+            />
+          )}
+        </View>
       </View>
     </View>
   );

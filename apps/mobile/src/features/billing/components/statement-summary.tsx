@@ -70,7 +70,7 @@ export function StatementSummary({ statement }: { statement: Statement }) {
         <View className="shrink flex-row flex-wrap gap-x-8 gap-y-2">
           <Stat label={t('statement.visits')} value={formatNumber(statement.visitCount)} />
           <Stat label={t('statement.guests')} value={formatNumber(guestCount)} />
-          <Stat label={t('statement.paidGuests')} value={formatNumber(guestsBilled)} />
+          <Stat label={t('statement.billedGuests')} value={formatNumber(guestsBilled)} />
         </View>
       </View>
       {subtotals.length > 0 && (

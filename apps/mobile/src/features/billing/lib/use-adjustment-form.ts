@@ -9,23 +9,22 @@ import { useCreateBillingAdjustmentMutation, type VisitCharge } from '@/shared/a
 import { useServerErrors, useUnsavedChangesGuard } from '@/shared/components/form';
 import { useConfirm, useSnackbar } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
-import { parseAmount } from '@/shared/lib/amounts';
+import { getCurrencyPrecision, parseAmount } from '@/shared/lib/amounts';
 import { useGoBack } from '@/shared/lib/use-go-back';
 import { generateId, useAppDispatch } from '@/store';
 
 export const ADJUSTMENT_KINDS = ['credit', 'debit'] as const;
 export const MAX_REASON_LENGTH = 500;
+const EXAMPLE_AMOUNT = 25;
 
-function createAdjustmentSchema(t: TFunction<['billing', 'common']>, charge: VisitCharge) {
+function createAdjustmentSchema(t: TFunction<['billing', 'common']>, { currency }: VisitCharge) {
+  const example = EXAMPLE_AMOUNT.toFixed(getCurrencyPrecision(currency));
   return z.object({
     kind: z.enum(ADJUSTMENT_KINDS),
     amount: z
       .string()
-      .transform((text) => parseAmount(text, charge.currency) ?? '')
-      .refine(
-        (amount) => /[1-9]/.test(amount),
-        t('adjustment.errors.amount', { example: charge.billedAmount }),
-      ),
+      .transform((text) => parseAmount(text, currency) ?? '')
+      .refine((amount) => /[1-9]/.test(amount), t('adjustment.errors.amount', { example })),
     reason: z.string().trim().min(1, t('common:validation.required')),
   });
 }

@@ -81,7 +81,21 @@ describe('a line item', () => {
 
     await pressButton('Add a credit or debit for Isabel Ferreira');
 
-    expect(screen).toHavePathnameWithParams('/billing/adjustment?visitId=visit-1');
+    expect(screen).toHaveSearchParams(expect.objectContaining({ visitId: 'visit-1' }));
+  });
+
+  test('on the next page loads at the end of the list', async () => {
+    const server = createBillingServer();
+    const nextLine = buildLine({ visitId: 'visit-2', customerName: 'LUND/HENRIK MR' });
+    server.on(LINES_ROUTE, ({ query }) =>
+      query.cursor
+        ? { items: [nextLine], nextCursor: null }
+        : { items: [buildLine()], nextCursor: 'page-2' },
+    );
+
+    await renderMonth(server);
+
+    expect(await screen.findByText('Henrik Lund')).toBeOnTheScreen();
   });
 
   test('that failed to load appears after Retry', async () => {

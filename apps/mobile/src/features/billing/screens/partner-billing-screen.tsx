@@ -16,7 +16,7 @@ export function PartnerBillingScreen() {
   const monthSwitcher = <MonthSwitcher {...monthSelection} />;
 
   return (
-    <Screen title={t('title')} layout="fixed" actions={isTablet && monthSwitcher}>
+    <Screen title={t('statement.title')} layout="fixed" actions={isTablet && monthSwitcher}>
       {!isTablet && monthSwitcher}
       <PartnerMonthView partnerId={partnerId} month={monthSelection.month} />
     </Screen>

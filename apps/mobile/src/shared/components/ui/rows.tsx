@@ -50,7 +50,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row flex-wrap items-center gap-x-2">
             <Text className="shrink" variant="caption" color="muted" numberOfLines={2}>
               {subtitle}
             </Text>
