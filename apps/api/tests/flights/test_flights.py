@@ -78,7 +78,16 @@ async def test_unchanged_feed_adds_no_audit_entry(feed_flights, fetch_audit_entr
 
     await feed_flights(FLIGHT)
 
-    assert len(await fetch_audit_entries("flightBatch")) == 1
+    assert len(await fetch_audit_entries("flight")) == 1
+
+
+async def test_fed_change_is_audited_with_its_previous_values(feed_flights, fetch_audit_entries):
+    await feed_flights(FLIGHT)
+
+    await feed_flights(FLIGHT | {"status": "departed"})
+
+    entry = (await fetch_audit_entries("flight"))[-1]
+    assert (entry.before["status"], entry.after["status"]) == ("scheduled", "departed")
 
 
 async def test_each_leg_of_a_flight_number_has_its_own_status(feed_flights, fetch_rows):

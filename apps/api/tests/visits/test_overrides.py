@@ -36,10 +36,10 @@ async def test_agent_cannot_override_online(desk):
     assert (response.status_code, response.json()["code"]) == (403, "overrideNotAuthorized")
 
 
-async def test_agents_offline_override_is_stored_flagged(desk, clock):
+async def test_agents_offline_override_is_flagged_and_waives_nothing(desk, clock):
     response = await desk.post_override(ECONOMY_PASS, offline_at=clock())
 
-    assert response.json()["flagReasons"] == ["overrideNotAuthorized"]
+    assert response.json()["flagReasons"] == ["overrideNotAuthorized", "cabinOrTierNotEligible"]
 
 
 async def test_supervisors_offline_override_is_not_flagged(supervisor_desk, clock):

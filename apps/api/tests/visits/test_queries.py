@@ -57,6 +57,20 @@ async def test_desk_list_has_what_a_verdict_can_depend_on(
     assert len(response.json()["visits"]) == is_listed
 
 
+async def test_review_list_takes_the_same_statements_for_any_number_of_visits(
+    supervisor_desk, lounge, clock, executed_statements
+):
+    statement_counts = []
+    for _ in range(2):
+        for _ in range(3):
+            await supervisor_desk.create_visit(offline_at=clock())
+        executed_statements.clear()
+        await supervisor_desk.client.get(f"/lounges/{lounge.id}/review")
+        statement_counts.append(len(executed_statements))
+
+    assert statement_counts[0] == statement_counts[1]
+
+
 @pytest.mark.parametrize(
     "path",
     [

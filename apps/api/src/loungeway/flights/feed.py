@@ -1,18 +1,15 @@
-"""The operator's flight feed, pushed to `PUT /flights` or polled from FLIGHT_FEED_URL."""
+"""Polls the operator's flight feed at FLIGHT_FEED_URL."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Protocol
-from uuid import uuid4
 
 import httpx
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from loungeway.audit.models import AuditAction, AuditEntity
-from loungeway.audit.service import record_audit_entry
 from loungeway.flights.schemas import FlightFeedInput, FlightInput
-from loungeway.flights.service import upsert_flights
+from loungeway.flights.service import upsert_audited_flights
 
 REQUEST_TIMEOUT_SECONDS = 20
 
@@ -39,22 +36,4 @@ class HttpFlightFeed:
 
 
 async def poll_flight_feed(feed: FlightFeed, session: AsyncSession, now: datetime) -> None:
-    await store_fed_flights(session, await feed.fetch_flights(), now)
-
-
-async def store_fed_flights(
-    session: AsyncSession, flights: Sequence[FlightInput], now: datetime
-) -> int:
-    """Return the number of flights that changed. One audit entry covers them all."""
-    changed_count = len(await upsert_flights(session, flights, now))
-    if changed_count:
-        await record_audit_entry(
-            session,
-            AuditEntity.FLIGHT_BATCH,
-            uuid4(),
-            AuditAction.UPDATE,
-            user_id=None,
-            at=now,
-            after={"changedCount": changed_count},
-        )
-    return changed_count
+    await upsert_audited_flights(session, await feed.fetch_flights(), None, now)

@@ -8,7 +8,7 @@ from fastapi.security import APIKeyHeader
 from loungeway.auth.dependencies import Agent, Supervisor
 from loungeway.core.context import Context, Now, Session
 from loungeway.core.errors import UnauthenticatedError
-from loungeway.flights import feed, service
+from loungeway.flights import service
 from loungeway.flights.schemas import (
     Flight,
     FlightEdit,
@@ -49,7 +49,7 @@ async def list_flights(
 
 @router.put("/flights", dependencies=[Depends(authenticate_feed)])
 async def feed_flights(body: FlightFeedInput, session: Session, now: Now) -> FlightFeedResult:
-    changed_count = await feed.store_fed_flights(session, body.flights, now)
+    changed_count = await service.upsert_audited_flights(session, body.flights, None, now)
     return FlightFeedResult(changed_count=changed_count)
 
 

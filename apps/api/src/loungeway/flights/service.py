@@ -1,6 +1,7 @@
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
@@ -93,22 +94,36 @@ def _get_key(flight: FlightInput | Row[*tuple[Any, ...]]) -> tuple[str, date, st
     return flight.flight_no, flight.date, flight.from_airport
 
 
-async def set_flight(
-    session: AsyncSession, actor: Actor, lounge: AssignedLounge, edit: FlightEdit, now: datetime
-) -> Flight:
-    flight = FlightInput(**edit.model_dump(by_alias=False), from_airport=lounge.airport_iata)
-    row = await session.get(FlightStatus, _get_key(flight), with_for_update=True)
-    before = FlightInput.model_validate(row) if row else None
-    if await upsert_flights(session, [flight], now):
+async def upsert_audited_flights(
+    session: AsyncSession, flights: Sequence[FlightInput], user_id: UUID | None, now: datetime
+) -> int:
+    """Store `flights` with an audit entry for each one that changed, and return their number."""
+    stored_rows = await session.execute(
+        select(FlightStatus.__table__).where(
+            FlightStatus.from_airport.in_({flight.from_airport for flight in flights}),
+            FlightStatus.date.in_({flight.date for flight in flights}),
+        )
+    )
+    previous_rows = {_get_key(row): row for row in stored_rows}
+    changed_flights = await upsert_flights(session, flights, now)
+    for flight in changed_flights:
+        previous_row = previous_rows.get(_get_key(flight))
         await record_audit_entry(
             session,
             AuditEntity.FLIGHT,
             "/".join(map(str, _get_key(flight))),
-            AuditAction.UPDATE if before else AuditAction.CREATE,
-            user_id=actor.user_id,
+            AuditAction.UPDATE if previous_row else AuditAction.CREATE,
+            user_id=user_id,
             at=now,
-            before=before,
+            before=FlightInput.model_validate(previous_row) if previous_row else None,
             after=flight,
         )
-    row = await session.get(FlightStatus, _get_key(flight), populate_existing=True)
-    return Flight.model_validate(row)
+    return len(changed_flights)
+
+
+async def set_flight(
+    session: AsyncSession, actor: Actor, lounge: AssignedLounge, edit: FlightEdit, now: datetime
+) -> Flight:
+    flight = FlightInput(**edit.model_dump(by_alias=False), from_airport=lounge.airport_iata)
+    await upsert_audited_flights(session, [flight], actor.user_id, now)
+    return Flight.model_validate(await session.get_one(FlightStatus, _get_key(flight)))

@@ -23,12 +23,13 @@ from loungeway.visits.changes import lock_airport, publish_visit
 from loungeway.visits.errors import AdmissionRejectedError, WriteIdReusedError
 from loungeway.visits.flag_rules import list_flag_reasons, list_unwaived_reasons
 from loungeway.visits.models import Verdict, Visit, VisitState
-from loungeway.visits.queries import VISIT_COLUMNS, load_earlier_visits
+from loungeway.visits.queries import load_earlier_visits
 from loungeway.visits.schemas import VisitCreate
 from loungeway.visits.voucher_uses import change_voucher_uses, get_voucher_id
 
-SELECT_VISIT = select(*VISIT_COLUMNS).where(Visit.id == bindparam("id"))
-INSERT_VISIT = insert(Visit).on_conflict_do_nothing(index_elements=["id"]).returning(*VISIT_COLUMNS)
+# Both return one column: the driver's cost per statement grows with the number of columns.
+SELECT_VISIT_LOUNGE_ID = select(Visit.lounge_id).where(Visit.id == bindparam("id"))
+INSERT_VISIT = insert(Visit).on_conflict_do_nothing(index_elements=["id"]).returning(Visit.id)
 AUDIT_ACTIONS = {
     Verdict.ADMITTED: AuditAction.ADMIT,
     Verdict.REFUSED: AuditAction.REFUSE,
@@ -80,10 +81,12 @@ async def record_visit(
 
 async def _find_stored_visit(session: AsyncSession, write: VisitCreate) -> schemas.Visit | None:
     connection = await session.connection()
-    row = (await connection.execute(SELECT_VISIT, {"id": write.id})).first()
-    if row and row.lounge_id != write.lounge_id:
+    lounge_id = await connection.scalar(SELECT_VISIT_LOUNGE_ID, {"id": write.id})
+    if lounge_id is None:
+        return None
+    if lounge_id != write.lounge_id:
         raise WriteIdReusedError(f"id {write.id} belongs to a visit of another lounge")
-    return schemas.Visit.model_validate(row._asdict()) if row else None
+    return schemas.Visit.model_validate(await session.get_one(Visit, write.id))
 
 
 def _get_check_in_at(write: VisitCreate, now: datetime) -> datetime:
@@ -133,6 +136,7 @@ def _build_values(
     )
     return {
         "id": write.id,
+        "revision": 1,
         "lounge_id": write.lounge_id,
         "partner_id": evaluation.partner_id,
         "contract_id": contract.id if contract else None,
@@ -152,10 +156,13 @@ def _build_values(
         "received_at": now,
         "stay_until": get_stay_until(entry_at, contract.max_stay_h if contract else None),
         "last_entry_at": entry_at,
+        "check_out_at": None,
         "captured_offline": write.captured_offline,
         "flagged": bool(flag_reasons),
         "flag_reasons": flag_reasons,
         "duplicate_of_id": evaluation.duplicate.id if evaluation.duplicate else None,
+        "voided_at": None,
+        "void_reason": None,
     }
 
 
@@ -163,10 +170,9 @@ async def _insert_visit(
     session: AsyncSession, values: dict[str, Any], uploader: Actor, now: datetime
 ) -> schemas.Visit:
     connection = await session.connection()
-    row = (await connection.execute(INSERT_VISIT, values)).first()
-    if row is None:
+    if await connection.scalar(INSERT_VISIT, values) is None:
         raise WriteIdReusedError(f"id {values['id']} belongs to a visit of another airport")
-    visit = schemas.Visit.model_validate(row._asdict())
+    visit = schemas.Visit.model_validate(values)
     await record_audit_entry(
         session,
         AuditEntity.VISIT,

@@ -35,11 +35,8 @@ def list_flag_reasons(
     reasons: list[FlagReason] = [*list_unwaived_reasons(write, evaluation)]
     if write.verdict == Verdict.OVERRIDDEN:
         if not can_override:
-            reasons.append("overrideNotAuthorized")
-            # A hidden duplicate could be accepted in bulk.
-            if evaluation.duplicate and "duplicate" not in reasons:
-                reasons.append("duplicate")
-        if evaluation.contract is None:
+            reasons = ["overrideNotAuthorized", *evaluation.reasons]
+        elif evaluation.contract is None:
             reasons.append("overrideWithoutContract")
     if write.captured_offline and write.occurred_at > now + MAX_CLOCK_SKEW:
         reasons.append("datedInFuture")

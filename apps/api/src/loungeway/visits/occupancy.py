@@ -10,8 +10,8 @@ from loungeway.admission.occupancy import DEPARTURE_GRACE
 from loungeway.flights.models import FlightState, FlightStatus
 from loungeway.visits.models import Visit, VisitState
 
-# An upper bound on the length of a stay, which limits index scans on `check_in_at`.
-STAY_LOOKBACK = timedelta(days=2)
+# No stay and no calendar day is longer. It limits index scans on `check_in_at`.
+STAY_LOOKBACK = timedelta(hours=25)
 
 # A literal: a prepared statement can't use the partial index `ix_visits_open` with a parameter.
 IS_OPEN = Visit.state == literal_column(f"'{VisitState.OPEN}'")

@@ -42,8 +42,7 @@ async function renderReview(items: ReviewItem[], role: 'supervisor' | 'admin' = 
   server.on('POST /visits/:visitId/accept', MEI.visit);
   server.on('POST /visits/:visitId/void', MEI.visit);
   server.on('POST /lounges/:loungeId/review/accept', { visits: [] });
-  await renderScreen(<ReviewScreen />, { server });
-  return server;
+  return renderScreen(<ReviewScreen />, { server });
 }
 
 async function pressButton(name: string) {
@@ -85,13 +84,22 @@ describe('the list', () => {
 
   test('adds a visit that another desk has just flagged', async () => {
     const items = [MEI];
-    const server = await renderReview(items);
+    const { server } = await renderReview(items);
     await screen.findByText('Mei');
     items.push(OMAR);
 
     act(() => server.pushLiveMessage({ type: 'visit', visit: OMAR.visit }));
 
     expect(await screen.findByText('Omar')).toBeOnTheScreen();
+  });
+
+  test('gives its age once the tablet is offline', async () => {
+    const { device } = await renderReview([MEI]);
+    await screen.findByText('Mei');
+
+    act(() => device.setOnline(false));
+
+    expect(await screen.findByText(/^Offline\. Last updated/)).toBeOnTheScreen();
   });
 
   test('opens the visit', async () => {
@@ -105,7 +113,7 @@ describe('the list', () => {
 
 describe('accepting one visit', () => {
   test('bills its own contract by default', async () => {
-    const server = await renderReview([MEI]);
+    const { server } = await renderReview([MEI]);
     await pressButton('Accept Mei');
     await screen.findByText('Aurora Air · Business');
 
@@ -121,7 +129,7 @@ describe('accepting one visit', () => {
   });
 
   test('as complimentary sends no contract', async () => {
-    const server = await renderReview([MEI]);
+    const { server } = await renderReview([MEI]);
     await pressButton('Accept Mei');
     await chooseBilling('Complimentary');
 
@@ -134,7 +142,7 @@ describe('accepting one visit', () => {
   });
 
   test('needs a reason', async () => {
-    const server = await renderReview([MEI]);
+    const { server } = await renderReview([MEI]);
     await pressButton('Accept Mei');
     await screen.findByText('Aurora Air · Business');
 
@@ -163,7 +171,7 @@ describe('accepting one visit', () => {
   });
 
   test('offline says so and keeps the reason', async () => {
-    const server = await renderReview([MEI]);
+    const { server } = await renderReview([MEI]);
     await pressButton('Accept Mei');
     await screen.findByText('Aurora Air · Business');
     server.setOffline(true);
@@ -177,7 +185,7 @@ describe('accepting one visit', () => {
 
 describe('accepting several visits', () => {
   test('leaves duplicates out of Select all', async () => {
-    const server = await renderReview([MEI, DUPLICATE, OMAR]);
+    const { server } = await renderReview([MEI, DUPLICATE, OMAR]);
     await pressButton('Select all');
     await pressButton('Accept 2 visits');
 
@@ -212,7 +220,7 @@ describe('voiding', () => {
   });
 
   test("sends the admin's reason", async () => {
-    const server = await renderReview([MEI], 'admin');
+    const { server } = await renderReview([MEI], 'admin');
     await pressButton('Void Mei');
 
     await submitReason('Void visit');
@@ -225,7 +233,7 @@ describe('voiding', () => {
   });
 
   test('explains that someone else was first', async () => {
-    const server = await renderReview([MEI], 'admin');
+    const { server } = await renderReview([MEI], 'admin');
     server.on('POST /visits/:visitId/void', () => errorResponse(409, 'visitVoid'));
     await pressButton('Void Mei');
 

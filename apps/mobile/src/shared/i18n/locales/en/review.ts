@@ -12,7 +12,7 @@ export const review = {
   clearSelection: 'Clear selection',
   selectNamed: 'Select {{name}}',
   admittedBy: '{{time}} by {{agent}}',
-  admittedOfflineBy: '{{time}} by {{agent}}, offline',
+  admittedOfflineBy: '{{time}} offline, by {{agent}}',
   guests_one: '+{{count}} guest',
   guests_other: '+{{count}} guests',
   flagReasons: {

@@ -14,7 +14,7 @@ export const review: typeof english = {
   clearSelection: 'Quitar la selección',
   selectNamed: 'Seleccionar a {{name}}',
   admittedBy: '{{time}} por {{agent}}',
-  admittedOfflineBy: '{{time}} por {{agent}}, sin conexión',
+  admittedOfflineBy: '{{time}} sin conexión, por {{agent}}',
   guests_one: '+{{count}} acompañante',
   guests_other: '+{{count}} acompañantes',
   flagReasons: {
