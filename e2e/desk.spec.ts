@@ -124,7 +124,7 @@ test('acceptance 7: a party above capacity needs a supervisor’s override', asy
       override_reason: 'Flight disruption',
       reasons: ['loungeFull'],
       agent_id: await server.findId('users', 'Elena Rossi'),
-      supervisor_id: await server.findId('users', 'Marcus Bell'),
+      approver_id: await server.findId('users', 'Marcus Bell'),
     });
 });
 
@@ -139,8 +139,8 @@ test('two travellers on one booking are both admitted', async ({ page, tablet, s
   await expect
     .poll(() => listVisits(server))
     .toMatchObject([
-      { seat: '4A', is_flagged: false },
-      { seat: '4B', is_flagged: false },
+      { seat: '4A', flagged: false },
+      { seat: '4B', flagged: false },
     ]);
 });
 
@@ -205,4 +205,15 @@ test('a wedge delivers two scans that follow each other at once', async ({ page,
   await expect(getSheet(page).getByText('Isabel Ferreira')).toBeVisible();
   await getButton(page, 'Admit customer').click();
   await expect(getSheet(page).getByText('Rui Ferreira')).toBeVisible();
+});
+
+test('Manual Entry asks before the rail discards typed values', async ({ page, tablet }) => {
+  await tablet.signIn('agent');
+  await getButton(page, 'Enter manually').click();
+  await page.getByRole('textbox', { name: 'Customer name' }).fill('Mei Tanaka');
+
+  await page.getByText('Desk', { exact: true }).click();
+  await getButton(page, 'Discard').click();
+
+  await expect(page).toHaveURL(/desk/);
 });

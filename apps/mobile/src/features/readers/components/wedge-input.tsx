@@ -51,6 +51,7 @@ export function WedgeInput({ onRead }: { onRead: (text: string) => void }) {
       caretHidden
       contextMenuHidden
       submitBehavior="submit"
+      blurOnSubmit={false}
       onChangeText={(text) => bufferRef.current?.update(text)}
       onSubmitEditing={() => bufferRef.current?.flush()}
       onBlur={() => {
