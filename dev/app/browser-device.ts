@@ -2,8 +2,11 @@ import { Platform } from 'react-native';
 
 import { createFakeDevice, type FakeDevice } from '@/testing/fake-device';
 
-function createBrowserDevice(): FakeDevice {
-  const device = createFakeDevice(localStorage);
+import { createStandInReader, type StandInReader } from './stand-in-reader';
+
+function createBrowserDevice(): FakeDevice & { reader: StandInReader } {
+  const hardware = createFakeDevice(localStorage);
+  const device = { ...hardware, reader: createStandInReader(hardware.bluetooth) };
   const reportConnectivity = () => device.setOnline(navigator.onLine);
   reportConnectivity();
   window.addEventListener('online', reportConnectivity);

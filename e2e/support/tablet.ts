@@ -14,6 +14,9 @@ declare global {
   var fakeDevice: {
     presentScan: (text: string) => boolean;
     setCameraPermission: (status: PermissionStatus) => void;
+    setBluetoothPermission: (status: PermissionStatus) => void;
+    bluetooth: { setRadioState: (state: 'on' | 'off') => void };
+    reader: { sendRead: (text: string) => boolean; setPower: (isOn: boolean) => void };
     setLocationPermission: (status: PermissionStatus) => void;
     setLocationFix: (fix: LocationFix | null) => void;
     setOnline: (isOnline: boolean) => void;
@@ -94,6 +97,24 @@ export class Tablet {
   /** Shows a barcode to the camera, as soon as the camera is running. */
   async presentScan(text: string): Promise<void> {
     await this.page.waitForFunction((barcode) => fakeDevice.presentScan(barcode), text);
+  }
+
+  /** Scans with the stand-in Bluetooth reader, as soon as it is connected. */
+  async scanWithReader(text: string): Promise<void> {
+    await this.page.waitForFunction((barcode) => fakeDevice.reader.sendRead(barcode), text);
+  }
+
+  async setReaderPower(isOn: boolean): Promise<void> {
+    await this.page.evaluate((value) => fakeDevice.reader.setPower(value), isOn);
+  }
+
+  async setBluetoothRadio(state: 'on' | 'off'): Promise<void> {
+    await this.page.evaluate((value) => fakeDevice.bluetooth.setRadioState(value), state);
+  }
+
+  async setBluetoothPermission(status: PermissionStatus): Promise<void> {
+    await this.ensureAppOpen();
+    await this.page.evaluate((value) => fakeDevice.setBluetoothPermission(value), status);
   }
 
   async setCameraPermission(status: PermissionStatus): Promise<void> {

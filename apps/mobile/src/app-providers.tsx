@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 
+import { ReaderProvider } from '@/features/readers/components/reader-provider';
 import { ConfirmProvider, SnackbarProvider } from '@/shared/components/ui';
 import { LocaleProvider } from '@/shared/i18n';
 import { type PlatformAdapters, PlatformContext } from '@/shared/platform';
@@ -47,7 +48,9 @@ export function AppProviders({ adapters, storeDependencies, children }: AppProvi
       <KeyboardProvider>
         <PlatformContext value={adapters}>
           <StoreProvider dependencies={storeDependencies}>
-            <InterfaceProviders>{children}</InterfaceProviders>
+            <ReaderProvider>
+              <InterfaceProviders>{children}</InterfaceProviders>
+            </ReaderProvider>
           </StoreProvider>
         </PlatformContext>
       </KeyboardProvider>

@@ -11,6 +11,9 @@ import type {
   SharedFile,
 } from '@/shared/platform';
 
+import { createFakeBluetooth } from './fake-bluetooth';
+import { createObservable } from './observable';
+
 type KeyValueStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
 type TextFile = { name: string; text: string };
 
@@ -20,23 +23,6 @@ function createMemoryStorage(): KeyValueStorage {
     getItem: (key) => values.get(key) ?? null,
     setItem: (key, value) => void values.set(key, value),
     removeItem: (key) => void values.delete(key),
-  };
-}
-
-/** A value whose subscribers receive the current value and then every change. */
-function createObservable<Value>(initialValue: Value) {
-  let value = initialValue;
-  const listeners = new Set<(value: Value) => void>();
-  return {
-    setValue(nextValue: Value) {
-      value = nextValue;
-      listeners.forEach((listener) => listener(value));
-    },
-    subscribe(listener: (value: Value) => void) {
-      listeners.add(listener);
-      listener(value);
-      return () => void listeners.delete(listener);
-    },
   };
 }
 
@@ -61,6 +47,8 @@ function createFakePermission(storage: KeyValueStorage, key: string) {
 export function createFakeDevice(storage: KeyValueStorage = createMemoryStorage()) {
   const cameraPermission = createFakePermission(storage, 'fakeDevice.cameraPermission');
   const locationPermission = createFakePermission(storage, 'fakeDevice.locationPermission');
+  const bluetoothPermission = createFakePermission(storage, 'fakeDevice.bluetoothPermission');
+  const bluetooth = createFakeBluetooth(bluetoothPermission.adapter);
   const connectivity = createObservable(true);
   const locationFix = createObservable<LocationFix | 'unavailable' | null>({
     latitude: 51.47,
@@ -86,6 +74,7 @@ export function createFakeDevice(storage: KeyValueStorage = createMemoryStorage(
 
   const adapters: PlatformAdapters = {
     camera: { ...cameraPermission.adapter, Scanner: FakeScanner },
+    bluetooth: bluetooth.adapter,
     location: {
       ...locationPermission.adapter,
       watchPosition: (onFix, onError) =>
@@ -128,6 +117,7 @@ export function createFakeDevice(storage: KeyValueStorage = createMemoryStorage(
 
   return {
     adapters,
+    bluetooth,
     vibrations,
     sounds,
     printedHtml,
@@ -135,6 +125,7 @@ export function createFakeDevice(storage: KeyValueStorage = createMemoryStorage(
     sharedFiles,
     systemState,
     setCameraPermission: cameraPermission.setStatus,
+    setBluetoothPermission: bluetoothPermission.setStatus,
     setLocationPermission: locationPermission.setStatus,
     setLocationFix: locationFix.setValue,
     setOnline: connectivity.setValue,

@@ -30,6 +30,34 @@ export type LocationAdapter = PermissionAdapter & {
   watchPosition(onFix: (fix: LocationFix) => void, onError: () => void): Unsubscribe;
 };
 
+export type RadioState = 'on' | 'off' | 'unauthorized' | 'unsupported';
+
+/** `rssi` is in dBm. `isLikelyReader` means that the device advertises a supported service. */
+export type NearbyDevice = {
+  bleId: string;
+  name: string;
+  rssi: number | null;
+  isLikelyReader: boolean;
+};
+
+export type BluetoothLinkListeners = {
+  /** Called with each notification, which may be any part of a read. */
+  onData: (bytes: Uint8Array) => void;
+  /** Called at most once, and never after `disconnect`. */
+  onDisconnect: () => void;
+};
+
+export type BluetoothLink = { disconnect(): void };
+
+export type BluetoothAdapter = PermissionAdapter & {
+  /** Reports the current state, then every change. */
+  watchRadio(listener: (state: RadioState) => void): Unsubscribe;
+  /** Reports named devices, possibly more than once, until the returned function is called. */
+  startScan(onDiscover: (device: NearbyDevice) => void, onError: () => void): Unsubscribe;
+  /** Rejects with `UnsupportedReaderError` when the device has no supported serial service. */
+  connect(bleId: string, listeners: BluetoothLinkListeners): Promise<BluetoothLink>;
+};
+
 export type SecureStorageAdapter = {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -76,6 +104,7 @@ export type DocumentsAdapter = {
 /** Everything that needs device hardware or a native module. The entry point supplies it. */
 export type PlatformAdapters = {
   camera: CameraAdapter;
+  bluetooth: BluetoothAdapter;
   location: LocationAdapter;
   secureStorage: SecureStorageAdapter;
   connectivity: ConnectivityAdapter;

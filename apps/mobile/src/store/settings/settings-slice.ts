@@ -7,6 +7,10 @@ export const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   isSoundEnabled: z.boolean().default(true),
   scanMode: z.enum(['camera', 'reader']).default('camera'),
+  pairedReader: z
+    .object({ bleId: z.string(), name: z.string(), lastSeen: z.string() })
+    .nullable()
+    .default(null),
   language: z.enum(['system', 'en', 'es']).default('system'),
 });
 

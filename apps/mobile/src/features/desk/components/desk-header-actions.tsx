@@ -1,3 +1,4 @@
+import { ReaderIndicator } from '@/features/readers/components/reader-indicator';
 import { SyncIndicator } from '@/features/sync';
 import { Text } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
@@ -19,6 +20,7 @@ export function DeskHeaderActions() {
   const { isTablet } = useLayout();
   return (
     <>
+      <ReaderIndicator />
       <SyncIndicator />
       {isTablet && <LoungeClock />}
     </>

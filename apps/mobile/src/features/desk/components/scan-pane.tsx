@@ -4,6 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useTranslation } from 'react-i18next';
 
+import { useBluetoothReader } from '@/features/readers/lib/reader-context';
 import { SegmentedControl } from '@/shared/components/ui';
 import { useLayout } from '@/shared/lib/use-layout';
 import { useOpenTab } from '@/shared/lib/use-open-tab';
@@ -22,10 +23,11 @@ type ScanPaneProps = { isCameraRunning: boolean; onCameraScan: (text: string) =>
 
 /** Readers work in both modes; reader mode only turns the camera off. */
 export function ScanPane({ isCameraRunning, onCameraScan }: ScanPaneProps) {
-  const { t } = useTranslation('desk');
+  const { t } = useTranslation(['desk', 'readers']);
   const { isTablet } = useLayout();
   const dispatch = useAppDispatch();
   const { scanMode } = useAppSelector(selectSettings);
+  const isReaderDisconnected = useBluetoothReader().pairedReader?.status === 'disconnected';
   const modeControl = (
     <SegmentedControl
       variant="overlay"
@@ -55,7 +57,7 @@ export function ScanPane({ isCameraRunning, onCameraScan }: ScanPaneProps) {
       <ViewfinderToolbar leading={modeControl} />
       <ViewfinderMessage
         icon={ScanBarcode}
-        title={t('scan.readerTitle')}
+        title={t(isReaderDisconnected ? 'readers:indicator.disconnected' : 'scan.readerTitle')}
         message={t('scan.hint')}
       />
     </>

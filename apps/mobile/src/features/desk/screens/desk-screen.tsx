@@ -2,6 +2,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DisconnectBanner } from '@/features/readers/components/disconnect-banner';
 import { ReaderInput } from '@/features/readers/components/reader-input';
 import { Button, Screen } from '@/shared/components/ui';
 import { joinDetails } from '@/shared/lib/join-details';
@@ -31,6 +32,7 @@ export function DeskScreen() {
         subtitle={isTablet ? joinDetails(lounge.airportIata, lounge.terminal) : undefined}
         actions={<DeskHeaderActions />}
       >
+        <DisconnectBanner />
         <View className={isWide ? 'grow flex-row gap-6' : 'grow gap-5'}>
           <View className={isWide ? 'flex-[1.36] gap-4' : 'gap-3'}>
             <Viewfinder className={isTablet ? 'min-h-[360px] grow' : 'min-h-[268px]'}>

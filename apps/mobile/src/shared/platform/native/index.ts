@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from '../types';
+import { bluetooth } from './bluetooth';
 import { camera } from './camera';
 import { connectivity } from './connectivity';
 import { documents } from './documents';
@@ -9,6 +10,7 @@ import { secureStorage } from './secure-storage';
 import { system } from './system';
 
 export const nativeAdapters: PlatformAdapters = {
+  bluetooth,
   camera,
   connectivity,
   documents,

@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+
+import { type RadioState, usePermission, usePlatform } from '@/shared/platform';
+
+export type BluetoothObstacle = 'denied' | 'blocked' | 'off' | 'unsupported';
+
+const RADIO_OBSTACLES: Record<RadioState, BluetoothObstacle | null> = {
+  on: null,
+  off: 'off',
+  unauthorized: 'blocked',
+  unsupported: 'unsupported',
+};
+
+/** The radio is watched only once the permission is granted, so that nothing prompts unasked. */
+export function useBluetoothAccess() {
+  const { bluetooth } = usePlatform();
+  const { status, request } = usePermission(bluetooth);
+  const [radioState, setRadioState] = useState<RadioState | null>(null);
+  const isGranted = status === 'granted';
+
+  useEffect(
+    () => (isGranted ? bluetooth.watchRadio(setRadioState) : undefined),
+    [bluetooth, isGranted],
+  );
+
+  const isRefused = status === 'denied' || status === 'blocked';
+  return {
+    obstacle: isRefused ? status : radioState && RADIO_OBSTACLES[radioState],
+    isReady: isGranted && radioState === 'on',
+    requestPermission: request,
+  };
+}
+
+export type BluetoothAccess = ReturnType<typeof useBluetoothAccess>;
