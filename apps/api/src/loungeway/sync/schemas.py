@@ -1,14 +1,12 @@
-from datetime import date, time
-from decimal import Decimal
-from typing import Annotated, Self
+from datetime import date
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field
 
-from loungeway.contracts.models import ContractStatus, DocType
-from loungeway.core.money import quantize_amount
+from loungeway.contracts.schemas import Contract
 from loungeway.core.schemas import ApiModel
-from loungeway.partners.models import PartnerKind
+from loungeway.partners.schemas import Partner
 from loungeway.vouchers.models import VoucherStatus
 
 DEFAULT_PAGE_SIZE = 2000
@@ -21,40 +19,14 @@ class SyncQuery(ApiModel):
     limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 
 
-class PolicyPartner(ApiModel):
-    id: UUID
-    name: str
-    code: str
-    colour: str
-    kind: PartnerKind
-    active: bool
-    carrier_aliases: list[str]
-    card_prefixes: list[str]
+class PolicyPartner(Partner):
+    """A partner as the tablet caches it."""
 
 
-class PolicyContract(ApiModel):
-    id: UUID
-    partner_id: UUID
-    name: str
-    lounge_ids: list[UUID]
-    valid_from: date
-    valid_to: date
-    doc_types: list[DocType]
-    cabins: list[str]
-    tiers: list[str]
-    guest_allowance: int
-    guest_fee: Decimal
-    visit_rate: Decimal
-    currency: str
-    max_stay_h: float
-    next_day_cutoff_time: time | None
-    status: ContractStatus
+class PolicyContract(Contract):
+    """A contract as the tablet caches it."""
 
-    @model_validator(mode="after")
-    def quantize_rates(self) -> Self:
-        self.guest_fee = quantize_amount(self.guest_fee, self.currency)
-        self.visit_rate = quantize_amount(self.visit_rate, self.currency)
-        return self
+    version: int = Field(exclude=True)
 
 
 class PolicyVoucher(ApiModel):
