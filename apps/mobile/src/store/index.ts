@@ -1,11 +1,14 @@
 export { getNow } from './connection/clock';
 export { selectHasDownloadFailure, selectIsOnline } from './connection/connection-slice';
 export { downloadFile } from './download-file';
+export type { FlightChanges } from './flights/flight-changes';
 export {
   selectCurrentFlights,
+  selectFlightChanges,
   selectFlights,
   selectFlightsRefreshedAt,
 } from './flights/flight-selectors';
+export { getFlightKey } from './flights/flights-slice';
 export { refreshFlights } from './flights/refresh-flights';
 export * from './hooks';
 export { selectAssignedLounges, selectLounge } from './lounges/lounge-selectors';

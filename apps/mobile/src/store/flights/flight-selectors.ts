@@ -9,6 +9,8 @@ const NO_FLIGHTS: Flight[] = [];
 
 export const selectFlightsByKey = (state: RootState) => state.flights.flightsByKey;
 
+export const selectFlightChanges = (state: RootState) => state.flights.changesByKey;
+
 export const selectFlightsRefreshedAt = (state: RootState) => state.flights.refreshedAt;
 
 export const selectFlights = createSelector([selectFlightsByKey], (flightsByKey) =>

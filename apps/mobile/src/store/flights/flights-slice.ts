@@ -4,15 +4,24 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 import { api } from '@/shared/api';
 import type { Flight } from '@/shared/api';
 
+import { compareFlights } from './flight-changes';
+import type { FlightChanges } from './flight-changes';
+
 export interface FlightsState {
   flightsByKey: Record<string, Flight>;
+  changesByKey: Record<string, FlightChanges>;
   /** When the whole list was last downloaded. */
   refreshedAt: string | null;
   /** When the list was last requested, for the rate limit. */
   requestedAt: string | null;
 }
 
-const initialState: FlightsState = { flightsByKey: {}, refreshedAt: null, requestedAt: null };
+const initialState: FlightsState = {
+  flightsByKey: {},
+  changesByKey: {},
+  refreshedAt: null,
+  requestedAt: null,
+};
 
 export function getFlightKey({ flightNo, date }: Pick<Flight, 'flightNo' | 'date'>): string {
   return `${flightNo}/${date}`;
@@ -21,10 +30,15 @@ export function getFlightKey({ flightNo, date }: Pick<Flight, 'flightNo' | 'date
 /** A response and a live message may arrive out of order; the later `fetchedAt` wins. */
 function upsertFlights(state: FlightsState, flights: Flight[]): void {
   for (const flight of flights) {
-    const cachedFlight = state.flightsByKey[getFlightKey(flight)];
-    if (!cachedFlight || Date.parse(flight.fetchedAt) >= Date.parse(cachedFlight.fetchedAt)) {
-      state.flightsByKey[getFlightKey(flight)] = flight;
+    const key = getFlightKey(flight);
+    const cachedFlight = state.flightsByKey[key];
+    if (cachedFlight && Date.parse(flight.fetchedAt) < Date.parse(cachedFlight.fetchedAt)) continue;
+
+    const changes = cachedFlight ? compareFlights(cachedFlight, flight) : {};
+    if (Object.keys(changes).length > 0) {
+      state.changesByKey[key] = { ...state.changesByKey[key], ...changes };
     }
+    state.flightsByKey[key] = flight;
   }
 }
 
@@ -39,7 +53,10 @@ export const flightsSlice = createSlice({
       state,
       { payload }: PayloadAction<{ flights: Flight[]; removedKeys: string[]; now: string }>,
     ) => {
-      for (const key of payload.removedKeys) delete state.flightsByKey[key];
+      for (const key of payload.removedKeys) {
+        delete state.flightsByKey[key];
+        delete state.changesByKey[key];
+      }
       upsertFlights(state, payload.flights);
       state.refreshedAt = payload.now;
     },

@@ -94,7 +94,15 @@ const flightSchema = createApiSchema<Flight>({
   fetchedAt: instantSchema,
 });
 
+const flightChangesSchema = z.object({
+  timeChangedAt: instantSchema.optional(),
+  statusChangedAt: instantSchema.optional(),
+  gateChangedAt: instantSchema.optional(),
+  previousGate: z.string().nullish(),
+});
+
 export const flightsStateSchema = z.object({
+  changesByKey: z.record(z.string(), flightChangesSchema).default({}),
   flightsByKey: z.record(z.string(), flightSchema),
   refreshedAt: instantSchema.nullable(),
   requestedAt: instantSchema.nullable(),

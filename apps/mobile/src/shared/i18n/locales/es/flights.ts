@@ -1,3 +1,61 @@
 import type { flights as english } from '../en/flights';
 
-export const flights: typeof english = {};
+export const flights: typeof english = {
+  title: 'Vuelos',
+  subtitle: 'Salidas de {{airport}}',
+  add: 'Añadir vuelo',
+  import: 'Importar horario',
+  edit: 'Editar vuelo',
+  setStatus: 'Indicar estado',
+  filter: 'Vuelo o destino',
+  scope: { label: 'Vuelos mostrados', inLounge: 'En la sala', all: 'Todas las salidas' },
+  columns: {
+    time: 'Hora',
+    flight: 'Vuelo',
+    destination: 'Destino',
+    gate: 'Puerta',
+    status: 'Estado',
+    inLounge: 'En sala',
+  },
+  scheduled: 'Hora programada',
+  expected: 'Hora prevista',
+  gate: 'Puerta {{gate}}',
+  noGate: 'Aún sin puerta',
+  previousValue: 'antes {{value}}',
+  changes: { gate: 'Nueva puerta', time: 'Nueva hora', status: 'Nuevo estado' },
+  flightTo: '{{flight}} a {{toAirport}}',
+  headCount_one: '{{count}} persona en la sala',
+  headCount_other: '{{count}} personas en la sala',
+  seat: 'Asiento {{seat}}',
+  guests_one: '+{{count}} invitado',
+  guests_other: '+{{count}} invitados',
+  noCustomers: 'Nadie de la sala viaja en este vuelo.',
+  stale: 'Las horas y las puertas se actualizaron {{age}}. Se reintenta cada 5 minutos.',
+  notSynced: {
+    title: 'No se han podido cargar los vuelos',
+    message: 'Este dispositivo aún no se ha sincronizado con la sala. Comprueba la conexión.',
+  },
+  noMatches: { title: 'Ningún vuelo coincide con «{{filter}}»', action: 'Borrar búsqueda' },
+  noCustomerFlights: {
+    title: 'Ningún vuelo que seguir',
+    message: 'Un vuelo aparece aquí cuando se admite a uno de sus pasajeros.',
+    action: 'Ver todas las salidas',
+  },
+  noDepartures: {
+    title: 'No hay próximas salidas',
+    message:
+      'Un supervisor puede añadir vuelos o importar un horario. Las admisiones funcionan sin ellos.',
+    notLoaded: 'Las salidas aún no se han cargado. Las admisiones funcionan sin ellas.',
+    action: 'Añadir el primer vuelo',
+  },
+  form: {
+    editTitle: 'Editar {{flight}}',
+    flightNo: 'Número de vuelo',
+    flightNoInvalid: 'Introduce el código de la aerolínea y el número, como BA117.',
+    alreadyListed: 'Este vuelo ya existe. Edítalo en Todas las salidas.',
+    date: 'Fecha',
+    toAirportHint: 'Código del aeropuerto, como JFK',
+    toAirportInvalid: 'Introduce tres letras, como JFK.',
+    saved: '{{flight}} guardado',
+  },
+};

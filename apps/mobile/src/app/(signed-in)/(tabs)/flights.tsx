@@ -1,0 +1,1 @@
+export { FlightsScreen as default } from '@/features/flights/screens/flights-screen';
