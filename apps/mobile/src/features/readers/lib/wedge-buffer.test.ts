@@ -42,6 +42,16 @@ test('separates two quick scans if the input was not cleared in time', () => {
   expect(reads).toEqual(['FIRST', 'SECOND']);
 });
 
+test('separates two quick scans if a slow render delays the second', () => {
+  const { reads, submitText } = createBuffer();
+
+  submitText('FIRST');
+  jest.advanceTimersByTime(2000);
+  submitText('FIRSTSECOND');
+
+  expect(reads).toEqual(['FIRST', 'SECOND']);
+});
+
 test('delivers the same text again after the input was cleared', () => {
   const { reads, submitText } = createBuffer();
 

@@ -1,5 +1,7 @@
 /** Ends a read from a reader that sends no terminator. */
 export const WEDGE_IDLE_TIMEOUT_MS = 300;
+/** Longer than any render, and short because the text can be a payment card's track. */
+const DELIVERED_TEXT_RETENTION_MS = 10_000;
 
 const TERMINATORS = /[\r\n\t]+/;
 
@@ -9,16 +11,16 @@ type WedgeBufferOptions = { onRead: (text: string) => void; clearInput: () => vo
  * Splits the content of the input that a keyboard wedge types into, into reads.
  *
  * The native input ignores `clear()` if the next scan has already started, so the text that was
- * delivered is remembered and skipped until the input is idle.
+ * delivered is remembered and skipped.
  */
 export function createWedgeBuffer({ onRead, clearInput }: WedgeBufferOptions) {
   let inputText = '';
   let deliveredText = '';
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function restartTimer(onIdle: () => void) {
+  function restartTimer(onTimeout: () => void, delayMs: number) {
     clearTimeout(timer);
-    timer = setTimeout(onIdle, WEDGE_IDLE_TIMEOUT_MS);
+    timer = setTimeout(onTimeout, delayMs);
   }
 
   function reset() {
@@ -31,7 +33,7 @@ export function createWedgeBuffer({ onRead, clearInput }: WedgeBufferOptions) {
     const reads = inputText.slice(deliveredText.length).split(TERMINATORS);
     deliveredText = inputText;
     clearInput();
-    restartTimer(reset);
+    restartTimer(reset, DELIVERED_TEXT_RETENTION_MS);
     reads.filter((text) => text.trim() !== '').forEach((text) => onRead(text));
   }
 
@@ -39,7 +41,10 @@ export function createWedgeBuffer({ onRead, clearInput }: WedgeBufferOptions) {
     const wasCleared = text.length <= deliveredText.length || !text.startsWith(deliveredText);
     if (wasCleared) deliveredText = '';
     inputText = text;
-    restartTimer(flush);
+    // After a long render an overdue timer can run before the queued keystrokes. They still
+    // arrive during the second half of the timeout.
+    const halfTimeoutMs = WEDGE_IDLE_TIMEOUT_MS / 2;
+    restartTimer(() => restartTimer(flush, halfTimeoutMs), halfTimeoutMs);
   }
 
   return { update, flush, reset };
