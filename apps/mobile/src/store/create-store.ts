@@ -45,7 +45,8 @@ export function createAppStore(dependencies: StoreDependencies): StoreRuntime {
       return tokenStore.save(session);
     },
     onSessionRejected: (error) => void store.dispatch(endRejectedSession(error)),
-    onResponse: (serverTimeMs) => store.dispatch(recordServerResponse(serverTimeMs)),
+    getDeviceTimeMs: clock.getDeviceTimeMs,
+    onResponse: (timing) => store.dispatch(recordServerResponse(timing)),
     onNoResponse: () => store.dispatch(requestUnanswered()),
   });
 

@@ -9,6 +9,13 @@ const REQUEST_TIMEOUT_MS = 10_000;
 
 const ACCESS_CHANGE_CODES = ['accountDisabled', 'forbidden', 'loungeNotAssigned'];
 
+export interface ResponseTiming {
+  /** By the device's clock. */
+  sentAtMs: number;
+  /** From the X-Server-Time header; null when it is missing. */
+  serverTimeMs: number | null;
+}
+
 export interface ApiClientOptions {
   baseUrl: string;
   adapter?: AxiosAdapter;
@@ -16,8 +23,8 @@ export interface ApiClientOptions {
   getRefreshToken: () => string | null;
   onSessionRefreshed: (session: SessionTokens) => Promise<void>;
   onSessionRejected: (error: ApiError) => void;
-  /** Called for every response. `serverTimeMs` is null when X-Server-Time is missing. */
-  onResponse: (serverTimeMs: number | null) => void;
+  getDeviceTimeMs: () => number;
+  onResponse: (timing: ResponseTiming) => void;
   onNoResponse: () => void;
 }
 
@@ -54,23 +61,17 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     return config;
   });
 
-  http.interceptors.response.use(
-    (response) => {
-      options.onResponse(getServerTimeMs(response));
-      return response;
-    },
-    (error: unknown) => {
-      if (isAxiosError(error) && error.response)
-        options.onResponse(getServerTimeMs(error.response));
-      else if (!isCancel(error)) options.onNoResponse();
-      throw error;
-    },
-  );
-
   async function sendOnce<T>(config: AxiosRequestConfig): Promise<ApiResult<T>> {
+    const sentAtMs = options.getDeviceTimeMs();
+    const reportResponse = (response: AxiosResponse) =>
+      options.onResponse({ sentAtMs, serverTimeMs: getServerTimeMs(response) });
     try {
-      return { data: (await http.request<T>(config)).data };
+      const response = await http.request<T>(config);
+      reportResponse(response);
+      return { data: response.data };
     } catch (error) {
+      if (isAxiosError(error) && error.response) reportResponse(error.response);
+      else if (!isCancel(error)) options.onNoResponse();
       return { error: toApiError(error) };
     }
   }

@@ -1,4 +1,4 @@
-import { createSlice, original } from '@reduxjs/toolkit';
+import { createSlice, freeze, original } from '@reduxjs/toolkit';
 import type { Draft, PayloadAction } from '@reduxjs/toolkit';
 
 import type { ApiError, Visit } from '@/shared/api';
@@ -16,9 +16,17 @@ export interface QueueState {
 
 const initialState: QueueState = { writes: [], unreadableCount: 0, retryCause: null };
 
-/** Iterating over the draft would create a proxy for each of possibly thousands of writes. */
-function getWrites(state: Draft<QueueState>): QueuedWrite[] {
-  return original(state.writes) ?? [];
+// The queue can hold thousands of writes. Reading the original and freezing the result keeps Immer
+// from visiting each of them on every change.
+function replaceWrite(
+  state: Draft<QueueState>,
+  writeId: string,
+  replacements: QueuedWrite[],
+): void {
+  const writes = original(state.writes) ?? [];
+  const index = writes.findIndex(({ id }) => id === writeId);
+  if (index === -1) return;
+  state.writes = freeze(writes.slice(0, index).concat(replacements, writes.slice(index + 1)));
 }
 
 export const queueSlice = createSlice({
@@ -26,20 +34,20 @@ export const queueSlice = createSlice({
   initialState,
   reducers: {
     writeQueued: (state, { payload: write }: PayloadAction<QueuedWrite>) => {
-      state.writes = [...getWrites(state), write];
+      state.writes = freeze([...(original(state.writes) ?? []), write]);
     },
     writeUpdated: (state, { payload: write }: PayloadAction<QueuedWrite>) => {
-      state.writes = getWrites(state).map((other) => (other.id === write.id ? write : other));
+      replaceWrite(state, write.id, [write]);
     },
     /** `isCached` tells the visits slice whether `visit` belongs to the lounge that it caches. */
     writeStored: (
       state,
       { payload }: PayloadAction<{ writeId: string; visit: Visit; isCached: boolean }>,
     ) => {
-      state.writes = getWrites(state).filter(({ id }) => id !== payload.writeId);
+      replaceWrite(state, payload.writeId, []);
     },
     writeRemoved: (state, { payload: writeId }: PayloadAction<string>) => {
-      state.writes = getWrites(state).filter(({ id }) => id !== writeId);
+      replaceWrite(state, writeId, []);
     },
     retryCauseChanged: (state, { payload: retryCause }: PayloadAction<ApiError | null>) => {
       state.retryCause = retryCause;

@@ -137,8 +137,9 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
   function canWaitForServer(): boolean {
     const state = getState();
     const { retryCause, writes } = state.queue;
+    if (!selectIsOnline(state) || retryCause) return false;
     const backlog = writes.filter((write) => selectIsSendable(state, write));
-    return selectIsOnline(state) && !retryCause && backlog.length <= MAX_WRITES_AHEAD_OF_SUBMISSION;
+    return backlog.length <= MAX_WRITES_AHEAD_OF_SUBMISSION;
   }
 
   function waitForOutcome(writeId: string): Promise<WriteOutcome> {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card, DetailRow, IconTile, Stat, Text } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
 import { useLayout } from '@/shared/lib/use-layout';
-import { selectSyncStatus, useAppSelector, useNow } from '@/store';
+import { selectHasDownloadFailure, selectSyncStatus, useAppSelector, useNow } from '@/store';
 
 import { selectSyncState, SYNC_STATE_APPEARANCES } from '../lib/sync-state';
 
@@ -15,10 +15,11 @@ export function SyncSummary() {
   const now = useNow();
   const state = useAppSelector(selectSyncState);
   const { isLive, lastSyncedAt, pendingCount } = useAppSelector(selectSyncStatus);
+  const hasDownloadFailure = useAppSelector(selectHasDownloadFailure);
 
   function getLastSyncText(): string {
     if (lastSyncedAt === null) return t('never');
-    return isLive ? t('justNow') : formatAge(lastSyncedAt, now);
+    return isLive && !hasDownloadFailure ? t('justNow') : formatAge(lastSyncedAt, now);
   }
 
   const figures = [

@@ -6,7 +6,13 @@ import { formatFlightNumber } from '@/domain/normalization';
 import { ListRow, PartnerMark } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
 import { joinDetails } from '@/shared/lib/join-details';
-import { selectAssignedLounges, selectLounge, selectPartnersById, useAppSelector } from '@/store';
+import {
+  selectAssignedLounges,
+  selectLounge,
+  selectPartnersById,
+  useAppSelector,
+  useNow,
+} from '@/store';
 import type { QueuedWrite } from '@/store';
 
 import { getWriteAction } from '../lib/describe-write';
@@ -22,7 +28,9 @@ export function WriteRow({ write, ...rowProps }: WriteRowProps) {
   const partnersById = useAppSelector(selectPartnersById);
   const isSelectedLounge = useAppSelector((state) => selectLounge(state)?.id === loungeId);
   const lounge = useAppSelector(selectAssignedLounges).find(({ id }) => id === loungeId);
-  const { formatDateTime } = useFormatters(lounge?.timezone);
+  const { formatDate, formatDateTime, formatTime } = useFormatters(lounge?.timezone);
+  const { occurredAt } = write.body;
+  const isToday = formatDate(occurredAt) === formatDate(useNow());
 
   return (
     <ListRow
@@ -31,7 +39,7 @@ export function WriteRow({ write, ...rowProps }: WriteRowProps) {
       subtitle={joinDetails(
         t(`writes.${getWriteAction(write)}`),
         flightNo && formatFlightNumber(flightNo),
-        formatDateTime(write.body.occurredAt),
+        isToday ? formatTime(occurredAt) : formatDateTime(occurredAt),
         isSelectedLounge ? null : (lounge?.name ?? t('otherLounge')),
       )}
       {...rowProps}

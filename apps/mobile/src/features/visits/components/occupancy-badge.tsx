@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { getOccupancyLevel } from '@/domain/occupancy';
+import { LEVEL_TONES } from '@/features/desk/components/occupancy-summary';
 import { Badge } from '@/shared/components/ui';
 import { useOccupancy } from '@/store';
-
-const LEVEL_TONES = { normal: 'success', busy: 'warning', full: 'danger' } as const;
 
 export function OccupancyBadge() {
   const { t } = useTranslation('visits');
