@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionDialog, PeriodSwitcher } from '@/shared/components/ui';
@@ -9,10 +8,15 @@ import type { MonthSelection } from '../lib/use-month-selection';
 
 const LISTED_MONTH_COUNT = 36;
 
-export function MonthSwitcher({ month, latestMonth, selectMonth }: MonthSelection) {
+export function MonthSwitcher({
+  month,
+  latestMonth,
+  selectMonth,
+  isPickerOpen,
+  setIsPickerOpen,
+}: MonthSelection) {
   const { t } = useTranslation('billing');
   const { formatMonth } = useFormatters();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const months = Array.from({ length: LISTED_MONTH_COUNT }, (_, age) =>
     addMonths(latestMonth, -age),
   );

@@ -16,6 +16,8 @@ export function useMonthSelection(initialMonth?: string) {
   const today = useToday();
   const latestDay = getLocalDate(useNow().getTime(), EARLIEST_TIME_ZONE);
   const [month, selectMonth] = useState(isMonth(initialMonth) ? initialMonth : today.slice(0, 7));
+  // Kept here because rotating a phone moves the switcher into the header, which remounts it.
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  return { month, selectMonth, latestMonth: latestDay.slice(0, 7) };
+  return { month, selectMonth, isPickerOpen, setIsPickerOpen, latestMonth: latestDay.slice(0, 7) };
 }

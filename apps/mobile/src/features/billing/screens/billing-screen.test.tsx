@@ -1,4 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { Dimensions } from 'react-native';
 
 import type { BillingOverview, BillingOverviewItem } from '@/shared/api';
@@ -59,6 +61,18 @@ test('"Previous month" loads the month before', async () => {
   await screen.findByText('Aurora Air');
   const [first, second] = server.getRequests('GET /billing');
   expect(second?.query.month).toBe(addMonths(first?.query.month, -1));
+});
+
+test('the picker opens the chosen month', async () => {
+  const { server } = await renderOverview();
+  await screen.findByText('Aurora Air');
+  const month = addMonths(server.getRequests('GET /billing')[0]?.query.month, -2);
+
+  await userEvent.press(screen.getByRole('button', { name: /Choose a month/ }));
+  await userEvent.press(await screen.findByText(format(parseISO(month), 'MMMM yyyy')));
+
+  await screen.findByText('Aurora Air');
+  expect(server.getRequests('GET /billing').at(-1)?.query.month).toBe(month);
 });
 
 test('the banner about an unclosed month opens that month', async () => {

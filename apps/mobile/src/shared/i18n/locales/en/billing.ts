@@ -41,7 +41,7 @@ export const billing = {
     adjustments: 'Credits and debits',
     lines: 'Line items',
     emptyTitle: 'Nothing to bill for {{month}}',
-    emptyMessage: 'Visits admitted under this partner’s contracts appear here.',
+    emptyMessage: 'This partner’s admitted visits appear here.',
   },
   line: {
     late: 'Late',
