@@ -84,7 +84,7 @@ describeScreen('contract-editor', {
 
 describeScreen('vouchers', {
   url: async (server) => `${await getPartnerUrl(server, 'Halo Vouchers')}/vouchers`,
-  getContent: findText(/uses? left/),
+  getContent: findText(/^[\d,]+ vouchers$/),
   requestPath: '/partners',
   states: {
     empty: {

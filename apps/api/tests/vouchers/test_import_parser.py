@@ -49,6 +49,7 @@ def test_rejects_an_unclear_use_count(text):
     [
         ("4,12346E+15;2027-01-01;2027-12-31;1", "roundedCode", "code"),
         ("AÑO2027;2027-01-01;2027-12-31;1", "invalidCode", "code"),
+        ('"HALO1\nHALO2";2027-01-01;2027-12-31;1', "invalidCode", "code"),
         ("AB1;2027-01-01;2027-12-31;1", "invalidCode", "code"),
         ("HALO1;2027-01-01;2026-12-31;1", "endsBeforeStart", "validTo"),
         ("HALO1;2027-01-01;03/04/2027;1", "ambiguousDate", "validTo"),

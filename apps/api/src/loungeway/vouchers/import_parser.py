@@ -107,7 +107,8 @@ def _parse_code(text: str) -> str:
     if _ROUNDED_NUMBER_PATTERN.fullmatch(text):
         raise InvalidCellError(ImportIssueCode.ROUNDED_CODE)
     code = normalize_code(text)
-    if not (text.isascii() and _CODE_PATTERN.fullmatch(code)):
+    # Normalization would join a cell's lines into one code.
+    if not (text.isascii() and text.isprintable() and _CODE_PATTERN.fullmatch(code)):
         raise InvalidCellError(ImportIssueCode.INVALID_CODE)
     return code
 

@@ -1,44 +1,65 @@
+import type { LucideIcon } from 'lucide-react-native';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Moon from 'lucide-react-native/icons/moon';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Text } from '@/shared/components/ui';
-import { useFormatters } from '@/shared/i18n';
-import { joinDetails } from '@/shared/lib/join-details';
+import type { PolicyContract } from '@/shared/api';
+import { Card, Icon, Text } from '@/shared/components/ui';
 
+import { trimSeconds } from '../lib/contract-dates';
 import { listAcceptedDocTypes } from '../lib/doc-types';
+import { joinList } from '../lib/text-lists';
 import type { AcceptedPartner } from '../lib/use-accepted-partners';
 import { usePolicyText } from '../lib/use-policy-text';
 import { DocumentImages } from './document-images';
 import { PartnerHeading } from './partner-heading';
 
-export function AcceptedPartnerCard({ partner }: { partner: AcceptedPartner }) {
-  const { t } = useTranslation(['partners', 'common']);
-  const { formatList } = useFormatters();
-  const { describeEligibility, describeAllowances } = usePolicyText();
-  const docTypes = listAcceptedDocTypes(partner.contracts);
+function TermLine({ icon, text }: { icon: LucideIcon; text: string }) {
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon icon={icon} size={14} />
+      <Text variant="caption" color="muted" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
 
+type ContractTermsProps = { contract: PolicyContract; showsDocTypes: boolean };
+
+function ContractTerms({ contract, showsDocTypes }: ContractTermsProps) {
+  const { t } = useTranslation(['partners', 'common']);
+  const { describeEligibility, describeAllowances } = usePolicyText();
+  const docTypeNames = contract.docTypes.map((docType) => t(`common:docTypes.${docType}`));
+  const cutoffTime = trimSeconds(contract.nextDayCutoffTime);
+
+  return (
+    <View className="gap-1 border-t border-divider py-2.5">
+      <Text variant="label">{describeEligibility(contract)}</Text>
+      {showsDocTypes && <TermLine icon={IdCard} text={joinList(docTypeNames)} />}
+      <TermLine icon={Users} text={describeAllowances(contract)} />
+      {cutoffTime ? (
+        <TermLine icon={Moon} text={t('accepted.nextDay', { time: cutoffTime })} />
+      ) : null}
+    </View>
+  );
+}
+
+export function AcceptedPartnerCard({ partner }: { partner: AcceptedPartner }) {
+  const docTypes = listAcceptedDocTypes(partner.contracts);
   return (
     <Card className="grow gap-4 pb-2.5">
       <PartnerHeading partner={partner} />
       <DocumentImages docTypes={docTypes} colour={partner.colour} />
       <View>
         {partner.contracts.map((contract) => (
-          <View key={contract.id} className="gap-0.5 border-t border-divider py-2.5">
-            <Text variant="label">{describeEligibility(contract)}</Text>
-            <Text variant="caption" color="muted">
-              {joinDetails(
-                docTypes.length > 1
-                  ? formatList(
-                      contract.docTypes.map((docType) => t(`common:docTypes.${docType}`)),
-                      'or',
-                    )
-                  : null,
-                describeAllowances(contract),
-                contract.nextDayCutoffTime &&
-                  t('accepted.nextDay', { time: contract.nextDayCutoffTime.slice(0, 5) }),
-              )}
-            </Text>
-          </View>
+          <ContractTerms
+            key={contract.id}
+            contract={contract}
+            showsDocTypes={contract.docTypes.length < docTypes.length}
+          />
         ))}
       </View>
     </Card>

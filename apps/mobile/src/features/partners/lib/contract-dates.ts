@@ -14,6 +14,11 @@ export function shiftDay(day: string, duration: { years?: number; days?: number 
   return lightFormat(add(parseISO(day), duration), 'yyyy-MM-dd');
 }
 
+/** Converts the API's `HH:mm:ss` to `HH:mm`, and null to an empty string. */
+export function trimSeconds(time: string | null): string {
+  return time?.slice(0, 'HH:mm'.length) ?? '';
+}
+
 export function getOneYearTerm(validFrom: string) {
   return { validFrom, validTo: shiftDay(validFrom, { years: 1, days: -1 }) };
 }

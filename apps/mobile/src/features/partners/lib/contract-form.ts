@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Contract, DocType, PartnerKind, PriceInput } from '@/shared/api';
 import { getCurrencyPrecision, parseAmount } from '@/shared/lib/amounts';
 
+import { trimSeconds } from './contract-dates';
 import { DOC_TYPES, usesCabins, usesTiers } from './doc-types';
 import { joinList, splitLetters, splitList } from './text-lists';
 
@@ -130,7 +131,7 @@ export function toContractFormValues({ id, version, ...contract }: Contract): Co
     cabins: contract.cabins.join(' '),
     tiers: joinList(contract.tiers),
     maxStayH: String(contract.maxStayH),
-    nextDayCutoffTime: contract.nextDayCutoffTime?.slice(0, 'HH:mm'.length) ?? '',
+    nextDayCutoffTime: trimSeconds(contract.nextDayCutoffTime),
   };
 }
 

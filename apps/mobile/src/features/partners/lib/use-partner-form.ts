@@ -20,7 +20,9 @@ export function usePartnerForm(partner: Partner | undefined) {
   const [updatePartner] = useUpdatePartnerMutation();
   const form = useForm({
     resolver: zodResolver(createPartnerSchema(t)),
-    defaultValues: toPartnerFormValues(partner),
+    // A cached partner may be stale: the refetched one replaces the fields not yet edited.
+    values: toPartnerFormValues(partner),
+    resetOptions: { keepDirtyValues: true },
   });
   const showServerError = useServerErrors(form);
   const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);

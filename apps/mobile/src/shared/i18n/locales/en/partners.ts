@@ -186,10 +186,13 @@ export const partners = {
   repricing: {
     question_one: 'Reprice {{total}} visit?',
     question_other: 'Reprice {{total}} visits?',
-    difference: 'Open months go from {{currentAmount}} to {{newAmount}} ({{difference}}).',
+    current: 'Billed now',
+    new: 'After repricing',
+    difference: 'Difference',
     closed_one: '{{total}} visit in a closed month keeps its price.',
     closed_other: '{{total}} visits in closed months keep their price.',
-    alternative: 'For a new price from a future date, use Change price instead.',
+    effect:
+      'This corrects the contract’s visits in every open month. For a new price from a future date, use Change price instead.',
     confirm: 'Reprice and save',
   },
   priceChange: {

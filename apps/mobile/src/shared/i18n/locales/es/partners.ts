@@ -190,10 +190,13 @@ export const partners: typeof english = {
   repricing: {
     question_one: '¿Recalcular {{total}} visita?',
     question_other: '¿Recalcular {{total}} visitas?',
-    difference: 'Los meses abiertos pasan de {{currentAmount}} a {{newAmount}} ({{difference}}).',
+    current: 'Importe actual',
+    new: 'Tras recalcular',
+    difference: 'Diferencia',
     closed_one: '{{total}} visita de un mes cerrado conserva su precio.',
     closed_other: '{{total}} visitas de meses cerrados conservan su precio.',
-    alternative: 'Para un precio nuevo a partir de una fecha futura, usa Cambiar precio.',
+    effect:
+      'Se corrigen las visitas del contrato de todos los meses abiertos. Para un precio nuevo desde una fecha futura, usa Cambiar precio.',
     confirm: 'Recalcular y guardar',
   },
   priceChange: {
