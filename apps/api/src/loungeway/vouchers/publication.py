@@ -4,7 +4,7 @@ Allocating a version locks the change counter until commit, and every admission 
 needs that lock. An import therefore inserts without versions, and short transactions add them.
 """
 
-from sqlalchemy import select, update
+from sqlalchemy import ARRAY, Uuid, any_, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from loungeway.core.change_counter import allocate_sync_version
@@ -44,7 +44,9 @@ async def _assign_chunk_version(session: AsyncSession) -> bool:
         return False
     version = await allocate_sync_version(session)
     await session.execute(
-        update(Voucher).where(Voucher.id.in_(voucher_ids)).values(version=version),
+        update(Voucher)
+        .where(Voucher.id == any_(literal(voucher_ids, ARRAY(Uuid))))
+        .values(version=version),
         execution_options={"synchronize_session": False},
     )
     return True

@@ -14,6 +14,7 @@ import {
 } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
 import { useGoBack } from '@/shared/lib/use-go-back';
+import { useLayout } from '@/shared/lib/use-layout';
 
 import { type ImportRequests, useCsvImport } from '../lib/use-csv-import';
 import { ColumnGuide, type ColumnGuideProps } from './column-guide';
@@ -30,6 +31,7 @@ export function ImportScreen<Row>(props: ImportScreenProps<Row>) {
   const { subject, subtitle, requiredColumns, optionalColumns, describeRow } = props;
   const { t } = useTranslation(['imports', 'common']);
   const { formatNumber } = useFormatters();
+  const { isTablet } = useLayout();
   const showSnackbar = useSnackbar();
   const goBack = useGoBack();
   const countRows = (count: number) => ({ count, total: formatNumber(count) });
@@ -64,6 +66,7 @@ export function ImportScreen<Row>(props: ImportScreenProps<Row>) {
           label={t(upload ? 'file.chooseAnother' : 'file.choose')}
           isDisabled={activity !== null}
           onPress={actions.chooseFile}
+          className={isTablet ? undefined : 'w-full'}
         />
       </Card>
       <FormError message={errorMessage} />

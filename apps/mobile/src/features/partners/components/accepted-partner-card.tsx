@@ -50,18 +50,21 @@ function ContractTerms({ contract, showsDocTypes }: ContractTermsProps) {
 export function AcceptedPartnerCard({ partner }: { partner: AcceptedPartner }) {
   const docTypes = listAcceptedDocTypes(partner.contracts);
   return (
-    <Card className="grow gap-4 pb-2.5">
-      <PartnerHeading partner={partner} />
-      <DocumentImages docTypes={docTypes} colour={partner.colour} />
-      <View>
-        {partner.contracts.map((contract) => (
-          <ContractTerms
-            key={contract.id}
-            contract={contract}
-            showsDocTypes={contract.docTypes.length < docTypes.length}
-          />
-        ))}
-      </View>
-    </Card>
+    // Focusable, so that a keyboard can scroll the grid.
+    <View accessible tabIndex={0} className="grow">
+      <Card className="grow gap-4 pb-2.5">
+        <PartnerHeading partner={partner} />
+        <DocumentImages docTypes={docTypes} colour={partner.colour} />
+        <View>
+          {partner.contracts.map((contract) => (
+            <ContractTerms
+              key={contract.id}
+              contract={contract}
+              showsDocTypes={contract.docTypes.length < docTypes.length}
+            />
+          ))}
+        </View>
+      </Card>
+    </View>
   );
 }

@@ -4,11 +4,11 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { addDays } from '@/domain/local-time';
 import type { Contract } from '@/shared/api';
 import { HeaderAction, useConfirmDiscard } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
 
-import { shiftDay } from '../lib/contract-dates';
 import { useToday } from '../lib/use-today';
 import { PriceChangeDialog } from './price-change-dialog';
 
@@ -30,9 +30,7 @@ export function ContractActions({
   const today = useToday();
   const confirmDiscard = useConfirmDiscard();
   const [isChangingPrice, setIsChangingPrice] = useState(false);
-  const earliestDay = shiftDay(contract.validFrom > today ? contract.validFrom : today, {
-    days: 1,
-  });
+  const earliestDay = addDays(contract.validFrom > today ? contract.validFrom : today, 1);
   const canChangePrice = contract.status === 'active' && earliestDay <= contract.validTo;
 
   async function openPriceChange() {

@@ -5,7 +5,7 @@ import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 import type { DocType } from '@/shared/api';
 import { Text } from '@/shared/components/ui';
 import { mergeClasses } from '@/shared/lib/merge-classes';
-import { getContrastColor, useColors } from '@/shared/theme';
+import { getContrastColor, palettes, useColors } from '@/shared/theme';
 
 const WIDTH = 88;
 const HEIGHT = 56;
@@ -23,7 +23,8 @@ function TextLines({ path, color }: { path: string; color: string }) {
 }
 
 function BoardingPassDrawing({ colour }: DrawingProps) {
-  const { screen, divider, muted, ink } = useColors();
+  // A boarding pass is paper: it stays light in the dark scheme.
+  const { screen, divider, muted, ink } = palettes.light;
   return (
     <>
       <Rect x={0.5} y={0.5} width={87} height={55} rx={8} fill={screen} stroke={divider} />

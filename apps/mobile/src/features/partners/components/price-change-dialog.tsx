@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { addDays } from '@/domain/local-time';
 import { type Contract, useChangeContractPriceMutation } from '@/shared/api';
 import { DateField, FieldRow, TextField, useServerErrors } from '@/shared/components/form';
 import { FormDialog } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
 
-import { shiftDay } from '../lib/contract-dates';
 import { createPriceChangeSchema } from '../lib/contract-form';
 
 type PriceChangeDialogProps = {
@@ -33,7 +33,7 @@ export function PriceChangeDialog({
   });
   const { control, formState } = form;
   const showServerError = useServerErrors(form);
-  const lastDay = shiftDay(useWatch({ control, name: 'effectiveFrom' }), { days: -1 });
+  const lastDay = addDays(useWatch({ control, name: 'effectiveFrom' }), -1);
 
   const submitForm = form.handleSubmit(async (values) => {
     try {

@@ -1,8 +1,8 @@
-import { add } from 'date-fns/add';
+import { addYears } from 'date-fns/addYears';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
-import { countDaysBetween } from '@/domain/local-time';
+import { addDays, countDaysBetween } from '@/domain/local-time';
 import type { Contract } from '@/shared/api';
 
 const EXPIRY_WARNING_DAY_COUNT = 30;
@@ -10,22 +10,19 @@ const EXPIRY_WARNING_DAY_COUNT = 30;
 type DatedContract = Pick<Contract, 'status' | 'validFrom' | 'validTo'>;
 export type ContractPhase = 'active' | 'upcoming' | 'draft' | 'expired';
 
-export function shiftDay(day: string, duration: { years?: number; days?: number }): string {
-  return lightFormat(add(parseISO(day), duration), 'yyyy-MM-dd');
-}
-
 /** Converts the API's `HH:mm:ss` to `HH:mm`, and null to an empty string. */
 export function trimSeconds(time: string | null): string {
   return time?.slice(0, 'HH:mm'.length) ?? '';
 }
 
 export function getOneYearTerm(validFrom: string) {
-  return { validFrom, validTo: shiftDay(validFrom, { years: 1, days: -1 }) };
+  const anniversary = lightFormat(addYears(parseISO(validFrom), 1), 'yyyy-MM-dd');
+  return { validFrom, validTo: addDays(anniversary, -1) };
 }
 
 /** A renewal starts the day after the contract ends, or today if that day has passed. */
 export function getRenewalTerm(contract: DatedContract, today: string) {
-  const nextDay = shiftDay(contract.validTo, { days: 1 });
+  const nextDay = addDays(contract.validTo, 1);
   return getOneYearTerm(nextDay > today ? nextDay : today);
 }
 

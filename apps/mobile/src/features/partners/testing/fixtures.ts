@@ -1,13 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { getLocalDate } from '@/domain/local-time';
+import { addDays, getLocalDate } from '@/domain/local-time';
 import type { Contract, PartnerOverview } from '@/shared/api';
 import { buildContract, buildLounge, buildPartner, createFakeServer } from '@/store/testing';
 
-import { shiftDay } from '../lib/contract-dates';
-
-export function getDayFromToday(days: number): string {
-  return shiftDay(getLocalDate(Date.now(), buildLounge().timezone), { days });
+export function getDayFromToday(dayCount: number): string {
+  return addDays(getLocalDate(Date.now(), buildLounge().timezone), dayCount);
 }
 
 export function buildStoredContract(overrides: Partial<Contract> = {}): Contract {

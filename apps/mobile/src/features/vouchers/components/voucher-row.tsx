@@ -56,14 +56,8 @@ export function VoucherRow(props: VoucherRowProps) {
   const { formatDay } = useFormatters();
   const { isTablet } = useLayout();
   const phase = getVoucherPhase(voucher, today);
-  const badge = (
-    <Badge
-      tone={PHASE_TONES[phase]}
-      label={
-        phase === 'valid' ? t('list.usesLeft', { count: voucher.usesLeft }) : t(`phases.${phase}`)
-      }
-    />
-  );
+  const phaseLabel =
+    phase === 'valid' ? t('list.usesLeft', { count: voucher.usesLeft }) : t(`phases.${phase}`);
 
   return (
     <View className="min-h-16 flex-row items-center gap-3 border-b border-divider py-2.5">
@@ -74,14 +68,11 @@ export function VoucherRow(props: VoucherRowProps) {
         <Text variant="label" isTabular>
           {formatVoucherCode(voucher)}
         </Text>
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="caption" color="muted">
-            {formatDay(voucher.validFrom)} – {formatDay(voucher.validTo)}
-          </Text>
-          {!isTablet && badge}
-        </View>
+        <Text variant="caption" color="muted">
+          {formatDay(voucher.validFrom)} – {formatDay(voucher.validTo)}
+        </Text>
       </View>
-      {isTablet && badge}
+      <Badge tone={PHASE_TONES[phase]} label={phaseLabel} />
       <VoucherMenu {...props} />
     </View>
   );
