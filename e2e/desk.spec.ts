@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { admitCustomers, buildBoardingPass, createVisit, expect, PASSWORD, test } from './support';
+import { confirmAdmission, expectOccupancy } from './support/desk-actions';
 import type { TestServer } from './support/test-server';
 
 const SECOND_TRAVELLER = { customerName: 'FERREIRA/RUI MR', seat: '4B', sequenceNumber: '26' };
@@ -10,15 +11,6 @@ const getButton = (page: Page, name: string) => page.getByRole('button', { name,
 
 async function expectVerdict(page: Page, verdict: string) {
   await expect(getSheet(page).getByRole('heading', { name: verdict, exact: true })).toBeVisible();
-}
-
-async function expectOccupancy(page: Page, occupied: number) {
-  await expect(page.getByRole('img', { name: `Occupancy ${occupied} of 50` })).toBeVisible();
-}
-
-async function admitCustomer(page: Page) {
-  await getButton(page, 'Admit customer').click();
-  await expect(getSheet(page)).toBeHidden();
 }
 
 function listVisits(server: TestServer) {
@@ -35,7 +27,7 @@ test('acceptance 3: a business-cabin pass is admitted and appears in In Lounge',
 
   await tablet.presentScan(buildBoardingPass());
   await expectVerdict(page, 'Admit');
-  await admitCustomer(page);
+  await confirmAdmission(page);
 
   await expectOccupancy(page, 1);
   await getButton(page, 'See all').click();
@@ -53,7 +45,7 @@ test('acceptance 4: a pass that was admitted is refused as a duplicate', async (
 }) => {
   await tablet.signIn('agent');
   await tablet.presentScan(buildBoardingPass());
-  await admitCustomer(page);
+  await confirmAdmission(page);
   await page.clock.fastForward('00:05');
 
   await tablet.presentScan(buildBoardingPass());
@@ -132,9 +124,9 @@ test('two travellers on one booking are both admitted', async ({ page, tablet, s
   await tablet.signIn('agent');
 
   await tablet.presentScan(buildBoardingPass());
-  await admitCustomer(page);
+  await confirmAdmission(page);
   await tablet.presentScan(buildBoardingPass(SECOND_TRAVELLER));
-  await admitCustomer(page);
+  await confirmAdmission(page);
 
   await expect
     .poll(() => listVisits(server))
@@ -153,7 +145,7 @@ test('a connecting pass is judged on its leg from this airport', async ({
   await tablet.signIn('agent');
 
   await tablet.presentScan(buildBoardingPass(inboundLeg, {}));
-  await admitCustomer(page);
+  await confirmAdmission(page);
 
   await expect.poll(() => listVisits(server)).toMatchObject([{ flight_no: 'A7412', cabin: 'J' }]);
 });
