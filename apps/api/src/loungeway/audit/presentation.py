@@ -59,7 +59,7 @@ def list_entry_ids(entry: AuditEntry) -> list[UUID]:
 
 def find_subject(entry: AuditEntry, records: Mapping[UUID, NamedRecord]) -> NamedRecord | None:
     snapshot = merge_snapshots(entry)
-    for key in parse_ids([entry.entity_id, snapshot.get("visitId")]):
+    for key in parse_ids([entry.entity_id, snapshot.get("visitId"), snapshot.get("partnerId")]):
         if key in records:
             return records[key]
     for field in SUBJECT_FIELDS:

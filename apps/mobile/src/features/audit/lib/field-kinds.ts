@@ -4,7 +4,7 @@
  */
 export const FIELD_KINDS = {
   name: 'text',
-  customerName: 'customerName',
+  customerName: 'text',
   visitId: 'customerName',
   email: 'text',
   role: 'role',

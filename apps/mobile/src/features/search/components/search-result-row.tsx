@@ -33,7 +33,7 @@ export function SearchResultRow({ result, today, ...rowProps }: SearchResultRowP
     <ListRow
       title={result.guestCount > 0 ? `${name} +${result.guestCount}` : name}
       subtitle={joinDetails(
-        result.flightNo && formatFlightNumber(result.flightNo),
+        result.flightNo ? formatFlightNumber(result.flightNo) : result.partner?.name,
         documentNumber,
         isOtherLounge ? result.loungeName : null,
       )}

@@ -25,16 +25,17 @@ function WeekComparison({ report, isToday }: TotalsProps) {
 export function TrafficTotals({ report, isToday }: TotalsProps) {
   const { t } = useTranslation('traffic');
   const { formatNumber } = useFormatters();
-  const { isTablet } = useLayout();
+  const { isTablet, isWide } = useLayout();
+  const tabletRowClasses = `flex-row flex-wrap gap-y-3 ${isWide ? 'gap-x-16' : 'gap-x-10'}`;
 
   return (
-    <View className={isTablet ? 'flex-row flex-wrap gap-x-16 gap-y-3 px-1' : 'gap-3'}>
+    <View className={isTablet ? tabletRowClasses : 'gap-3'}>
       <Stat
         label={t('admissions')}
         value={formatNumber(report.admissionCount)}
         accessory={<WeekComparison report={report} isToday={isToday} />}
       />
-      <View className={isTablet ? 'flex-row gap-16' : 'flex-row flex-wrap justify-between gap-3'}>
+      <View className={isTablet ? tabletRowClasses : 'flex-row flex-wrap justify-between gap-3'}>
         <Stat label={t('peakOccupancy')} value={formatNumber(report.peakOccupancy)} />
         <Stat label={t('guests')} value={formatNumber(report.guestCount)} />
         <Stat label={t('refused')} value={formatNumber(report.refusalCount)} />
