@@ -33,8 +33,9 @@ function DestinationRow({ name, icon }: Destination) {
 export function MoreScreen() {
   const { t } = useTranslation('navigation');
   const lounge = useAppSelector(selectLounge);
-  const { isTablet } = useLayout();
+  const { isTablet, isWide } = useLayout();
   const { overflowDestinations } = useDestinations();
+  const cellClasses = isWide ? 'w-1/3 p-1.5' : 'w-1/2 p-1.5';
 
   return (
     <Screen title={t('destinations.more.title')} subtitle={lounge?.name}>
@@ -45,7 +46,7 @@ export function MoreScreen() {
           <Section key={group} title={t(`groups.${group}`)}>
             <View className={isTablet ? '-m-1.5 mt-0 flex-row flex-wrap' : undefined}>
               {destinations.map((destination) => (
-                <View key={destination.name} className={isTablet ? 'w-1/2 p-1.5' : undefined}>
+                <View key={destination.name} className={isTablet ? cellClasses : undefined}>
                   <DestinationRow {...destination} />
                 </View>
               ))}

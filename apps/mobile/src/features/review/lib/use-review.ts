@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { type ReviewItem, useListFlaggedVisitsQuery, type Visit } from '@/shared/api';
 import { usePullToRefresh, useRefetchOnReturn } from '@/shared/lib/use-refresh';
-import { selectIsOnline, useAppSelector, useLounge } from '@/store';
+import { useLounge } from '@/store';
 
 import { isDuplicate } from './flag-reasons';
 
@@ -14,7 +14,6 @@ export type ReviewDialog =
 
 export function useReview() {
   const lounge = useLounge();
-  const isOnline = useAppSelector(selectIsOnline);
   const query = useListFlaggedVisitsQuery({ loungeId: lounge.id });
   const pullToRefresh = usePullToRefresh(query.refetch);
   useRefetchOnReturn(query.refetch);
@@ -36,7 +35,6 @@ export function useReview() {
     query,
     pullToRefresh,
     // After a failed request, QueryState shows its own banner.
-    isStale: !isOnline && query.isSuccess,
     dialog,
     setDialog,
     selectedVisits,

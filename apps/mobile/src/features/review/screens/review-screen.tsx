@@ -11,7 +11,6 @@ import {
   HeaderAction,
   LabelWithHint,
   List,
-  OfflineBanner,
   QueryState,
   Screen,
 } from '@/shared/components/ui';
@@ -106,7 +105,6 @@ export function ReviewScreen() {
       }
       footer={review.selectedVisits.length > 0 && <SelectionBar review={review} />}
     >
-      {review.isStale && <OfflineBanner updatedAt={query.fulfilledTimeStamp} />}
       <QueryState query={query} isEmpty={({ items }) => items.length === 0} empty={<EmptyReview />}>
         {(list) => <FlaggedVisits list={list} review={review} />}
       </QueryState>

@@ -1,11 +1,17 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { renderScreen } from '@/testing/render-screen';
 
 import { QueryState } from './query-state';
 import { Text } from './text';
 
-const networkError = { status: null, code: 'networkError', message: '', fieldErrors: [] };
+const networkError = {
+  status: null,
+  code: 'networkError',
+  message: '',
+  fieldErrors: [],
+  body: null,
+};
 
 function renderQuery(query: object) {
   return renderScreen(
@@ -47,4 +53,12 @@ test('shows cached data with its age while offline', async () => {
 
   expect(screen.getByText('Offline. Last updated 2 days ago.')).toBeOnTheScreen();
   expect(screen.getByText('Aurora')).toBeOnTheScreen();
+});
+
+test('marks loaded data as soon as the device loses its network', async () => {
+  const { device } = await renderQuery({ currentData: ['Aurora'] });
+
+  act(() => device.setOnline(false));
+
+  expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
 });

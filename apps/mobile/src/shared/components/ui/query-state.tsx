@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorKind } from '@/shared/lib/use-error-message';
+import { useIsConnected } from '@/shared/platform';
 
 import { Banner, OfflineBanner } from './banner';
 import { ListSkeleton } from './skeleton';
@@ -27,10 +28,15 @@ type QueryStateProps<Data> = {
   children: (data: Data) => ReactNode;
 };
 
-function RefreshFailure({ query }: { query: QueryResult<unknown> }) {
+type StaleDataBannerProps = { query: QueryResult<unknown>; hasFailed: boolean };
+
+function StaleDataBanner({ query, hasFailed }: StaleDataBannerProps) {
   const { t } = useTranslation('common');
-  const kind = getErrorKind(query.error);
-  if (kind === 'offline') return <OfflineBanner updatedAt={query.fulfilledTimeStamp} />;
+  const isConnected = useIsConnected();
+  const kind = hasFailed ? getErrorKind(query.error) : null;
+  if (!isConnected || kind === 'offline')
+    return <OfflineBanner updatedAt={query.fulfilledTimeStamp} />;
+  if (!kind) return null;
   return (
     <Banner
       tone="danger"
@@ -57,7 +63,7 @@ export function QueryState<Data>({
   }
   return (
     <>
-      {hasFailed && <RefreshFailure query={query} />}
+      <StaleDataBanner query={query} hasFailed={hasFailed} />
       {isEmpty?.(data) ? empty : children(data)}
     </>
   );

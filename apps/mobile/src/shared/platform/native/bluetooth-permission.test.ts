@@ -59,3 +59,12 @@ test.each([
 
   expect(await androidPermission.requestPermission()).toBe(expectedStatus);
 });
+
+test('Android: a refusal is still reported when the app returns from the prompt', async () => {
+  arrangeAndroid(31, { scan: 'never_ask_again' });
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+
+  await androidPermission.requestPermission();
+
+  expect(await androidPermission.getPermission()).toBe('blocked');
+});

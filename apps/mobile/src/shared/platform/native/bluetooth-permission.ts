@@ -17,19 +17,26 @@ function listAndroidPermissions(): Permission[] {
     : [ACCESS_FINE_LOCATION];
 }
 
+function toAndroidStatus(results: string[]): PermissionStatus {
+  if (results.includes('never_ask_again')) return 'blocked';
+  return results.includes('denied') ? 'denied' : 'granted';
+}
+
+/** `check` does not tell a refused permission from one that was never requested. */
+let ungrantedStatus: PermissionStatus = 'undetermined';
+
 export const androidPermission: PermissionAdapter = {
   async getPermission() {
     const grants = await Promise.all(
       listAndroidPermissions().map((permission) => PermissionsAndroid.check(permission)),
     );
-    return grants.every(Boolean) ? 'granted' : 'undetermined';
+    return grants.every(Boolean) ? 'granted' : ungrantedStatus;
   },
   async requestPermission() {
-    const results = Object.values(
-      await PermissionsAndroid.requestMultiple(listAndroidPermissions()),
-    );
-    if (results.includes('never_ask_again')) return 'blocked';
-    return results.includes('denied') ? 'denied' : 'granted';
+    const results = await PermissionsAndroid.requestMultiple(listAndroidPermissions());
+    const status = toAndroidStatus(Object.values(results));
+    ungrantedStatus = status === 'granted' ? 'undetermined' : status;
+    return status;
   },
 };
 
