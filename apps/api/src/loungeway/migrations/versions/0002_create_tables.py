@@ -56,6 +56,11 @@ def upgrade() -> None:
         sa.Column("estimated", sa.DateTime(timezone=True), nullable=True),
         sa.Column("gate", sa.Text(), nullable=True),
         sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "replaced_values",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
         sa.PrimaryKeyConstraint(
             "flight_no", "date", "from_airport", name=op.f("pk_flight_statuses")
         ),
@@ -240,6 +245,7 @@ def upgrade() -> None:
         sa.Column("refresh_token_hash", sa.Text(), nullable=False),
         sa.Column("previous_refresh_token_hash", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
