@@ -5,7 +5,7 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 import type { Lounge, Role } from '@/shared/api';
 
 import { getNow } from './connection/clock';
-import { selectIsOnline } from './connection/connection-slice';
+import { selectClockOffsetMs, selectIsOnline } from './connection/connection-slice';
 import { refreshFlights } from './flights/refresh-flights';
 import { selectLounge } from './lounges/lounge-selectors';
 import { hasRole } from './session/roles';
@@ -38,7 +38,7 @@ export function useLounge(): Lounge {
 /** The server's current time, updated every `intervalMs`. */
 export function useNow(intervalMs = DEFAULT_TICK_INTERVAL_MS): Date {
   const dispatch = useAppDispatch();
-  const clockOffsetMs = useAppSelector((state) => state.connection.clockOffsetMs);
+  const clockOffsetMs = useAppSelector(selectClockOffsetMs);
   const [tick, setTick] = useState(() => ({ now: dispatch(getNow()), clockOffsetMs }));
 
   if (tick.clockOffsetMs !== clockOffsetMs) setTick({ now: dispatch(getNow()), clockOffsetMs });

@@ -1,5 +1,9 @@
 export { getNow } from './connection/clock';
-export { selectHasDownloadFailure, selectIsOnline } from './connection/connection-slice';
+export {
+  selectClockOffsetMs,
+  selectHasDownloadFailure,
+  selectIsOnline,
+} from './connection/connection-slice';
 export { downloadFile } from './download-file';
 export type { FlightChanges } from './flights/flight-changes';
 export {

@@ -50,6 +50,7 @@ export const connectionSlice = createSlice({
     },
   },
   selectors: {
+    selectClockOffsetMs: (state) => state.clockOffsetMs,
     selectHasNetwork: (state) => state.hasNetwork,
     selectIsOnline: (state) => state.hasNetwork && state.isServerReachable,
     selectHasDownloadFailure: (state) => Object.values(state.downloadFailures).includes(true),
@@ -65,5 +66,10 @@ export const {
   requestAnswered,
   requestUnanswered,
 } = connectionSlice.actions;
-export const { selectHasDownloadFailure, selectHasNetwork, selectIsLive, selectIsOnline } =
-  connectionSlice.selectors;
+export const {
+  selectClockOffsetMs,
+  selectHasDownloadFailure,
+  selectHasNetwork,
+  selectIsLive,
+  selectIsOnline,
+} = connectionSlice.selectors;

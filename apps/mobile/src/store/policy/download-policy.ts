@@ -2,7 +2,7 @@ import type { SyncPage } from '@/shared/api';
 
 import { getNow } from '../connection/clock';
 import type { AppThunk } from '../types';
-import { policyPagesReceived } from './policy-slice';
+import { policyDiscarded, policyPagesReceived } from './policy-slice';
 
 /** Downloads the changes since the cached cursor. Resolves to whether it reached the last page. */
 export function downloadPolicy(loungeId: string, signal: AbortSignal): AppThunk<Promise<boolean>> {
@@ -18,6 +18,7 @@ export function downloadPolicy(loungeId: string, signal: AbortSignal): AppThunk<
         signal,
       });
       if (!page) break;
+      if (page.isReset) pages.length = 0;
       pages.push(page);
       since = page.cursor;
       hasMore = page.hasMore;
@@ -26,6 +27,7 @@ export function downloadPolicy(loungeId: string, signal: AbortSignal): AppThunk<
     // Every page touches every voucher chunk, so applying pages one by one would be quadratic.
     // The pages before a failure are applied too, and the retry resumes after them.
     if (pages.length > 0 && !signal.aborted) {
+      if (pages[0]?.isReset) dispatch(policyDiscarded());
       dispatch(policyPagesReceived({ pages, now: dispatch(getNow()).toISOString() }));
     }
     return !hasMore;

@@ -56,6 +56,7 @@ export const policySlice = createSlice({
       state.vouchersByHash = updateChunkedRecord(cachedVouchers, changes);
       state.checkpoint.voucherChunkKeys = Object.keys(state.vouchersByHash);
     },
+    policyDiscarded: () => initialState,
     /** Covers the time until the next download. An upper bound can't count a use twice. */
     voucherUseStored: (state, { payload: use }: PayloadAction<VoucherUse>) => {
       const voucher = getChunkedValue(state.vouchersByHash, use.codeHash);
@@ -64,4 +65,4 @@ export const policySlice = createSlice({
   },
 });
 
-export const { policyPagesReceived, voucherUseStored } = policySlice.actions;
+export const { policyDiscarded, policyPagesReceived, voucherUseStored } = policySlice.actions;

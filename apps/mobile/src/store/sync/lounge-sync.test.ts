@@ -72,6 +72,17 @@ describe('the policy download', () => {
     expect(tablet.select(selectContracts)).toEqual([]);
   });
 
+  it('discards cached rows that a restored database no longer has', async () => {
+    const { server, tablet } = await setUpTablet();
+    server.on('GET /sync', buildSyncPage({ isReset: true, vouchers: [voucher] }));
+
+    server.pushLiveMessage({ type: 'policyChanged' });
+    await advanceTime();
+
+    expect(tablet.select(selectContracts)).toEqual([]);
+    expect(tablet.select((state) => selectVoucherByHash(state, voucher.codeHash))).toEqual(voucher);
+  });
+
   it('runs again for a change that was committed while it was in flight', async () => {
     const { server, tablet } = await setUpTablet();
     const stalePage = createDeferred<object>();

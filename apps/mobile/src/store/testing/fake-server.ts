@@ -41,6 +41,7 @@ export function buildSyncPage(overrides: Partial<SyncPage> = {}): SyncPage {
     vouchers: [],
     cursor: 'cursor',
     hasMore: false,
+    isReset: false,
     ...overrides,
   };
 }

@@ -1,6 +1,12 @@
 import { useMemo, useState } from 'react';
 
-import { selectSyncStatus, selectUnclosedVisits, useAppSelector, useNow } from '@/store';
+import {
+  selectClockOffsetMs,
+  selectSyncStatus,
+  selectUnclosedVisits,
+  useAppSelector,
+  useNow,
+} from '@/store';
 
 import { hasDeparted, listVisitsInLounge, matchesFilter } from './visit-list';
 
@@ -10,6 +16,7 @@ export function useInLounge() {
   const now = useNow();
   const unclosedVisits = useAppSelector(selectUnclosedVisits);
   const { isOnline, lastSyncedAt } = useAppSelector(selectSyncStatus);
+  const clockOffsetMs = useAppSelector(selectClockOffsetMs);
   const [filter, setFilter] = useState('');
   const [selection, setSelection] = useState<{ dialog: VisitDialog; visitId: string } | null>(null);
 
@@ -20,7 +27,8 @@ export function useInLounge() {
 
   return {
     isOnline,
-    lastSyncedAt,
+    /** By the device's clock, against which the offline banner measures an age. */
+    lastSyncedAt: lastSyncedAt === null ? null : Date.parse(lastSyncedAt) - clockOffsetMs,
     filter,
     setFilter,
     hasVisits: visits.length > 0,
