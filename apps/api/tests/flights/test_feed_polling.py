@@ -3,7 +3,7 @@ from asyncio import gather
 import pytest
 from fastapi import FastAPI
 
-from loungeway.flights.feed import FlightFeedError, HttpFlightFeed
+from loungeway.flights.feed import MAX_RESPONSE_BYTES, FlightFeedError, HttpFlightFeed
 from loungeway.flights.models import FlightStatus
 from loungeway.flights.schemas import FlightInput
 from loungeway.jobs.registry import list_jobs
@@ -24,6 +24,7 @@ class FakeFlightFeed:
 async def provider_url():
     provider = FastAPI()
     provider.get("/departures")(lambda: {"flights": [FLIGHT]})
+    provider.get("/oversized")(lambda: {"flights": [], "padding": " " * MAX_RESPONSE_BYTES})
     async with serve_app(provider) as address:
         yield f"http://{address}"
 
@@ -57,3 +58,8 @@ async def test_http_feed_reads_the_documented_format(provider_url):
 async def test_http_feed_error_does_not_disclose_the_url(provider_url):
     with pytest.raises(FlightFeedError, match=r"^FLIGHT_FEED_URL answered with status 404$"):
         await HttpFlightFeed(f"{provider_url}/missing?key=secret").fetch_flights()
+
+
+async def test_http_feed_rejects_an_oversized_response(provider_url):
+    with pytest.raises(FlightFeedError, match="exceeds"):
+        await HttpFlightFeed(f"{provider_url}/oversized").fetch_flights()

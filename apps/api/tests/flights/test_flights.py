@@ -23,6 +23,13 @@ def feed_flights(anonymous_client, settings):
 
 
 @pytest.fixture
+def edit_flight(supervisor_client, lounge):
+    return lambda **changes: supervisor_client.put(
+        f"/lounges/{lounge.id}/flights", json=FLIGHT | changes
+    )
+
+
+@pytest.fixture
 def list_flights(agent_client, lounge):
     async def fetch(**parameters):
         response = await agent_client.get("/flights", params={"loungeId": lounge.id, **parameters})
@@ -146,3 +153,38 @@ async def test_supervisor_edits_only_the_lounges_airport(supervisor_client, loun
 
 async def test_agent_cannot_edit_a_flight(agent_client, lounge):
     assert (await agent_client.put(f"/lounges/{lounge.id}/flights", json=FLIGHT)).status_code == 403
+
+
+async def test_feed_that_repeats_itself_keeps_a_supervisors_edits(
+    feed_flights, edit_flight, list_flights
+):
+    await feed_flights(FLIGHT)
+    await edit_flight(status="delayed")
+    await edit_flight(status="delayed", gate="B32")
+
+    await feed_flights(FLIGHT)
+
+    assert [(item["status"], item["gate"]) for item in await list_flights()] == [("delayed", "B32")]
+
+
+async def test_feed_with_a_new_status_replaces_a_supervisors_edit(
+    feed_flights, edit_flight, list_flights
+):
+    await feed_flights(FLIGHT)
+    await edit_flight(status="delayed")
+
+    await feed_flights(FLIGHT | {"status": "boarding"})
+
+    assert [flight["status"] for flight in await list_flights()] == ["boarding"]
+
+
+async def test_feed_can_return_to_its_old_status_once_it_has_confirmed_an_edit(
+    feed_flights, edit_flight, list_flights
+):
+    await feed_flights(FLIGHT)
+    await edit_flight(status="delayed")
+    await feed_flights(FLIGHT | {"status": "delayed"})
+
+    await feed_flights(FLIGHT)
+
+    assert [flight["status"] for flight in await list_flights()] == ["scheduled"]

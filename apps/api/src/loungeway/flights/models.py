@@ -1,5 +1,6 @@
 import datetime as dt
 from enum import StrEnum
+from typing import Any
 
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
@@ -28,3 +29,5 @@ class FlightStatus(Base):
     estimated: Mapped[dt.datetime | None]
     gate: Mapped[str | None]
     fetched_at: Mapped[dt.datetime]
+    # The values before a supervisor's edit. A feed that still reports them does not undo the edit.
+    replaced_values: Mapped[dict[str, Any] | None]

@@ -8,7 +8,7 @@ from fastapi.security import APIKeyHeader
 from loungeway.auth.dependencies import Agent, Supervisor
 from loungeway.core.context import Context, Now, Session
 from loungeway.core.errors import UnauthenticatedError
-from loungeway.flights import service
+from loungeway.flights import service, updates
 from loungeway.flights.schemas import (
     Flight,
     FlightEdit,
@@ -49,8 +49,7 @@ async def list_flights(
 
 @router.put("/flights", dependencies=[Depends(authenticate_feed)])
 async def feed_flights(body: FlightFeedInput, session: Session, now: Now) -> FlightFeedResult:
-    changed_count = await service.upsert_audited_flights(session, body.flights, None, now)
-    return FlightFeedResult(changed_count=changed_count)
+    return FlightFeedResult(changed_count=await updates.apply_feed(session, body.flights, now))
 
 
 @router.put("/lounges/{lounge_id}/flights")
@@ -58,4 +57,4 @@ async def set_flight(
     lounge_id: UUID, body: FlightEdit, actor: Supervisor, session: Session, now: Now
 ) -> Flight:
     lounge = actor.require_desk_access(lounge_id)
-    return await service.set_flight(session, actor, lounge, body, now)
+    return await updates.set_flight(session, actor, lounge, body, now)

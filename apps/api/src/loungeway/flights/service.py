@@ -1,19 +1,16 @@
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.admission.local_time import get_local_date
-from loungeway.audit.models import AuditAction, AuditEntity
-from loungeway.audit.service import record_audit_entry
-from loungeway.auth.actor import Actor, AssignedLounge
+from loungeway.auth.actor import AssignedLounge
 from loungeway.core.events import Event, publish_event
 from loungeway.flights.models import FlightStatus
-from loungeway.flights.schemas import Flight, FlightEdit, FlightInput, FlightQuery
+from loungeway.flights.schemas import Flight, FlightInput, FlightQuery
 
 ONE_DAY = timedelta(days=1)
 KEY_COLUMNS = (FlightStatus.flight_no, FlightStatus.date, FlightStatus.from_airport)
@@ -74,7 +71,7 @@ async def upsert_flights(
 
     Of several items with one key, the last wins.
     """
-    flights_by_key = {_get_key(flight): flight for flight in flights}
+    flights_by_key = {get_flight_key(flight): flight for flight in flights}
     if not flights_by_key:
         return []
     # Sorted, so that concurrent feeds lock rows in the same order.
@@ -84,46 +81,13 @@ async def upsert_flights(
     ]
     connection = await session.connection()
     changed_rows = await connection.execute(UPSERT_FLIGHT, rows)
-    changed_flights = [flights_by_key[_get_key(row)] for row in changed_rows]
+    changed_flights = [flights_by_key[get_flight_key(row)] for row in changed_rows]
     for airport in {flight.from_airport for flight in changed_flights}:
         await publish_event(session, Event(type="flights", airport=airport, changed_at=now))
     return changed_flights
 
 
-def _get_key(flight: FlightInput | Row[*tuple[Any, ...]]) -> tuple[str, date, str]:
+def get_flight_key(
+    flight: FlightInput | FlightStatus | Row[*tuple[Any, ...]],
+) -> tuple[str, date, str]:
     return flight.flight_no, flight.date, flight.from_airport
-
-
-async def upsert_audited_flights(
-    session: AsyncSession, flights: Sequence[FlightInput], user_id: UUID | None, now: datetime
-) -> int:
-    """Store `flights` with an audit entry for each one that changed, and return their number."""
-    stored_rows = await session.execute(
-        select(FlightStatus.__table__).where(
-            FlightStatus.from_airport.in_({flight.from_airport for flight in flights}),
-            FlightStatus.date.in_({flight.date for flight in flights}),
-        )
-    )
-    previous_rows = {_get_key(row): row for row in stored_rows}
-    changed_flights = await upsert_flights(session, flights, now)
-    for flight in changed_flights:
-        previous_row = previous_rows.get(_get_key(flight))
-        await record_audit_entry(
-            session,
-            AuditEntity.FLIGHT,
-            "/".join(map(str, _get_key(flight))),
-            AuditAction.UPDATE if previous_row else AuditAction.CREATE,
-            user_id=user_id,
-            at=now,
-            before=FlightInput.model_validate(previous_row) if previous_row else None,
-            after=flight,
-        )
-    return len(changed_flights)
-
-
-async def set_flight(
-    session: AsyncSession, actor: Actor, lounge: AssignedLounge, edit: FlightEdit, now: datetime
-) -> Flight:
-    flight = FlightInput(**edit.model_dump(by_alias=False), from_airport=lounge.airport_iata)
-    await upsert_audited_flights(session, [flight], actor.user_id, now)
-    return Flight.model_validate(await session.get_one(FlightStatus, _get_key(flight)))
