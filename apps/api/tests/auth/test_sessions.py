@@ -1,6 +1,8 @@
 import pytest
 
 from loungeway.auth.models import AuthSession
+from loungeway.jobs.registry import list_jobs
+from loungeway.jobs.runner import run_job_if_due
 from tests.support.factory import PASSWORD
 
 PASSWORD_CHANGE = {"currentPassword": PASSWORD, "newPassword": "a new long password"}
@@ -81,3 +83,17 @@ async def test_wrong_current_password_is_a_field_error(agent_client):
     response = await agent_client.post("/auth/password", json=change)
 
     assert response.json()["fieldErrors"][0]["code"] == "wrongPassword"
+
+
+@pytest.mark.parametrize(("idle_days", "expected_count"), [(29, 1), (30, 0)])
+async def test_session_is_deleted_30_days_after_its_last_refresh(
+    tokens, refresh_tokens, context, clock, fetch_rows, idle_days, expected_count
+):
+    clock.advance_time(days=20)
+    await refresh_tokens(tokens)
+    clock.advance_time(days=idle_days)
+
+    for job in list_jobs(flight_feed=None):
+        await run_job_if_due(context, job)
+
+    assert len(await fetch_rows(AuthSession)) == expected_count

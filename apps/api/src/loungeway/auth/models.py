@@ -18,6 +18,7 @@ class AuthSession(Base):
     # Stays valid until its successor is used, so a lost refresh response signs no one out.
     previous_refresh_token_hash: Mapped[str | None]
     created_at: Mapped[datetime]
+    refreshed_at: Mapped[datetime | None]
 
 
 class FailedAttempt(Base):

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.audit.models import AuditAction, AuditEntity
@@ -91,6 +91,7 @@ async def rotate_tokens(
     tokens = issue_tokens(settings, auth_session.id, CurrentUser.model_validate(user), now)
     auth_session.previous_refresh_token_hash = hash_secret(refresh_token)
     auth_session.refresh_token_hash = hash_secret(tokens.refresh_token)
+    auth_session.refreshed_at = now
     return tokens
 
 
@@ -118,3 +119,8 @@ async def end_user_sessions(
         delete(AuthSession).where(AuthSession.user_id == user_id, AuthSession.id != kept_session_id)
     )
     await publish_event(session, Event(type="access", user_id=user_id))
+
+
+async def delete_expired_sessions(session: AsyncSession, now: datetime) -> None:
+    last_issued_at = func.coalesce(AuthSession.refreshed_at, AuthSession.created_at)
+    await session.execute(delete(AuthSession).where(last_issued_at <= now - REFRESH_TOKEN_LIFETIME))

@@ -1,6 +1,7 @@
 from datetime import timedelta
 from functools import partial
 
+from loungeway.auth.sessions import delete_expired_sessions
 from loungeway.auth.throttle import delete_expired_attempts
 from loungeway.flights.feed import FlightFeed, poll_flight_feed
 from loungeway.jobs.runner import Job
@@ -12,6 +13,7 @@ def list_jobs(flight_feed: FlightFeed | None) -> list[Job]:
     jobs = [
         Job("checkOutDueVisits", timedelta(seconds=30), check_out_due_visits),
         Job("deleteExpiredAttempts", timedelta(hours=1), delete_expired_attempts),
+        Job("deleteExpiredSessions", timedelta(hours=1), delete_expired_sessions),
         Job(
             "publishVouchers",
             timedelta(minutes=1),
