@@ -99,6 +99,23 @@ async def test_approval_is_valid_for_one_visit_only(desk, approved_write):
     assert (await desk.post_override(approval=approved_write["approval"])).status_code == 403
 
 
+async def test_approval_spent_on_a_guest_does_not_also_authorize_an_admission(desk, approved_write):
+    visit = await desk.create_visit(build_pass(docNumber="SECOND"))
+    await desk.post_change(visit, "guests", guestsFree=1, overrideReason="Child", **approved_write)
+
+    assert (await desk.post_override(ECONOMY_PASS, **approved_write)).status_code == 403
+
+
+async def test_approval_spent_on_an_admission_does_not_also_authorize_a_guest(desk, approved_write):
+    visit = (await desk.post_override(ECONOMY_PASS, **approved_write)).json()
+
+    response = await desk.post_change(
+        visit, "guests", guestsFree=1, overrideReason="Child", **approved_write
+    )
+
+    assert response.status_code == 403
+
+
 async def test_approval_expires(desk, approved_write, clock):
     clock.advance_time(minutes=15)
 

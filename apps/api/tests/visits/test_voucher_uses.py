@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -118,3 +119,17 @@ async def test_spent_use_reaches_the_next_sync(desk, lounge, voucher):
     response = await desk.client.get("/sync", params={"loungeId": lounge.id, "since": cursor})
 
     assert [item["usesLeft"] for item in response.json()["vouchers"]] == [0]
+
+
+async def test_override_of_a_voucher_that_is_not_yet_valid_spends_its_use(
+    supervisor_desk, factory, partner, voucher, clock
+):
+    tomorrow = clock().date() + timedelta(days=1)
+    early_voucher = await factory.create_voucher(partner, valid_from=tomorrow)
+    document = build_voucher_document(early_voucher.code)
+    await supervisor_desk.post_override(document, reasons=["voucherNotYetValid"])
+    clock.advance_time(days=1)
+
+    response = await supervisor_desk.post_visit(document)
+
+    assert response.json()["reasons"] == ["voucherUsedUp"]

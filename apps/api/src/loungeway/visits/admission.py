@@ -66,13 +66,13 @@ async def record_visit(
         if facts.context.voucher:
             facts = await lock_voucher(session, facts)
             evaluation = _evaluate_write(write, facts, check_in_at)
-            if not any(reason.startswith("voucher") for reason in evaluation.reasons):
+            if {"voucherUsedUp", "voucherVoid"}.isdisjoint(evaluation.reasons):
                 code = facts.document.doc_number
                 values["consumed_voucher_id"] = await get_voucher_id(session, code)
     if not write.captured_offline:
         await _reject_unwaived_reasons(session, write, evaluation)
 
-    values |= vars(facts.document) | _build_values(write, evaluation, authority, now)
+    values |= vars(facts.document) | build_admission_values(write, evaluation, authority, now)
     visit = await _insert_visit(session, values, actor, now)
     if voucher_id := values.get("consumed_voucher_id"):
         await change_voucher_uses(session, voucher_id, -1, user_id=actor.user_id, now=now)
@@ -123,7 +123,7 @@ async def _reject_unwaived_reasons(
     raise AdmissionRejectedError(evaluation.reasons, duplicate_of)
 
 
-def _build_values(
+def build_admission_values(
     write: VisitCreate, evaluation: Evaluation, authority: Authority, now: datetime
 ) -> dict[str, Any]:
     contract = evaluation.contract

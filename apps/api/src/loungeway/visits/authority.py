@@ -14,7 +14,8 @@ from loungeway.core.errors import UnauthenticatedError
 from loungeway.core.settings import Settings
 from loungeway.users.models import Role, User
 from loungeway.visits.errors import ApprovalDeniedError, OverrideNotAuthorizedError
-from loungeway.visits.schemas import Approval, ApprovalRequest, OverridableWrite
+from loungeway.visits.models import Visit, WriteReceipt
+from loungeway.visits.schemas import Approval, ApprovalRequest, OverridableWrite, VisitCreate
 
 APPROVAL_AUDIENCE = "overrideApproval"
 APPROVAL_LIFETIME = timedelta(minutes=15)
@@ -66,10 +67,18 @@ async def resolve_authority(
         # `agent_id` is the uploader's claim, so it can't carry more authority than the uploader.
         is_supervisor = is_supervisor and agent is not None and _is_supervisor_of(agent, lounge_id)
     approver_id = _read_approval(settings, lounge_id, write, now)
+    if approver_id and await _is_id_of_other_write(session, write):
+        approver_id = None
     can_override = is_supervisor or approver_id is not None
     if write.override_reason and not can_override and not write.captured_offline:
         raise OverrideNotAuthorizedError("An override needs role supervisor or a valid approval")
     return Authority(actor.user_id, agent_id, approver_id, can_override)
+
+
+async def _is_id_of_other_write(session: AsyncSession, write: OverridableWrite) -> bool:
+    """An approval names only an id, and admissions and added guests store theirs separately."""
+    other_model = WriteReceipt if isinstance(write, VisitCreate) else Visit
+    return await session.get(other_model, write.id) is not None
 
 
 def _is_supervisor_of(user: User, lounge_id: UUID) -> bool:
