@@ -6,9 +6,9 @@ from loungeway.billing.models import BillingPeriod
 
 
 @pytest.fixture
-def fetch_detail(agent_client):
-    async def fetch(visit):
-        response = await agent_client.get(f"/visits/{visit.id}/detail")
+def fetch_detail(supervisor_client):
+    async def fetch(visit, client=supervisor_client):
+        response = await client.get(f"/visits/{visit.id}/detail")
         assert response.status_code == 200
         return response.json()
 
@@ -61,6 +61,28 @@ async def test_the_amount_includes_billed_guests(create_visit, fetch_detail, con
     billing = (await fetch_detail(visit))["billing"]
 
     assert (billing["state"], billing["amount"]) == ("open", "65.00")
+
+
+async def test_an_agent_is_not_shown_the_amount(
+    create_visit, fetch_detail, contract, period, agent_client
+):
+    visit = await create_visit(contract, billing_period_id=period.id, billing_month=period.month)
+
+    billing = (await fetch_detail(visit, agent_client))["billing"]
+
+    assert (billing["month"], billing["amount"]) == ("2027-05", None)
+
+
+@pytest.mark.parametrize(("role", "expected_count"), [("agent", 0), ("supervisor", 1)])
+async def test_a_repricing_is_in_the_trail_from_role_supervisor(
+    create_visit, fetch_detail, factory, sign_in, lounge, role, expected_count
+):
+    visit = await create_visit()
+    rates = {"before": {"visitRate": "40.00"}, "after": {"visitRate": "45.00"}}
+    await factory.create_audit_entry("visit", visit.id, "update", **rates)
+    client = await sign_in(await factory.create_user(role, [lounge]))
+
+    assert len((await fetch_detail(visit, client))["auditTrail"]) == expected_count
 
 
 async def test_a_closed_month_is_reported_with_its_statement_number(

@@ -66,7 +66,7 @@ class VisitBilling(ApiModel):
     state: PeriodState
     statement_number: str | None
     closed_at: datetime | None
-    amount: Decimal
+    amount: Decimal | None = Field(description="Null for an agent.")
     currency: str
     late: bool
 

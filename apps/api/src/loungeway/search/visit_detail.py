@@ -8,6 +8,7 @@ from sqlalchemy.orm import aliased
 
 from loungeway.audit.log import list_trail
 from loungeway.audit.models import AuditEntity
+from loungeway.audit.schemas import AuditEntry
 from loungeway.auth.actor import Actor
 from loungeway.billing.amounts import ContractPrice, calculate_visit_amount
 from loungeway.billing.models import BillingPeriod
@@ -16,8 +17,10 @@ from loungeway.core.queries import get_or_raise
 from loungeway.lounges.models import Lounge
 from loungeway.partners.models import Partner
 from loungeway.search.schemas import VisitBilling, VisitDetail
-from loungeway.users.models import User
+from loungeway.users.models import Role, User
 from loungeway.visits.models import Visit
+
+RATE_FIELDS = {"visitRate", "guestFee", "currency"}
 
 Approver = aliased(User)
 VisitPartner = aliased(Partner, name="partner")
@@ -43,7 +46,7 @@ async def get_visit_detail(session: AsyncSession, actor: Actor, visit_id: UUID) 
     visit = await get_or_raise(session, Visit, visit_id)
     actor.require_desk_access(visit.lounge_id)
     names = await session.execute(SELECT_NAMES.where(Visit.id == visit_id))
-    return VisitDetail.model_validate(
+    detail = VisitDetail.model_validate(
         {
             **names.mappings().one(),
             "visit": visit,
@@ -51,6 +54,19 @@ async def get_visit_detail(session: AsyncSession, actor: Actor, visit_id: UUID) 
             "audit_trail": await list_trail(session, AuditEntity.VISIT, visit_id),
         }
     )
+    if not actor.role.includes_role(Role.SUPERVISOR):
+        remove_rates(detail)
+    return detail
+
+
+def remove_rates(detail: VisitDetail) -> None:
+    detail.audit_trail = [entry for entry in detail.audit_trail if not is_repricing(entry)]
+    if detail.billing:
+        detail.billing.amount = None
+
+
+def is_repricing(entry: AuditEntry) -> bool:
+    return any(change.field in RATE_FIELDS for change in entry.changes)
 
 
 async def load_billing(session: AsyncSession, visit: Visit) -> VisitBilling | None:

@@ -64,12 +64,11 @@ export function BillingFacts({ detail: { visit, billing, contractName } }: Facts
 
   const charge = visit.flagged || visit.voidedAt ? null : billing;
   const month = charge && formatMonth(charge.month);
+  // The server gives an agent no amount.
+  const amount = charge?.amount ? formatMoney(charge.amount, charge.currency) : null;
   const facts: Fact[] = [
     [t('audit:fields.contractId'), contractName ?? t('audit:none')],
-    [
-      t('audit:fields.amount'),
-      charge ? formatMoney(charge.amount, charge.currency) : t('visit.notBilled'),
-    ],
+    [t('audit:fields.amount'), charge ? amount : t('visit.notBilled')],
     [t('audit:fields.month'), charge?.late ? t('visit.lateMonth', { month }) : month],
   ];
   return <FactGrid title={t('visit.billing')} facts={facts} />;
