@@ -1,4 +1,5 @@
 import asyncio
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import delete, update
@@ -103,10 +104,36 @@ async def test_voucher_change_committed_late_is_still_synced(
     assert list_ids(page["vouchers"]) == [str(slow_voucher.id), str(later_voucher.id)]
 
 
-async def test_cursor_from_before_a_restore_starts_again(fetch_page, partner):
+async def test_cursor_ahead_of_a_restored_database_resets_the_cache(fetch_page, partner):
     page = await fetch_page(since=f"999999-{partner.id.hex}")
 
-    assert list_ids(page["partners"]) == [str(partner.id)]
+    assert (page["isReset"], list_ids(page["partners"])) == (True, [str(partner.id)])
+
+
+async def test_cursor_of_a_lost_change_resets_the_cache_after_the_counter_has_passed_it(
+    fetch_page, factory, partner
+):
+    voucher = await factory.create_voucher(partner)
+
+    page = await fetch_page(since=f"{voucher.version - 1}-{uuid4().hex}")
+
+    assert (page["isReset"], list_ids(page["partners"])) == (True, [str(partner.id)])
+
+
+async def test_cursor_of_a_row_that_changed_again_keeps_the_cache(
+    fetch_page, contract, session_factory
+):
+    cursor = (await fetch_page())["cursor"]
+    async with session_factory.begin() as session:
+        await change_row(session, Contract, contract)
+
+    assert (await fetch_page(since=cursor))["isReset"] is False
+
+
+async def test_cursor_of_an_empty_policy_keeps_the_cache(fetch_page):
+    cursor = (await fetch_page())["cursor"]
+
+    assert (await fetch_page(since=cursor))["isReset"] is False
 
 
 async def test_malformed_cursor_is_rejected(fetch_page):

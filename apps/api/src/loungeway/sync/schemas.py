@@ -46,3 +46,8 @@ class SyncPage(ApiModel):
     vouchers: list[PolicyVoucher]
     cursor: str
     has_more: bool
+    is_reset: bool = Field(
+        default=False,
+        description="The cursor predates a database restore. Discard the cached policy: this "
+        "page starts from the beginning.",
+    )

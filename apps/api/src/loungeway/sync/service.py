@@ -3,7 +3,7 @@
 from typing import NamedTuple, TypeVar
 from uuid import UUID
 
-from sqlalchemy import BigInteger, literal, select, tuple_
+from sqlalchemy import BigInteger, exists, literal, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.admission.normalization import hash_voucher_code
@@ -28,7 +28,10 @@ async def list_changes(session: AsyncSession, query: SyncQuery) -> SyncPage:
     # Each statement has its own snapshot. Without this upper bound, a voucher read by the last
     # one could move the cursor past a partner that was committed after the first.
     max_version = await session.scalar(select(ChangeCounter.version)) or 0
-    since = _parse_cursor(query.since, max_version)
+    since = _parse_cursor(query.since) if query.since else START
+    is_reset = since != START and not await _has_change(session, since)
+    if is_reset:
+        since = START
     row_limit = query.limit + 1
     changes: list[Partner | Contract | Voucher] = [
         *await _list_rows(session, Partner, since, max_version, row_limit),
@@ -49,15 +52,25 @@ async def list_changes(session: AsyncSession, query: SyncQuery) -> SyncPage:
         vouchers=[_build_voucher(row) for row in rows if isinstance(row, Voucher)],
         cursor=f"{position.version}-{position.id.hex}",
         has_more=len(changes) > query.limit,
+        is_reset=is_reset,
     )
 
 
-def _parse_cursor(cursor: str | None, max_version: int) -> Position:
-    if cursor is None:
-        return START
+def _parse_cursor(cursor: str) -> Position:
     version, row_id = cursor.split("-")
-    # A cursor ahead of the counter predates a database restore: deliver everything again.
-    return Position(int(version), UUID(row_id)) if int(version) <= max_version else START
+    return Position(int(version), UUID(row_id))
+
+
+async def _has_change(session: AsyncSession, position: Position) -> bool:
+    """Rows are never deleted and versions only rise, so only a restore can lose a change.
+
+    Comparing with the counter is not enough: it may pass the cursor before the tablet reconnects.
+    """
+    row_checks = [
+        exists().where(model.id == position.id, model.version >= position.version)
+        for model in (Partner, Contract, Voucher)
+    ]
+    return bool(await session.scalar(select(or_(*row_checks))))
 
 
 def _get_position(row: Partner | Contract | Voucher) -> Position:

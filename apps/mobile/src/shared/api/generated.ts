@@ -1497,7 +1497,8 @@ export type VisitBilling = {
   state: PeriodState;
   statementNumber: string | null;
   closedAt: string | null;
-  amount: string;
+  /** Null for an agent. */
+  amount: string | null;
   currency: string;
   late: boolean;
 };
@@ -1844,6 +1845,8 @@ export type SyncPage = {
   vouchers: PolicyVoucher[];
   cursor: string;
   hasMore: boolean;
+  /** The cursor predates a database restore. Discard the cached policy: this page starts from the beginning. */
+  isReset: boolean;
 };
 export type FlightState = 'scheduled' | 'delayed' | 'boarding' | 'departed' | 'cancelled';
 export type Flight = {
