@@ -24,7 +24,7 @@ test.each([
   [buildChange('role', 'agent', 'admin'), 'Role Agent → Administrator'],
   [buildChange('gate', 'B32', null), 'Gate B32 → None'],
   [buildChange('validTo', null, '2027-12-31'), 'Valid until 31 Dec 2027'],
-  [buildChange('sched', null, '2027-05-12T15:45:00Z'), 'Scheduled 12 May 2027, 16:45'],
+  [buildChange('sched', null, '2027-05-12T15:45:00Z'), 'Scheduled time 12 May 2027, 16:45'],
   [buildChange('maxStayH', 3, 1.5), 'Maximum stay 3 h → 1 h 30 min'],
   [buildChange('source', null, 'bleReader'), 'Read by Bluetooth reader'],
   [buildChange('reasons', null, ['duplicate', 'loungeFull']), 'Reasons Duplicate, Lounge full'],

@@ -1,6 +1,6 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 
-import { buildPartner, buildVoucher } from '@/store/testing';
+import { buildPartner, buildVisit, buildVoucher } from '@/store/testing';
 import { createFakeDevice } from '@/testing/fake-device';
 import { renderScreen } from '@/testing/render-screen';
 
@@ -12,6 +12,7 @@ import {
   pressControl,
   scanWithCamera,
   scanWithWedge,
+  TODAY,
 } from '../testing/desk-harness';
 import { DeskScreen } from './desk-screen';
 
@@ -30,6 +31,18 @@ test('admits a scanned pass, then shows it in the gauge and the last admissions'
   expect(server.getRequests('POST /visits')).toMatchObject([
     { body: { verdict: 'admitted', source: 'camera', document: { docNumber: 'K7Q2ZP' } } },
   ]);
+});
+
+test('lists only the last 10 admissions, latest first', async () => {
+  const names = [...'ABCDEFGHIJK'].map((initial) => `Customer ${initial}`);
+  const visits = names.map((customerName, index) =>
+    buildVisit({ customerName, checkInAt: `${TODAY}T13:${10 + index}:00Z` }),
+  );
+  await renderDesk({ server: createDeskServer({ visits }) });
+
+  const rows = await screen.findAllByText(/^Customer [A-K]$/);
+
+  expect(rows.map((row) => row.props.children)).toEqual(names.slice(1).reverse());
 });
 
 test('ignores the camera’s repeated reads of a pass that is still in view', async () => {
@@ -54,7 +67,7 @@ test('gives no verdict before the first sync', async () => {
   const server = createDeskServer();
   server.setOffline(true);
   await renderDesk({ server, hasSynced: false });
-  expect(await screen.findByText('This tablet has not synced yet')).toBeOnTheScreen();
+  expect(await screen.findByText('This device has not synced yet')).toBeOnTheScreen();
 
   await scanWithWedge(BUSINESS_PASS);
 

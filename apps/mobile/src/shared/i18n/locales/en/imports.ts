@@ -35,7 +35,7 @@ export const imports = {
       hint: '4 to 40 letters or digits',
     },
     validTo: {
-      title: 'Valid to',
+      title: 'Valid until',
       hint: 'The last day',
     },
     validFrom: {

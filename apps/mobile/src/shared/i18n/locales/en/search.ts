@@ -25,7 +25,7 @@ export const search = {
   },
   badges: {
     void: 'Void',
-    flagged: 'In review',
+    flagged: 'To review',
     inLounge: 'In lounge',
     offline: 'Recorded offline',
   },

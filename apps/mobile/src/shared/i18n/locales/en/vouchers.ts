@@ -33,7 +33,7 @@ export const vouchers = {
     voucherCount: 'Number of vouchers',
     useCount: 'Visits per voucher',
     validFrom: 'Valid from',
-    validTo: 'Valid to',
+    validTo: 'Valid until',
     submit: 'Issue',
     done_one: '{{count}} voucher issued',
     done_other: '{{count}} vouchers issued',

@@ -35,7 +35,7 @@ export const flights: typeof english = {
     title: 'No se han podido cargar los vuelos',
     message: 'Este dispositivo aún no se ha sincronizado con la sala. Comprueba la conexión.',
   },
-  noMatches: { title: 'Ningún vuelo coincide con «{{filter}}»', action: 'Borrar búsqueda' },
+  noMatches: { title: 'Ningún vuelo coincide con «{{filter}}»', action: 'Borrar la búsqueda' },
   noCustomerFlights: {
     title: 'Ningún vuelo que seguir',
     message: 'Un vuelo aparece aquí cuando se admite a uno de sus pasajeros.',

@@ -34,7 +34,7 @@ export const imports: typeof english = {
   columns: {
     code: {
       title: 'Código',
-      hint: 'De 4 a 40 letras o cifras',
+      hint: 'De 4 a 40 letras o dígitos',
     },
     validTo: {
       title: 'Válido hasta',
@@ -122,7 +122,7 @@ export const imports: typeof english = {
     ambiguousTime:
       'Ese día la hora cambia a las {{value}}. Añade la diferencia con UTC, como en 01:30+01:00.',
     invalidCode:
-      '«{{value}}» no es un código. Usa de 4 a 40 letras A–Z o cifras; los espacios y guiones se ignoran.',
+      '«{{value}}» no es un código. Usa de 4 a 40 letras A–Z o dígitos; los espacios y guiones se ignoran.',
     roundedCode:
       'La hoja de cálculo redondeó este código a «{{value}}». Da formato de texto a la columna y exporta de nuevo los códigos originales.',
     existingCode: 'El vale {{value}} ya existe.',

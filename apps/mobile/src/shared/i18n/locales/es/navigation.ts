@@ -58,13 +58,13 @@ export const navigation: typeof english = {
       description: 'Quién cambió qué y cuándo',
     },
     'accepted-partners': {
-      label: 'Aceptados',
-      title: 'A quién aceptamos',
+      label: 'Admitimos',
+      title: 'A quién admitimos',
       description: 'Socios y documentos válidos aquí',
     },
     devices: {
-      label: 'Lectores',
-      title: 'Lectores',
+      label: 'Dispositivos',
+      title: 'Dispositivos',
       description: 'Vincula y prueba lectores de documentos',
     },
     sync: {

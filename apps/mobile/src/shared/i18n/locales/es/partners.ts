@@ -60,15 +60,16 @@ export const partners: typeof english = {
     contracts: 'Contratos',
     addContract: 'Añadir contrato',
     noContracts: 'Aún no hay contratos',
-    noContractsHint: 'Recepción admite a los clientes de este socio cuando hay un contrato activo.',
+    noContractsHint:
+      'El mostrador admite a los clientes de este socio cuando hay un contrato activo.',
   },
   activation: {
     deactivate: 'Desactivar',
     reactivate: 'Reactivar',
     question: '¿Desactivar {{name}}?',
     effect:
-      'Todas las recepciones rechazarán de inmediato los documentos de este socio. Las visitas y facturas anteriores no cambian.',
-    inactiveEffect: 'Recepción rechaza los documentos de este socio.',
+      'Todos los mostradores rechazarán de inmediato los documentos de este socio. Las visitas y los extractos anteriores no cambian.',
+    inactiveEffect: 'Los mostradores rechazan los documentos de este socio.',
     deactivated: '{{name}} ya está inactivo',
     reactivated: '{{name}} vuelve a estar activo',
   },
@@ -79,9 +80,9 @@ export const partners: typeof english = {
     namePlaceholder: 'Nombre del socio',
     code: 'Código',
     airlineCodeHint: 'El código de aerolínea de sus tarjetas de embarque, como A7',
-    codeHint: '2 o 3 letras o cifras',
+    codeHint: '2 o 3 letras o dígitos',
     kind: 'Tipo',
-    cardHint: 'De una tarjeta de pago solo se guardan las cuatro últimas cifras.',
+    cardHint: 'De una tarjeta de pago solo se guardan los últimos cuatro dígitos.',
     colour: 'Color',
     exactColour: 'Color exacto de la marca',
     colours: {
@@ -105,10 +106,10 @@ export const partners: typeof english = {
     saved: 'Se ha guardado {{name}}',
     errors: {
       name: 'Escribe el nombre del socio',
-      code: 'Escribe 2 o 3 letras o cifras',
+      code: 'Escribe 2 o 3 letras o dígitos',
       colour: 'Escribe # y seis caracteres, 0–9 o a–f',
-      carrierAliases: 'Escribe hasta 20 códigos de 2 o 3 letras o cifras, separados por comas',
-      cardPrefixes: 'Escribe hasta 20 prefijos de 2 a 12 letras o cifras, separados por comas',
+      carrierAliases: 'Escribe hasta 20 códigos de 2 o 3 letras o dígitos, separados por comas',
+      cardPrefixes: 'Escribe hasta 20 prefijos de 2 a 12 letras o dígitos, separados por comas',
     },
     serverErrors: {
       codeTaken: 'Otro socio ya usa este código',
@@ -143,7 +144,7 @@ export const partners: typeof english = {
     lounges: 'Salas',
     noLounges: 'Añade primero una sala, en Salas.',
     status: 'Estado',
-    statusHint: 'Recepción solo aplica los contratos activos, dentro de sus fechas.',
+    statusHint: 'Los mostradores solo aplican los contratos activos, dentro de sus fechas.',
     eligibility: 'Quién puede entrar',
     docTypes: 'Documentos aceptados',
     cabins: 'Cabinas',
@@ -203,7 +204,7 @@ export const partners: typeof english = {
     open: 'Cambiar precio',
     title: 'Cambiar el precio desde una fecha',
     visitRate: 'Nueva tarifa por visita ({{currency}})',
-    guestFee: 'Nueva tarifa de invitado ({{currency}})',
+    guestFee: 'Nueva tarifa por invitado ({{currency}})',
     effectiveFrom: 'Primer día con el nuevo precio',
     effect:
       'Este contrato terminará el {{lastDay}} y lo sustituirá una copia. Las visitas anteriores conservan su precio.',

@@ -10,7 +10,7 @@ export const search: typeof english = {
   },
   empty: {
     title: 'Aún no hay visitas',
-    message: 'Aquí aparece cada admisión y cada rechazo de recepción.',
+    message: 'Aquí aparece cada admisión y cada rechazo del mostrador.',
   },
   noMatches: {
     title: 'No se encontraron visitas',
@@ -27,8 +27,8 @@ export const search: typeof english = {
   },
   badges: {
     void: 'Anulada',
-    flagged: 'En revisión',
-    inLounge: 'En la sala',
+    flagged: 'Por revisar',
+    inLounge: 'En sala',
     offline: 'Sin conexión',
   },
   visit: {

@@ -62,7 +62,7 @@ export const sync: typeof english = {
   sections: { attention: 'Requiere atención', pending: 'Pendientes' },
   empty: {
     title: 'Nada pendiente',
-    message: 'Las entradas y salidas registradas sin conexión aparecen aquí hasta que se envían.',
+    message: 'Las admisiones y salidas registradas sin conexión aparecen aquí hasta que se envían.',
   },
   writes: {
     admitted: 'Admisión',

@@ -9,7 +9,7 @@ export const traffic: typeof english = {
   refused: 'Rechazos',
   comparison: {
     wholeDay: '{{change}} frente al {{weekday}} anterior',
-    soFar: '{{change}} frente al {{weekday}} a esta hora',
+    soFar: '{{change}} frente al {{weekday}} pasado a esta hora',
   },
   byHour: 'Por hora',
   capacity: 'Aforo {{capacity}}',
@@ -32,7 +32,7 @@ export const traffic: typeof english = {
   byAgent: 'Por agente',
   overrides: 'Excepciones',
   manualEntries: 'Entradas manuales',
-  deskFees: 'Pagado en recepción',
+  deskFees: 'Pagado en mostrador',
   noFees: '–',
   empty: {
     today: 'Aún no hay visitas hoy',

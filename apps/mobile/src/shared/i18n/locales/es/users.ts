@@ -6,11 +6,14 @@ export const users: typeof english = {
   invite: 'Invitar',
   search: 'Nombre o correo',
   noLounges: 'Sin salas',
-  noMatches: { title: 'No se ha encontrado a nadie', message: 'Prueba otro nombre o invítale.' },
+  noMatches: {
+    title: 'No se ha encontrado a nadie',
+    message: 'Prueba otro nombre o envía una invitación.',
+  },
   status: {
     active: 'Activo',
     disabled: 'Desactivado',
-    invited: 'Invitado',
+    invited: 'Invitación enviada',
     resetSent: 'Código enviado',
     expired: 'Código caducado',
     notSent: 'Correo no enviado',
@@ -24,7 +27,7 @@ export const users: typeof english = {
   },
   roleHints: {
     agent: 'Admite clientes, registra sus salidas y busca visitas',
-    supervisor: 'Además autoriza excepciones, revisa visitas y ve el tráfico',
+    supervisor: 'Además autoriza excepciones, revisa visitas y ve la afluencia',
     admin: 'Además gestiona salas, socios, contratos, usuarios y facturación',
   },
   detail: {
@@ -42,7 +45,7 @@ export const users: typeof english = {
     disable: 'Desactivar',
     disableTitle: '¿Desactivar a {{name}}?',
     disableMessage:
-      'Su sesión se cierra al instante en todos los dispositivos. Podrás reactivarle.',
+      'Su sesión se cierra al instante en todos los dispositivos. Podrás reactivar su cuenta.',
     enable: 'Activar',
     lastAdmin: 'Debe quedar al menos un administrador activo.',
   },
@@ -54,7 +57,7 @@ export const users: typeof english = {
     emailTaken: 'Otro usuario tiene esta dirección de correo',
     role: 'Rol',
     lounges: 'Salas',
-    loungesHint: 'Podrá trabajar en la recepción de estas salas',
+    loungesHint: 'Podrá trabajar en el mostrador de estas salas',
     send: 'Enviar invitación',
     saved: 'Se ha guardado a {{name}}',
   },
@@ -62,7 +65,7 @@ export const users: typeof english = {
     new: 'Nueva contraseña',
     hint: 'Al menos {{count}} caracteres',
     tooShort: 'Usa al menos {{count}} caracteres',
-    changeTitle: 'Cambiar contraseña',
+    changeTitle: 'Cambiar la contraseña',
     current: 'Contraseña actual',
     wrong: 'Esta no es tu contraseña actual',
     otherDevices: 'Se cerrará la sesión en tus otros dispositivos.',

@@ -1,7 +1,7 @@
 import type { visits as english } from '../en/visits';
 
 export const visits: typeof english = {
-  title: 'En la sala',
+  title: 'En sala',
   occupancy: '{{occupied}} de {{capacity}}',
   filter: 'Nombre o vuelo',
   until: 'hasta las {{time}}',
@@ -16,14 +16,14 @@ export const visits: typeof english = {
   },
   checkOut: 'Dar salida',
   checkOutNamed: 'Dar salida a {{name}}',
-  checkOutDeparted: 'Dar salida a los despegados ({{count}})',
+  checkOutDeparted: 'Dar salida a vuelos despegados ({{count}})',
   checkedOut: 'Salida de {{name}} registrada',
   checkedOutCount_one: '{{count}} salida registrada',
   checkedOutCount_other: '{{count}} salidas registradas',
   details: { guests: 'Invitados', noGuests: 'Ninguno', viewVisit: 'Ver visita' },
   guestCounts: {
-    free_one: '{{count}} gratuito',
-    free_other: '{{count}} gratuitos',
+    free_one: '{{count}} gratis',
+    free_other: '{{count}} gratis',
     paid_one: '{{count}} de pago',
     paid_other: '{{count}} de pago',
   },
@@ -34,15 +34,15 @@ export const visits: typeof english = {
     submit_other: 'Añadir {{count}} invitados',
     added_one: '{{count}} invitado añadido a {{name}}',
     added_other: '{{count}} invitados añadidos a {{name}}',
-    fullTitle: 'Sala llena',
+    fullTitle: 'Sala completa',
     fullMessage:
       'No quedan plazas suficientes. Solo un supervisor puede dejar entrar a más personas.',
-    overrideSummary: 'Los invitados de {{name}} entrarán aunque la sala está llena.',
+    overrideSummary: 'Los invitados de {{name}} entrarán aunque la sala esté completa.',
   },
   failures: {
     storageFailed: 'Este dispositivo no pudo guardarlo. Libera espacio e inténtalo de nuevo.',
-    loungeFull: 'La sala está llena. Podrán volver a entrar cuando haya plazas.',
-    guestAllowanceExceeded: 'No quedan invitados gratuitos. Añade un invitado de pago.',
+    loungeFull: 'La sala está completa. Podrán volver a entrar cuando haya plazas.',
+    guestAllowanceExceeded: 'No quedan invitados gratis. Añade un invitado de pago.',
     stayEnded: 'La estancia ha terminado.',
     visitNotOpen: 'El cliente ya no está en la sala.',
     visitNotFound: 'Esta visita ya no está en este dispositivo.',
@@ -54,7 +54,7 @@ export const visits: typeof english = {
   empty: {
     title: 'La sala está vacía',
     message: 'Los clientes aparecen aquí en cuanto se les admite.',
-    action: 'Ir a Recepción',
+    action: 'Ir al mostrador',
   },
   noMatches: {
     title: 'Sin coincidencias',

@@ -29,7 +29,7 @@ export const vouchers: typeof english = {
     noMatch: 'Ningún vale coincide',
     noMatchHint: 'Prueba con parte del código o con otro estado.',
     notAccepted:
-      'Recepción rechaza estos vales hasta que {{name}} esté activo y tenga un contrato que acepte vales.',
+      'Los mostradores rechazan estos vales hasta que {{name}} esté activo y tenga un contrato que acepte vales.',
   },
   issue: {
     title: 'Emitir vales',
@@ -41,7 +41,7 @@ export const vouchers: typeof english = {
     done_one: '{{count}} vale emitido',
     done_other: '{{count}} vales emitidos',
     printHint:
-      'Cada uno se imprime con un código QR para recepción, ocho por página. También puedes imprimirlos más tarde desde la lista.',
+      'Cada uno se imprime con un código QR para el mostrador, ocho por página. También puedes imprimirlos más tarde desde la lista.',
     later: 'Más tarde',
     errors: {
       count: 'Escribe un número del 1 al {{max}}',
@@ -54,13 +54,13 @@ export const vouchers: typeof english = {
     title: 'Vale de sala VIP',
     uses_one: 'Válido para {{count}} visita',
     uses_other: 'Válido para {{count}} visitas',
-    instruction: 'Muestra este código en recepción.',
+    instruction: 'Muestra este código en el mostrador.',
     failed: 'No se han podido imprimir los vales. Inténtalo de nuevo.',
   },
   void: {
     action: 'Anular',
     question: '¿Anular {{code}}?',
-    effect: 'Todas las recepciones rechazarán este vale. No se puede deshacer.',
+    effect: 'Todos los mostradores rechazarán este vale. No se puede deshacer.',
     done: 'Se ha anulado {{code}}',
   },
 };
