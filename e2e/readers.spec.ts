@@ -62,3 +62,13 @@ test('a test read does not reach Front Desk', async ({ page, tablet }) => {
   await expect(getReadyBadge(page)).toBeVisible();
   await expect(getSheet(page)).toBeHidden();
 });
+
+test('the developer panel turns the stand-in reader off', async ({ page, tablet }) => {
+  await tablet.openApp('/desk?panel=visible');
+  await expect(getReadyBadge(page)).toBeVisible();
+
+  await page.getByRole('button', { name: 'Developer panel' }).click();
+  await page.getByRole('button', { name: 'Reader on' }).click();
+
+  await expect(page.getByText('GateScan 2D is disconnected')).toBeVisible();
+});

@@ -26,7 +26,7 @@ export function LoungeDeviceList({ query, removeDevice }: LoungeDevices) {
   const isOtherDevice = ({ bleId }: Device) => bleId !== pairedReader?.bleId;
 
   return (
-    <Section title={t('lounge.title')}>
+    <Section title={t('lounge.title')} className="gap-2">
       <QueryState
         query={query}
         skeleton={<ListSkeleton rowCount={2} />}

@@ -2,7 +2,7 @@ import type { BluetoothAdapter, BluetoothLink } from '@/shared/platform';
 
 import { createFrameDecoder } from './frame-decoder';
 
-export const RECONNECT_INTERVAL_MS = 10_000;
+const RECONNECT_INTERVAL_MS = 10_000;
 
 export type ReaderListeners = {
   onConnect: () => void;

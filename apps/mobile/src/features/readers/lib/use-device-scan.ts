@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { type NearbyDevice, usePlatform } from '@/shared/platform';
 
-export const SCAN_DURATION_MS = 15_000;
+const SCAN_DURATION_MS = 15_000;
 
 type ScanPhase = 'idle' | 'scanning' | 'finished' | 'failed';
 

@@ -1,7 +1,7 @@
 export const readers = {
   title: 'Devices',
   bluetoothReader: 'Bluetooth reader',
-  wedgeHint: 'A reader that types like a keyboard needs no pairing here. Connect it and scan.',
+  wedgeHint: 'A reader that types like a keyboard needs no pairing here.',
   indicator: {
     connecting: 'Reader connecting',
     connected: 'Reader ready',
@@ -9,7 +9,7 @@ export const readers = {
   },
   disconnected: {
     title: '{{name}} is disconnected',
-    message: 'Reconnecting every 10 seconds. Use the camera or enter documents manually.',
+    message: 'Reconnecting every 10 seconds.',
   },
   obstacles: {
     denied: {
@@ -49,7 +49,7 @@ export const readers = {
     found_one: '{{count}} device nearby',
     found_other: '{{count}} devices nearby',
     reader: 'Reader',
-    otherDevice: 'Bluetooth device',
+    otherDevice: 'Other device',
     strong: 'Strong signal',
     weak: 'Weak signal',
     pair: 'Pair',

@@ -3,7 +3,7 @@ import type { readers as english } from '../en/readers';
 export const readers: typeof english = {
   title: 'Dispositivos',
   bluetoothReader: 'Lector Bluetooth',
-  wedgeHint: 'Un lector que escribe como un teclado no se vincula aquí. Conéctalo y escanea.',
+  wedgeHint: 'Un lector que escribe como un teclado no se vincula aquí.',
   indicator: {
     connecting: 'Conectando lector',
     connected: 'Lector listo',
@@ -11,7 +11,7 @@ export const readers: typeof english = {
   },
   disconnected: {
     title: '{{name}} está desconectado',
-    message: 'Se reintenta cada 10 segundos. Usa la cámara o introduce los documentos a mano.',
+    message: 'Se reintenta cada 10 segundos.',
   },
   obstacles: {
     denied: {
@@ -52,7 +52,7 @@ export const readers: typeof english = {
     found_one: '{{count}} dispositivo cerca',
     found_other: '{{count}} dispositivos cerca',
     reader: 'Lector',
-    otherDevice: 'Dispositivo Bluetooth',
+    otherDevice: 'Otro dispositivo',
     strong: 'Señal fuerte',
     weak: 'Señal débil',
     pair: 'Vincular',
