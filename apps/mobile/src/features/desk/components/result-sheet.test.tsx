@@ -42,6 +42,20 @@ test('signals the verdict by haptic, sound and announcement', async () => {
   );
 });
 
+test('shows the parsed pass, its contract and the guest allowance', async () => {
+  await openResult(BUSINESS_PASS, { contracts: [buildContract({ name: 'Premium 2027' })] });
+
+  const texts = ['Isabel Ferreira', 'A7 412', 'J · Business', '4A', 'Aurora Air', 'Premium 2027'];
+  for (const text of [...texts, '1 allowed']) expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test('shows "Status unknown" for a flight without a status, and admits on its date', async () => {
+  await openResult(BUSINESS_PASS, { flights: [] });
+
+  expect(await findVerdict('Admit')).toBeOnTheScreen();
+  expect(screen.getByText('Status unknown')).toBeOnTheScreen();
+});
+
 test('names the values behind a reason', async () => {
   const flights = [buildFlight({ date: TODAY, sched: `${TODAY}T13:55:59Z` })];
   await openResult(BUSINESS_PASS, { flights });
