@@ -28,6 +28,7 @@ test('sends empty fields as null', () => {
 test.each([
   ['a delay past midnight', '23:30', '00:45', '2027-05-12T16:45:00.000Z'],
   ['an early departure', '23:30', '23:20', '2027-05-12T15:20:00.000Z'],
+  ['a time over 2 hours early as the next day', '23:30', '21:00', '2027-05-13T13:00:00.000Z'],
   ['an early departure before midnight', '00:05', '23:55', '2027-05-11T15:55:00.000Z'],
 ])('dates %s', (_description, sched, estimated, expectedInstant) => {
   const edit = toFlightEdit({ ...VALUES, sched, estimated }, null, TIME_ZONE);

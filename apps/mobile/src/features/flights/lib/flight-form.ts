@@ -18,7 +18,7 @@ export const FLIGHT_STATUSES = [
 ] as const satisfies Flight['status'][];
 
 /** An expected time is read as the first with that clock time from this long before schedule. */
-const MAX_EARLY_DEPARTURE_MS = 3 * millisecondsInHour;
+const MAX_EARLY_DEPARTURE_MS = 2 * millisecondsInHour;
 
 export function createFlightSchema(t: TFunction<['flights', 'common']>) {
   return z.object({
