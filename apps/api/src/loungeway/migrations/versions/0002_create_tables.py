@@ -657,7 +657,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_visits_search_text",
         "visits",
-        ["search_text"],
+        ["search_text", "partner_id"],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
