@@ -81,9 +81,11 @@ class Visit(Base):
             postgresql_where=text("verdict <> 'admitted'"),
         ),
         Index("ix_visits_flagged", "lounge_id", postgresql_where=text("flagged")),
+        # With `partner_id`, "BA 117" reads only the matching visits instead of all of BA's.
         Index(
             "ix_visits_search_text",
             "search_text",
+            "partner_id",
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
         ),

@@ -8,6 +8,7 @@ down_revision = None
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
     op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
     # unaccent() is only STABLE, and a generated column needs an IMMUTABLE function. The RETURN
     # form binds names at creation, so it also works under pg_restore's empty search_path.
