@@ -7,8 +7,10 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
+from loungeway.lounges.schemas import LoungeInput
 from tests.support.billing import (
     APRIL,
+    APRIL_VISIT_TIME,
     END_OF_APRIL_TIME,
     JUNE_TIME,
     MAY,
@@ -17,6 +19,7 @@ from tests.support.billing import (
     build_correction,
     build_offline_admission,
 )
+from tests.support.desk import Desk
 
 
 @pytest.fixture
@@ -157,6 +160,31 @@ async def test_visit_in_a_closed_month_can_be_checked_out(
     )
 
     assert response.json()["state"] == "closed"
+
+
+async def test_offline_guest_that_arrives_after_the_close_is_rejected_and_not_acknowledged(
+    closed_visit, agent_client, agent, lounge, clock
+):
+    desk, write_id = Desk(agent_client, agent, lounge, clock), str(uuid4())
+
+    response = await desk.post_change(
+        {"id": closed_visit.id}, "guests", id=write_id, offline_at=APRIL_VISIT_TIME, guestsFree=1
+    )
+
+    assert (response.status_code, response.json()["code"]) == (423, "periodClosed")
+    assert (await agent_client.get(f"/desk-writes/{write_id}")).status_code == 404
+
+
+async def test_visit_keeps_its_month_when_its_lounge_changes_time_zone(
+    billing, create_visit, admin_client, lounge
+):
+    await create_visit(check_in_at=END_OF_APRIL_TIME)
+    values = LoungeInput.model_validate(lounge).model_dump() | {"timezone": "Asia/Tokyo"}
+
+    (await admin_client.put(f"/lounges/{lounge.id}", json=values)).raise_for_status()
+
+    assert await billing.get_amounts(APRIL) == {"GBP": "40.00"}
+    assert await billing.get_amounts(MAY) == {}
 
 
 async def test_rate_changed_mid_month_bills_each_visit_at_the_rate_of_its_day(

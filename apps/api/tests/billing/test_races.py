@@ -10,6 +10,7 @@ from sqlalchemy import text, update
 from loungeway.billing.amounts import ContractPrice
 from loungeway.billing.assignment import assign_billing, lock_visit_billing
 from loungeway.billing.closing import close_month
+from loungeway.billing.periods import upsert_period
 from loungeway.billing.repricing import apply_repricing
 from loungeway.billing.schemas import Operator
 from loungeway.contracts.models import Contract
@@ -162,3 +163,19 @@ async def test_concurrent_credits_cannot_exceed_what_was_billed(billing, closed_
     )
 
     assert await billing.get_amounts(MAY) == {"GBP": "-30.00"}
+
+
+async def test_period_upsert_does_not_block_visits_of_that_period(
+    session, session_factory, upload_visit, partner, clock
+):
+    """An admission that waited here while holding a voucher could deadlock with the upsert."""
+    await upload_visit(clock.now)
+
+    await upsert_period(session, partner.id, MAY, "GBP")
+
+    async with session_factory() as other_session:
+        # The lock that the foreign key of a new visit takes.
+        rows = await other_session.execute(
+            text("SELECT id FROM billing_periods FOR KEY SHARE SKIP LOCKED")
+        )
+    assert len(rows.all()) == 1

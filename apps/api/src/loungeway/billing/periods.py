@@ -12,9 +12,10 @@ async def upsert_period(session: AsyncSession, partner_id: UUID, month: str, cur
     statement = (
         insert(BillingPeriod)
         .values(partner_id=partner_id, month=month, currency=currency)
-        # DO NOTHING would return no id when a concurrent transaction inserted the row.
+        # DO NOTHING would return no id when a concurrent transaction inserted the row. Setting
+        # a key column would lock the row FOR UPDATE, which blocks inserting its visits.
         .on_conflict_do_update(
-            index_elements=["partner_id", "month", "currency"], set_={"month": month}
+            index_elements=["partner_id", "month", "currency"], set_={"state": BillingPeriod.state}
         )
         .returning(BillingPeriod.id)
     )
