@@ -48,7 +48,7 @@ function createWriteIdentity(id: string | undefined, visit?: Visit): AppThunk<Wr
 }
 
 function getVoucherUse(state: RootState, { document, verdict }: VisitDraft): VoucherUse | null {
-  if (document.docType !== 'voucher' || verdict !== 'admitted') return null;
+  if (document.docType !== 'voucher' || verdict === 'refused') return null;
   const voucher = selectCachedVoucher(state, hashVoucherCode(document.docNumber));
   if (!voucher) return null;
   return { codeHash: voucher.codeHash, maxUsesLeft: Math.max(0, voucher.usesLeft - 1) };

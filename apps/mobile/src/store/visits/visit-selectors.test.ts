@@ -141,6 +141,16 @@ describe('voucher uses', () => {
     expect(getUsesLeft(tablet)).toBe(1);
   });
 
+  it('are reduced by a queued override', async () => {
+    const { tablet } = await setUpWithVoucher();
+    tablet.setNetwork(false);
+    const override = { verdict: 'overridden', overrideReason: 'Airline request' } as const;
+
+    await tablet.dispatch(recordVisit({ ...buildDraft(VOUCHER), ...override }));
+
+    expect(getUsesLeft(tablet)).toBe(1);
+  });
+
   it('stay reduced between the upload and the next download', async () => {
     const { tablet } = await setUpWithVoucher();
 
