@@ -1,9 +1,8 @@
-"""Length of stay, automatic check-out time and occupancy."""
+"""Length of stay and automatic check-out time. `visits.occupancy` counts the people in SQL."""
 
-from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
 
-from loungeway.admission.types import FlightFacts, Stay
+from loungeway.admission.types import FlightFacts
 
 DEFAULT_STAY_HOURS = 3
 DEPARTURE_GRACE = timedelta(minutes=15)
@@ -24,15 +23,3 @@ def get_auto_check_out_at(
     if flight is None or flight.status != "departed" or flight.departure_time <= last_entry_at:
         return stay_until
     return min(stay_until, flight.departure_time + DEPARTURE_GRACE)
-
-
-def is_occupying(stay: Stay, now: datetime) -> bool:
-    return (
-        stay.state == "open"
-        and stay.voided_at is None
-        and now < get_auto_check_out_at(stay.stay_until, stay.last_entry_at, stay.flight)
-    )
-
-
-def count_occupancy(stays: Iterable[Stay], now: datetime) -> int:
-    return sum(1 + stay.guests_free + stay.guests_paid for stay in stays if is_occupying(stay, now))

@@ -129,19 +129,6 @@ class PriorVisit:
 
 
 @dataclass(frozen=True, kw_only=True)
-class Stay:
-    """The fields of a stored visit that occupancy reads."""
-
-    state: str
-    voided_at: datetime | None
-    guests_free: int
-    guests_paid: int
-    stay_until: datetime
-    last_entry_at: datetime
-    flight: FlightFacts | None
-
-
-@dataclass(frozen=True, kw_only=True)
 class AdmissionContext:
     """Everything a verdict depends on. The sequences may contain unrelated items."""
 

@@ -1,4 +1,4 @@
-"""`admission.occupancy` in SQL, so that an admission does not load every open visit."""
+"""Occupancy and automatic check-out time in SQL, so that an admission loads no open visits."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
