@@ -5,7 +5,7 @@ from pydantic import Field
 
 from loungeway.audit.models import AuditAction, AuditEntity
 from loungeway.core.paging import PageQuery
-from loungeway.core.schemas import ApiModel, Instant, Reason
+from loungeway.core.schemas import ApiModel, Instant, ReasonText
 
 AuditValue = bool | int | float | str | list[str] | None
 
@@ -19,7 +19,7 @@ class AuditQuery(PageQuery):
 
 
 class AuditVoidInput(ApiModel):
-    reason: Reason
+    reason: ReasonText
 
 
 class AuditChange(ApiModel):

@@ -11,8 +11,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.audit.models import AuditAction, AuditEntity, AuditEntry
-from loungeway.billing.amounts import ContractPrice as ContractPrice
-from loungeway.billing.amounts import calculate_amount, sum_amounts
+from loungeway.billing.amounts import ContractPrice, calculate_amount, sum_amounts
 from loungeway.billing.locks import lock_billing_exclusively
 from loungeway.billing.models import BillingPeriod, PeriodState
 from loungeway.billing.periods import upsert_period
@@ -58,13 +57,12 @@ async def preview_repricing(
 
 async def apply_repricing(
     session: AsyncSession, contract: Contract, price: ContractPrice, *, user_id: UUID, now: datetime
-) -> RepricingPreview:
-    """Reprice the visits, flagged ones included, and return what changed.
+) -> None:
+    """Reprice the visits, flagged ones included.
 
     The caller takes `lock_billing_exclusively` before it locks or updates the contract's row.
     """
     await lock_billing_exclusively(session, contract.partner_id)
-    preview = await preview_repricing(session, contract.id, price)
     is_repriced = (Visit.contract_id == contract.id) & Visit.voided_at.is_(None)
     batches = await session.execute(
         select(
@@ -117,7 +115,6 @@ async def apply_repricing(
         await session.execute(
             insert(AuditEntry).from_select(list(audit_values), select(*audit_values.values()))
         )
-    return preview
 
 
 async def _list_partner_periods(session: AsyncSession, contract_id: UUID) -> list[BillingPeriod]:

@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from loungeway.billing.models import PeriodState
-from loungeway.core.schemas import ApiModel, Reason
+from loungeway.core.schemas import ApiModel, ReasonText
 from loungeway.visits.models import Verdict
 
 MAX_CURRENCIES_PER_MONTH = 50
@@ -165,7 +165,7 @@ class AdjustmentInput(ApiModel):
     id: UUID = Field(description="The idempotency key.")
     kind: AdjustmentKind
     amount: Decimal = Field(gt=0, le=100_000_000, decimal_places=4)
-    reason: Reason
+    reason: ReasonText
 
 
 class VisitCharge(ApiModel):

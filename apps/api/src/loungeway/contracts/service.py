@@ -7,6 +7,7 @@ from loungeway.audit.models import AuditAction, AuditEntity
 from loungeway.audit.service import record_audit_entry
 from loungeway.auth.actor import Actor
 from loungeway.billing import repricing
+from loungeway.billing.amounts import ContractPrice
 from loungeway.billing.locks import lock_billing_exclusively
 from loungeway.billing.schemas import RepricingPreview
 from loungeway.contracts import schemas
@@ -95,8 +96,8 @@ async def _lock_contract(
     return contract
 
 
-def _build_price(source: schemas.PriceInput | schemas.Contract) -> repricing.ContractPrice:
-    return repricing.ContractPrice(
+def _build_price(source: schemas.PriceInput | schemas.Contract) -> ContractPrice:
+    return ContractPrice(
         visit_rate=source.visit_rate, guest_fee=source.guest_fee, currency=source.currency
     )
 

@@ -2,7 +2,7 @@
 
 from datetime import date, datetime
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.admission.local_time import get_local_date
@@ -11,6 +11,7 @@ from loungeway.contracts.schemas import ContractTerms, PriceInput
 from loungeway.core.errors import InvalidFieldError
 from loungeway.core.money import quantize_amount
 from loungeway.lounges.models import Lounge
+from loungeway.lounges.service import check_lounges_exist
 
 
 def check_price(price: PriceInput) -> None:
@@ -27,9 +28,7 @@ async def check_terms(session: AsyncSession, terms: ContractTerms) -> None:
     if DocType.BOARDING_PASS in terms.doc_types and not (terms.cabins or terms.tiers):
         message = "docTypes includes boardingPass, so cabins or tiers must not be empty"
         raise InvalidFieldError("cabins", "cabinOrTierRequired", message)
-    lounge_count = await session.scalar(select(func.count()).where(Lounge.id.in_(terms.lounge_ids)))
-    if lounge_count != len(terms.lounge_ids):
-        raise InvalidFieldError("loungeIds", "unknownLounge", "loungeIds has an unknown lounge")
+    await check_lounges_exist(session, terms.lounge_ids)
 
 
 async def check_effective_date(

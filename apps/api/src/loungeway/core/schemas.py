@@ -50,7 +50,7 @@ def remove_duplicates(items: list[Item]) -> list[Item]:
 
 
 Name = Annotated[str, limit_text(100)]
-Reason = Annotated[str, limit_text(500)]
+ReasonText = Annotated[str, limit_text(500)]
 SearchText = Annotated[str, limit_text(100, min_length=0)]
 AirportCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
 Day = Annotated[date, AfterValidator(check_year)]

@@ -20,7 +20,7 @@ logger = structlog.get_logger()
 
 @asynccontextmanager
 async def run_listener(hub: LiveHub) -> AsyncIterator[None]:
-    task = asyncio.create_task(_listen_forever(hub))
+    task = asyncio.create_task(_listen_and_reconnect(hub))
     try:
         yield
     finally:
@@ -29,7 +29,7 @@ async def run_listener(hub: LiveHub) -> AsyncIterator[None]:
             await task
 
 
-async def _listen_forever(hub: LiveHub) -> None:
+async def _listen_and_reconnect(hub: LiveHub) -> None:
     while True:
         try:
             await _listen_until_failure(hub)

@@ -26,6 +26,12 @@ async def list_lounges(session: AsyncSession, actor: Actor) -> list[schemas.Loun
     return [schemas.Lounge.model_validate(lounge) for lounge in await session.scalars(statement)]
 
 
+async def check_lounges_exist(session: AsyncSession, lounge_ids: list[UUID]) -> None:
+    known_ids = await session.scalars(select(Lounge.id).where(Lounge.id.in_(lounge_ids)))
+    if set(known_ids) != set(lounge_ids):
+        raise InvalidFieldError("loungeIds", "unknownLounge", "loungeIds has an unknown lounge")
+
+
 async def record_lounge_change(
     session: AsyncSession,
     actor: Actor,

@@ -19,7 +19,7 @@ from loungeway.partners.models import Partner
 async def create_partner(
     session: AsyncSession, actor: Actor, values: schemas.PartnerInput, now: datetime
 ) -> schemas.Partner:
-    await _check_codes_are_free(session, values, own_id=None)
+    await _check_codes_unused(session, values, own_id=None)
     return await _save_partner(session, actor, Partner(**dict(values)), None, now)
 
 
@@ -30,7 +30,7 @@ async def update_partner(
     values: schemas.PartnerInput,
     now: datetime,
 ) -> schemas.Partner:
-    await _check_codes_are_free(session, values, own_id=partner_id)
+    await _check_codes_unused(session, values, own_id=partner_id)
     partner = await get_or_raise(session, Partner, partner_id, for_update=True)
     before = schemas.Partner.model_validate(partner)
     for field_name, value in values:
@@ -49,7 +49,7 @@ async def set_partner_active(
     return await _save_partner(session, actor, partner, before, now)
 
 
-async def _check_codes_are_free(
+async def _check_codes_unused(
     session: AsyncSession, values: schemas.PartnerInput, own_id: UUID | None
 ) -> None:
     """A scanned carrier code or card prefix must lead to exactly one partner."""

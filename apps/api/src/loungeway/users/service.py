@@ -13,7 +13,7 @@ from loungeway.core.errors import ConflictError, InvalidFieldError
 from loungeway.core.events import Event, publish_event
 from loungeway.core.locks import LockNamespace, acquire_lock
 from loungeway.core.queries import get_or_raise
-from loungeway.lounges.models import Lounge
+from loungeway.lounges.service import check_lounges_exist
 from loungeway.users import schemas
 from loungeway.users.models import Invitation, LoungeAssignment, Role, User
 
@@ -57,10 +57,8 @@ async def check_admin_remains(session: AsyncSession) -> None:
 async def build_assignments(
     session: AsyncSession, lounge_ids: list[UUID]
 ) -> list[LoungeAssignment]:
-    known_ids = set(await session.scalars(select(Lounge.id).where(Lounge.id.in_(lounge_ids))))
-    if known_ids != set(lounge_ids):
-        raise InvalidFieldError("loungeIds", "unknownLounge", "loungeIds has an unknown lounge")
-    return [LoungeAssignment(lounge_id=lounge_id) for lounge_id in known_ids]
+    await check_lounges_exist(session, lounge_ids)
+    return [LoungeAssignment(lounge_id=lounge_id) for lounge_id in set(lounge_ids)]
 
 
 async def record_user_change(

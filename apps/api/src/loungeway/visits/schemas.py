@@ -5,18 +5,18 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from loungeway.admission.types import Reason as RuleReason
+from loungeway.admission.types import Reason
 from loungeway.auth.schemas import Credentials, Token
 from loungeway.contracts.models import DocType
 from loungeway.core.errors import ErrorBody
-from loungeway.core.schemas import ApiModel, Day, Instant, Name, Reason, limit_text
+from loungeway.core.schemas import ApiModel, Day, Instant, Name, ReasonText, limit_text
 from loungeway.visits.models import GuestFeeType, Verdict, VisitSource, VisitState
 
 MAX_GUEST_COUNT = 99
 MAX_REVIEW_ITEMS = 100
 
 FlagReason = Literal[
-    RuleReason,
+    Reason,
     "overrideNotAuthorized",
     "overrideWithoutContract",
     "datedInFuture",
@@ -71,7 +71,7 @@ class Guests(ApiModel):
 
 
 class OverridableWrite(DeskWrite):
-    override_reason: Reason | None = None
+    override_reason: ReasonText | None = None
     approval: Token | None = None
 
 
@@ -80,7 +80,7 @@ class VisitCreate(Guests, OverridableWrite):
     source: VisitSource
     document: AccessDocument
     verdict: Verdict
-    reasons: list[RuleReason] = Field(
+    reasons: list[Reason] = Field(
         default=[], max_length=20, description="The reasons that the desk was shown."
     )
 
@@ -129,7 +129,7 @@ class Visit(ApiModel):
     guest_fee_type: GuestFeeType | None
     guest_allowance: int
     verdict: Verdict
-    reasons: list[RuleReason]
+    reasons: list[Reason]
     override_reason: str | None
     agent_id: UUID
     approver_id: UUID | None
@@ -160,7 +160,7 @@ class EarlierVisit(ApiModel):
 
 
 class VisitConflict(ErrorBody):
-    reasons: list[RuleReason]
+    reasons: list[Reason]
     duplicate_of: EarlierVisit | None
     visit: Visit | None
 
@@ -192,13 +192,13 @@ class ReviewCount(ApiModel):
 
 
 class VisitAcceptance(ApiModel):
-    reason: Reason
+    reason: ReasonText
     contract_id: UUID | None = Field(description="null accepts the visit as complimentary.")
 
 
 class BulkAcceptance(ApiModel):
     visit_ids: list[UUID] = Field(min_length=1, max_length=MAX_REVIEW_ITEMS)
-    reason: Reason
+    reason: ReasonText
     is_complimentary: bool = Field(description="false bills each visit to its own contract.")
 
 
@@ -207,13 +207,13 @@ class VisitCorrection(Guests):
 
     guests_free: GuestCount
     guests_paid: GuestCount
-    reason: Reason
+    reason: ReasonText
     customer_name: Name
     contract_id: UUID | None
 
 
 class VisitVoid(ApiModel):
-    reason: Reason
+    reason: ReasonText
 
 
 class ContractOption(ApiModel):
