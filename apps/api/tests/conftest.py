@@ -11,14 +11,15 @@ from loungeway.auth.schemas import CurrentUser
 from loungeway.auth.sessions import issue_tokens
 from loungeway.core.settings import Settings
 from loungeway.migrations import upgrade_database
-from tests.support.database import create_scratch_database, delete_all_rows
+from loungeway_dev.database import create_scratch_database, delete_all_rows
+from tests.support.database import SERVER_URL
 from tests.support.factory import Factory
 from tests.support.fakes import FakeClock, FakeMailer
 
 
 @pytest.fixture(scope="session")
 def settings():
-    with create_scratch_database() as database_url:
+    with create_scratch_database(SERVER_URL) as database_url:
         upgrade_database(database_url)
         yield Settings(
             database_url=database_url,

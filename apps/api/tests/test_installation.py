@@ -15,8 +15,9 @@ from uuid import uuid4
 import httpx
 import pytest
 
+from loungeway_dev.database import create_scratch_database
 from tests.access.operations import CONTRACT, LOUNGE, PARTNER
-from tests.support.database import create_scratch_database
+from tests.support.database import SERVER_URL
 from tests.support.desk import build_pass
 
 pytestmark = pytest.mark.installation
@@ -114,7 +115,7 @@ def admit_first_customer(client):
 @pytest.mark.parametrize("command_fixture", ["wheel_command", "git_command"])
 def test_installed_server_migrates_and_admits(request, command_fixture):
     command = request.getfixturevalue(command_fixture)
-    with create_scratch_database() as database_url:
+    with create_scratch_database(SERVER_URL) as database_url:
         initialize_database(command, database_url)
 
         with serve_as_admin(command, database_url) as client:
@@ -123,7 +124,7 @@ def test_installed_server_migrates_and_admits(request, command_fixture):
 
 def test_restored_backup_finds_and_bills_the_visit(wheel_command, tmp_path):
     backup_path = tmp_path / "loungeway.dump"
-    with create_scratch_database() as database_url:
+    with create_scratch_database(SERVER_URL) as database_url:
         initialize_database(wheel_command, database_url)
         with serve_as_admin(wheel_command, database_url) as client:
             visit = admit_first_customer(client)
@@ -131,7 +132,7 @@ def test_restored_backup_finds_and_bills_the_visit(wheel_command, tmp_path):
             ["pg_dump", "--format=custom", "--file", backup_path, database_url], check=True
         )
 
-    with create_scratch_database() as database_url:
+    with create_scratch_database(SERVER_URL) as database_url:
         restore = ["pg_restore", "--single-transaction", "--no-owner", "--dbname", database_url]
         subprocess.run([*restore, backup_path], check=True)
         with serve_as_admin(wheel_command, database_url) as client:

@@ -4,7 +4,8 @@ from sqlalchemy import text
 from sqlalchemy.exc import IntegrityError
 
 from loungeway.migrations import create_alembic_config
-from tests.support.database import create_scratch_database
+from loungeway_dev.database import create_scratch_database
+from tests.support.database import SERVER_URL
 
 
 def test_models_have_no_missing_migration(settings):
@@ -13,7 +14,7 @@ def test_models_have_no_missing_migration(settings):
 
 
 def test_migrations_run_again_after_a_full_downgrade():
-    with create_scratch_database() as database_url:
+    with create_scratch_database(SERVER_URL) as database_url:
         config = create_alembic_config(database_url)
         command.upgrade(config, "head")
         command.downgrade(config, "base")
