@@ -75,7 +75,7 @@ describe('a rejected write', () => {
   it('is explained in plain words', async () => {
     await rejectAdmission();
 
-    expect(screen.getByText('The billing month of this visit is closed.')).toBeOnTheScreen();
+    expect(screen.getByText(/^The billing month of this visit is closed/)).toBeOnTheScreen();
   });
 
   it('is sent again by Retry', async () => {

@@ -72,7 +72,8 @@ export const sync = {
   },
   otherLounge: 'Other lounge',
   rejections: {
-    periodClosed: 'The billing month of this visit is closed.',
+    periodClosed:
+      'The billing month of this visit is closed. Ask an administrator to bill the guest.',
     visitNotFound: 'The server doesn’t have this visit. Retry its admission first.',
     visitVoid: 'An administrator voided this visit.',
     visitNotOpen: 'The customer is no longer in the lounge.',

@@ -74,7 +74,8 @@ export const sync: typeof english = {
   },
   otherLounge: 'Otra sala',
   rejections: {
-    periodClosed: 'El mes de facturación de esta visita está cerrado.',
+    periodClosed:
+      'El mes de facturación de esta visita está cerrado. Pide a un administrador que facture al invitado.',
     visitNotFound: 'El servidor no tiene esta visita. Reintenta primero su admisión.',
     visitVoid: 'Un administrador anuló esta visita.',
     visitNotOpen: 'El cliente ya no está en la sala.',
