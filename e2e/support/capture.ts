@@ -14,15 +14,26 @@ const VIEWPORTS = {
   phone: { width: 390, height: 844 },
 };
 
-const VARIANTS = Object.entries(VIEWPORTS)
-  .flatMap(([viewportName, viewport]) =>
-    (['light', 'dark'] as const).map((colorScheme) => ({
-      name: `${viewportName}-${colorScheme}`,
-      viewport,
-      colorScheme,
-    })),
-  )
-  .filter(({ name }) => VARIANT_PATTERN.test(name));
+const ENGLISH_VARIANTS = Object.entries(VIEWPORTS).flatMap(([viewportName, viewport]) =>
+  (['light', 'dark'] as const).map((colorScheme) => ({
+    name: `${viewportName}-${colorScheme}`,
+    viewport,
+    colorScheme,
+    locale: 'en-GB',
+  })),
+);
+
+/** The longest labels in the narrowest viewport. */
+const SPANISH_VARIANT = {
+  name: 'phone-spanish',
+  viewport: VIEWPORTS.phone,
+  colorScheme: 'light',
+  locale: 'es-ES',
+} as const;
+
+const VARIANTS = [...ENGLISH_VARIANTS, SPANISH_VARIANT].filter(({ name }) =>
+  VARIANT_PATTERN.test(name),
+);
 
 /** Warnings that libraries print about their own code when it runs in a browser. */
 const LIBRARY_WARNINGS = [
@@ -34,12 +45,13 @@ const LIBRARY_WARNINGS = [
   /Disconnected from Metro/,
 ];
 
-/** Saves the current screen in every size and color scheme, then checks it. */
+/** Saves the current screen in every variant, then checks it. */
 export async function captureVariants(tablet: Tablet, fileStem: string): Promise<void> {
   const { page } = tablet;
-  for (const { name, viewport, colorScheme } of VARIANTS) {
+  for (const { name, viewport, colorScheme, locale } of VARIANTS) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
+    await setDeviceLocale(page, locale);
     await waitUntilLayoutStable(page);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileStem}-${name}.png`) });
   }
@@ -47,7 +59,7 @@ export async function captureVariants(tablet: Tablet, fileStem: string): Promise
   // Colors depend on the scheme and navigation on the size, so two scans cover the variants.
   const violations = await findSeriousViolations(page);
   await page.setViewportSize(VIEWPORTS.landscape);
-  await page.emulateMedia({ colorScheme: 'light' });
+  await page.emulateMedia({ colorScheme: 'dark' });
   await waitUntilLayoutStable(page);
   violations.push(...(await findSeriousViolations(page)));
 
@@ -56,6 +68,15 @@ export async function captureVariants(tablet: Tablet, fileStem: string): Promise
   );
   expect.soft([...new Set(violations)], 'serious accessibility violations').toEqual([]);
   expect.soft(ownWarnings, 'console warnings').toEqual([]);
+}
+
+/** The app follows the device's language unless one is chosen in Settings. */
+async function setDeviceLocale(page: Page, locale: string): Promise<void> {
+  await page.evaluate((languageTag) => {
+    if (navigator.languages[0] === languageTag) return;
+    Object.defineProperty(navigator, 'languages', { value: [languageTag], configurable: true });
+    dispatchEvent(new Event('languagechange'));
+  }, locale);
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
