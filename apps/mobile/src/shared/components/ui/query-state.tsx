@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorKind } from '@/shared/lib/use-error-message';
@@ -7,6 +7,7 @@ import { useIsConnected } from '@/shared/platform';
 import { Banner, OfflineBanner } from './banner';
 import { ListSkeleton } from './skeleton';
 import { ErrorState } from './states';
+import { IsDetailPaneContext } from './two-pane';
 
 /** The part of an RTK Query result that decides what is shown. */
 export type QueryResult<Data> = {
@@ -33,9 +34,12 @@ type StaleDataBannerProps = { query: QueryResult<unknown>; hasFailed: boolean };
 function StaleDataBanner({ query, hasFailed }: StaleDataBannerProps) {
   const { t } = useTranslation('common');
   const isConnected = useIsConnected();
+  const isDetailPane = useContext(IsDetailPaneContext);
   const kind = hasFailed ? getErrorKind(query.error) : null;
-  if (!isConnected || kind === 'offline')
-    return <OfflineBanner updatedAt={query.fulfilledTimeStamp} />;
+  if (!isConnected || kind === 'offline') {
+    // The list beside a detail pane already shows this banner.
+    return isDetailPane ? null : <OfflineBanner updatedAt={query.fulfilledTimeStamp} />;
+  }
   if (!kind) return null;
   return (
     <Banner

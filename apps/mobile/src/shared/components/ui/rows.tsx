@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { mergeClasses } from '@/shared/lib/merge-classes';
+import { useLayout } from '@/shared/lib/use-layout';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -15,6 +16,7 @@ type ListRowProps = {
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
+  /** Pass it, true or false, on every row of a list that has a detail pane. */
   isSelected?: boolean;
   hasChevron?: boolean;
   hasDivider?: boolean;
@@ -30,16 +32,19 @@ export function ListRow({
   leading,
   trailing,
   onPress,
-  isSelected = false,
+  isSelected,
   hasChevron = false,
   hasDivider = true,
   className,
   ...props
 }: ListRowProps) {
+  const { isWide } = useLayout();
   const rowClasses = mergeClasses(
     'min-h-16 flex-row items-center gap-3 py-2.5',
     hasDivider && 'border-b border-divider',
-    isSelected && 'rounded-mark border-transparent bg-accent-tint px-3',
+    // Unselected rows take the highlight's padding too, so that selecting moves nothing.
+    isWide && isSelected !== undefined && 'px-3',
+    isWide && isSelected && 'rounded-mark border-transparent bg-accent-tint',
     className,
   );
   const content = (

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLayout } from '@/shared/lib/use-layout';
+
+export const IsDetailPaneContext = createContext(false);
 
 type TwoPaneProps = {
   list: ReactNode;
@@ -18,7 +20,7 @@ export function TwoPane({ list, detail, placeholder }: TwoPaneProps) {
       <View className={isWide ? 'w-[42%] gap-3' : 'flex-1 gap-3'}>{list}</View>
       {isWide && (
         <View className="mb-4 flex-1 overflow-hidden rounded-card border border-divider bg-surface">
-          {detail || placeholder}
+          <IsDetailPaneContext value>{detail || placeholder}</IsDetailPaneContext>
         </View>
       )}
     </View>
