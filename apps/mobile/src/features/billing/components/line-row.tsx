@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatCustomerName } from '@/domain/names';
+import { formatFlightNumber } from '@/domain/normalization';
 import type { StatementLine } from '@/shared/api';
 import { Badge, IconButton, ListRow } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
@@ -25,7 +26,7 @@ export function LineRow({ line, currency, canAdjust }: LineRowProps) {
         title={name}
         subtitle={joinDetails(
           `${formatDate(checkInAt, 'short')} ${formatTime(checkInAt)}`,
-          line.flightNo,
+          line.flightNo && formatFlightNumber(line.flightNo),
           guestsBilled > 0 && t('line.billedGuests', { count: guestsBilled }),
           guestsPaidAtDesk > 0 && t('line.deskGuests', { count: guestsPaidAtDesk }),
           guestsFree > 0 && t('line.freeGuests', { count: guestsFree }),

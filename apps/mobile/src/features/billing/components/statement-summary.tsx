@@ -78,7 +78,7 @@ export function StatementSummary({ statement }: { statement: Statement }) {
           <View>
             {subtotals.map((subtotal) => (
               <SubtotalRow
-                key={`${subtotal.loungeId}/${subtotal.contractId}/${subtotal.visitRate}`}
+                key={`${subtotal.loungeId}/${subtotal.contractId}/${subtotal.visitRate}/${subtotal.guestFee}`}
                 subtotal={subtotal}
                 currency={currency}
               />

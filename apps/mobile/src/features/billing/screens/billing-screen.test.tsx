@@ -1,11 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { Dimensions } from 'react-native';
 
 import type { BillingOverview, BillingOverviewItem } from '@/shared/api';
 import { errorResponse } from '@/store/testing';
 import { renderScreen } from '@/testing/render-screen';
+import { setWindowWidth, WINDOW_WIDTHS } from '@/testing/set-window-width';
 
 import { addMonths } from '../lib/months';
 import { AURORA, createBillingServer } from '../testing/builders';
@@ -20,10 +20,6 @@ const ITEM: BillingOverviewItem = {
   totals: [POUNDS],
 };
 
-function setWindowWidth(width: number) {
-  Dimensions.set({ window: { width, height: 834, scale: 2, fontScale: 1 } });
-}
-
 function renderOverview(overrides: Partial<BillingOverview> = {}) {
   const server = createBillingServer();
   server.on('GET /billing', ({ query }) => ({
@@ -36,7 +32,7 @@ function renderOverview(overrides: Partial<BillingOverview> = {}) {
   return renderScreen(<BillingScreen />, { server, hasLounge: false });
 }
 
-beforeEach(() => setWindowWidth(390));
+beforeEach(() => setWindowWidth(WINDOW_WIDTHS.phone));
 
 test('a partner shows its visits, its state and an amount for each currency', async () => {
   await renderOverview({ items: [{ ...ITEM, state: 'closed', totals: [POUNDS, YEN] }] });
@@ -94,7 +90,7 @@ test('on a phone, a partner opens as a screen for the same month', async () => {
 });
 
 test('on a landscape tablet, the first partner is open beside the list', async () => {
-  setWindowWidth(1194);
+  setWindowWidth(WINDOW_WIDTHS.landscape);
 
   await renderOverview();
 

@@ -16,7 +16,8 @@ export function useLoungesScreen() {
   const hasDeskLounge = useAppSelector(selectLounge) !== null;
   const query = useListLoungesQuery();
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [formMode, setFormMode] = useState<'add' | 'edit' | null>(null);
+  // Separate from the selection, whose default is lost when a rotation removes the detail pane.
+  const [formTarget, setFormTarget] = useState<Lounge | 'new' | null>(null);
 
   const lounges = query.data ?? [];
   const selectedLounge =
@@ -39,12 +40,12 @@ export function useLoungesScreen() {
   }
 
   function finishForm(savedLounge: Lounge) {
-    setFormMode(null);
+    setFormTarget(null);
     if (isWide) setSelectedId(savedLounge.id);
   }
 
   const stepActions: Record<SetupStep, () => void> = {
-    hasLounge: () => setFormMode('add'),
+    hasLounge: () => setFormTarget('new'),
     hasLocation: () => lounges[0] && openLocationScreen(selectedLounge ?? lounges[0]),
     hasPartner: () => router.push('/partners/new'),
     hasContract: () => router.push('/contracts/new'),
@@ -56,8 +57,8 @@ export function useLoungesScreen() {
     query,
     selectedLounge,
     setSelectedId,
-    formMode,
-    setFormMode,
+    formTarget,
+    setFormTarget,
     finishForm,
     openLocationScreen,
     openDesk,

@@ -1,10 +1,13 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildLounge, createFakeServer } from '@/store/testing';
 import { renderScreen } from '@/testing/render-screen';
+import { setWindowWidth, WINDOW_WIDTHS } from '@/testing/set-window-width';
 
 import { SETUP_STEPS } from '../lib/setup-steps';
 import { LoungesScreen } from './lounges-screen';
+
+beforeEach(() => setWindowWidth(WINDOW_WIDTHS.phone));
 
 function renderLounges(doneStepCount = SETUP_STEPS.length) {
   const server = createFakeServer({ role: 'admin' });
@@ -59,4 +62,16 @@ test('the checklist is hidden once every step is done', async () => {
   await screen.findByText('1 lounge');
 
   expect(screen.queryByText('Finish setting up')).not.toBeOnTheScreen();
+});
+
+test('a form keeps editing its lounge after a rotation', async () => {
+  setWindowWidth(WINDOW_WIDTHS.landscape);
+  const { server } = await renderLounges();
+  server.on('PUT /lounges/:loungeId', ({ body }) => buildLounge(body));
+  await userEvent.press(await screen.findByRole('button', { name: 'Edit' }));
+
+  await act(async () => setWindowWidth(WINDOW_WIDTHS.portrait));
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(() => expect(server.getRequests('PUT /lounges/:loungeId')).toHaveLength(1));
 });

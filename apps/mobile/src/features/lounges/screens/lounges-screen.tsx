@@ -23,7 +23,7 @@ import { useLoungesScreen } from '../lib/use-lounges-screen';
 
 export function LoungesScreen() {
   const { t } = useTranslation('lounges');
-  const { query, selectedLounge, setSelectedId, formMode, setFormMode, ...actions } =
+  const { query, selectedLounge, setSelectedId, formTarget, setFormTarget, ...actions } =
     useLoungesScreen();
   const refreshProps = usePullToRefresh(query.refetch);
   useRefetchOnReturn(query.refetch);
@@ -31,7 +31,7 @@ export function LoungesScreen() {
   const detail = selectedLounge && (
     <LoungeDetail
       lounge={selectedLounge}
-      onEdit={() => setFormMode('edit')}
+      onEdit={() => setFormTarget(selectedLounge)}
       onSetLocation={() => actions.openLocationScreen(selectedLounge)}
       onOpenDesk={() => actions.openDesk(selectedLounge)}
     />
@@ -42,7 +42,7 @@ export function LoungesScreen() {
       layout="fixed"
       title={t('title')}
       subtitle={query.data?.length ? t('count', { count: query.data.length }) : undefined}
-      actions={<HeaderAction icon={Plus} label={t('add')} onPress={() => setFormMode('add')} />}
+      actions={<HeaderAction icon={Plus} label={t('add')} onPress={() => setFormTarget('new')} />}
     >
       <SetupChecklist onStartStep={actions.startSetupStep} />
       <QueryState
@@ -78,11 +78,11 @@ export function LoungesScreen() {
           />
         )}
       </QueryState>
-      {formMode && (
+      {formTarget && (
         <LoungeFormDialog
-          lounge={formMode === 'edit' ? (selectedLounge ?? null) : null}
+          lounge={formTarget === 'new' ? null : formTarget}
           onSaved={actions.finishForm}
-          onClose={() => setFormMode(null)}
+          onClose={() => setFormTarget(null)}
         />
       )}
     </Screen>

@@ -24,7 +24,9 @@ export function useCorrectionForm(visit: Visit, onSaved: () => void) {
   });
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: {
+    // The request carries every field, so an unedited one must follow changes made at the desk.
+    resetOptions: { keepDirtyValues: true },
+    values: {
       customerName: visit.customerName,
       guestsFree: visit.guestsFree,
       guestsPaid: visit.guestsPaid,

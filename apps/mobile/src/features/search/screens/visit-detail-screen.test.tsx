@@ -132,6 +132,24 @@ test('reloads when another desk changes the visit', async () => {
   expect(await screen.findByText('1 free')).toBeOnTheScreen();
 });
 
+test('a correction keeps a paid guest who was added while its form was open', async () => {
+  const server = await renderVisit('supervisor');
+  await pressControl('Correct');
+  await pressControl('Increase Free guests');
+  const changedDetail = buildVisitDetail({ revision: 2, guestsPaid: 1 });
+  server.on(DETAIL_ROUTE, changedDetail);
+
+  await act(async () => server.pushLiveMessage({ type: 'visit', visit: changedDetail.visit }));
+  await screen.findByRole('radio', { name: 'Paid at desk' });
+  await saveCorrection();
+
+  await waitFor(() =>
+    expect(server.getRequests(CORRECT_ROUTE)).toMatchObject([
+      { body: { guestsFree: 1, guestsPaid: 1 } },
+    ]),
+  );
+});
+
 test('a visit of an unassigned lounge says how to get access', async () => {
   await renderVisit('admin', errorResponse(403, 'loungeNotAssigned'));
 

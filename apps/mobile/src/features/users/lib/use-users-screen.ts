@@ -10,7 +10,8 @@ export function useUsersScreen() {
   const { data: lounges = [] } = useListLoungesQuery();
   const [searchText, setSearchText] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [formMode, setFormMode] = useState<'invite' | 'edit' | null>(null);
+  // Separate from the selection, whose default is lost when a rotation removes the detail pane.
+  const [formTarget, setFormTarget] = useState<User | 'new' | null>(null);
 
   const users = query.data ?? [];
   const matchingUsers = users.filter((user) =>
@@ -24,7 +25,7 @@ export function useUsersScreen() {
   }
 
   function finishForm(savedUser: User) {
-    setFormMode(null);
+    setFormTarget(null);
     setSelectedId(savedUser.id);
   }
 
@@ -37,8 +38,8 @@ export function useUsersScreen() {
     setSearchText,
     selectedUser,
     setSelectedId,
-    formMode,
-    setFormMode,
+    formTarget,
+    setFormTarget,
     finishForm,
     getAssignedLounges,
   };

@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildUser, createFakeServer, errorResponse } from '@/store/testing';
 import { renderScreen } from '@/testing/render-screen';
+import { setWindowWidth, WINDOW_WIDTHS } from '@/testing/set-window-width';
 
 import { UsersScreen } from './users-screen';
 
@@ -13,6 +14,8 @@ const ACCOUNT = {
 };
 const INES = { ...buildUser({ id: 'ines', name: 'Inés Duarte' }), ...ACCOUNT };
 const OMAR = { ...buildUser({ id: 'omar', name: 'Omar Haddad' }), ...ACCOUNT };
+
+beforeEach(() => setWindowWidth(WINDOW_WIDTHS.phone));
 
 async function renderUsers() {
   const server = createFakeServer({ role: 'admin' });
@@ -68,4 +71,16 @@ test('an offline invitation keeps what was typed', async () => {
 
   await screen.findByText(/This needs a connection/);
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mei Tanaka');
+});
+
+test('a form keeps editing its user after a rotation', async () => {
+  setWindowWidth(WINDOW_WIDTHS.landscape);
+  const server = await renderUsers();
+  server.on('PUT /users/:userId', INES);
+  await userEvent.press(screen.getByRole('button', { name: 'Edit' }));
+
+  await act(async () => setWindowWidth(WINDOW_WIDTHS.portrait));
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(() => expect(server.getRequests('PUT /users/:userId')).toHaveLength(1));
 });

@@ -27,8 +27,8 @@ export function UsersScreen() {
     query,
     selectedUser,
     setSelectedId,
-    formMode,
-    setFormMode,
+    formTarget,
+    setFormTarget,
     getAssignedLounges,
     ...state
   } = useUsersScreen();
@@ -72,7 +72,7 @@ export function UsersScreen() {
       user={selectedUser}
       status={getUserStatus(selectedUser, now)}
       lounges={getAssignedLounges(selectedUser)}
-      onEdit={() => setFormMode('edit')}
+      onEdit={() => setFormTarget(selectedUser)}
     />
   );
 
@@ -82,7 +82,7 @@ export function UsersScreen() {
       title={t('title')}
       subtitle={query.data && t('activeCount', { count: state.activeCount })}
       actions={
-        <HeaderAction icon={UserPlus} label={t('invite')} onPress={() => setFormMode('invite')} />
+        <HeaderAction icon={UserPlus} label={t('invite')} onPress={() => setFormTarget('new')} />
       }
     >
       <QueryState query={query}>
@@ -95,12 +95,12 @@ export function UsersScreen() {
           />
         )}
       </QueryState>
-      {formMode && (
+      {formTarget && (
         <UserFormDialog
-          user={formMode === 'edit' ? (selectedUser ?? null) : null}
+          user={formTarget === 'new' ? null : formTarget}
           lounges={state.lounges}
           onSaved={state.finishForm}
-          onClose={() => setFormMode(null)}
+          onClose={() => setFormTarget(null)}
         />
       )}
     </Screen>
