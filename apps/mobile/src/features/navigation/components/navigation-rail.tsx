@@ -28,7 +28,12 @@ export function NavigationRail() {
       <View className="items-center pb-4 pt-5">
         <Logo />
       </View>
-      <ScrollView showsVerticalScrollIndicator={false} alwaysBounceVertical={false}>
+      <ScrollView
+        showsVerticalScrollIndicator={false}
+        alwaysBounceVertical={false}
+        // By default a tap only blurs the focused input, and the wedge input refocuses at once.
+        keyboardShouldPersistTaps="handled"
+      >
         <NavigationItems />
       </ScrollView>
       <Pressable

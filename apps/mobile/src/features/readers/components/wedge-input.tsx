@@ -44,6 +44,10 @@ export function WedgeInput({ onRead }: { onRead: (text: string) => void }) {
       aria-hidden
       tabIndex={-1}
       showSoftInputOnFocus={false}
+      // iPadOS would still show its shortcut bar, which counts as an open keyboard.
+      disableKeyboardShortcuts
+      // With any other keyboard type, iOS can replace the ' and -- of a read with ’ and —.
+      keyboardType="ascii-capable"
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

@@ -1,6 +1,10 @@
 import { type PropsWithChildren, type ReactNode, useContext, useState } from 'react';
 import { RefreshControl, View, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/shared/lib/use-layout';
@@ -12,6 +16,13 @@ import { ScreenPlacementContext } from './screen-placement';
 const FORM_MAX_WIDTH = 760;
 /** Room for the hint or error below the focused field. */
 const KEYBOARD_MARGIN = 48;
+
+function StickyFooter({ bottomInset, children }: PropsWithChildren<{ bottomInset: number }>) {
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  // iOS reports an open keyboard of height 0 for the wedge input; it covers none of the inset.
+  const coveredInset = Math.min(keyboardHeight, bottomInset);
+  return <KeyboardStickyView offset={{ opened: coveredInset }}>{children}</KeyboardStickyView>;
+}
 
 type ScreenProps = PropsWithChildren<{
   title: string;
@@ -82,7 +93,7 @@ export function Screen({
         </KeyboardAwareScrollView>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <StickyFooter bottomInset={bottomInset}>
           <View
             className="border-t border-divider bg-screen"
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -91,7 +102,7 @@ export function Screen({
               {footer}
             </View>
           </View>
-        </KeyboardStickyView>
+        </StickyFooter>
       ) : null}
     </View>
   );
