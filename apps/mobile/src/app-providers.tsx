@@ -1,11 +1,15 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 
 import { ReaderProvider } from '@/features/readers/components/reader-provider';
-import { ConfirmProvider, SnackbarProvider } from '@/shared/components/ui';
+import {
+  ConfirmProvider,
+  ModalBackground,
+  ModalCountProvider,
+  SnackbarProvider,
+} from '@/shared/components/ui';
 import { LocaleProvider } from '@/shared/i18n';
 import { type PlatformAdapters, PlatformContext } from '@/shared/platform';
 import { ThemeProvider } from '@/shared/theme/theme-provider';
@@ -28,7 +32,7 @@ function InterfaceProviders({ children }: PropsWithChildren) {
           <ConfirmProvider>
             {/* Dialogs render in this host: above sheets, and within reach of both providers. */}
             <Portal.Host>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              <ModalBackground>{children}</ModalBackground>
             </Portal.Host>
           </ConfirmProvider>
         </SnackbarProvider>
@@ -49,7 +53,9 @@ export function AppProviders({ adapters, storeDependencies, children }: AppProvi
         <PlatformContext value={adapters}>
           <StoreProvider dependencies={storeDependencies}>
             <ReaderProvider>
-              <InterfaceProviders>{children}</InterfaceProviders>
+              <ModalCountProvider>
+                <InterfaceProviders>{children}</InterfaceProviders>
+              </ModalCountProvider>
             </ReaderProvider>
           </StoreProvider>
         </PlatformContext>

@@ -17,6 +17,7 @@ import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useModalRegistration } from '@/shared/components/ui';
 import { useLayout } from '@/shared/lib/use-layout';
 import { backdropColor, radii, useColors } from '@/shared/theme';
 
@@ -72,6 +73,7 @@ export function DeskSheet({
   const [footerHeight, setFooterHeight] = useState(0);
   const sideMargin = isTablet ? Math.max(TABLET_MARGIN, (width - MAX_WIDTH) / 2) : 0;
 
+  useModalRegistration();
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       if (!isLocked) onClose();
@@ -92,7 +94,15 @@ export function DeskSheet({
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
+      <View
+        role="dialog"
+        aria-modal
+        // React Native's View does not map `aria-modal` to this prop.
+        accessibilityViewIsModal
+        aria-label={label}
+        onAccessibilityEscape={isLocked ? undefined : onClose}
+        style={StyleSheet.absoluteFill}
+      >
         <SlotsContext value={{ header, footer: footerBar }}>
           <BottomSheet
             accessible={false}

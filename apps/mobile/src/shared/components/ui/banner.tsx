@@ -10,6 +10,7 @@ import { View } from 'react-native';
 
 import { useFormatters } from '@/shared/i18n';
 import { mergeClasses } from '@/shared/lib/merge-classes';
+import { useVoiceOverAnnouncement } from '@/shared/lib/use-voice-over-announcement';
 
 import { Button } from './button';
 import { Icon } from './icon';
@@ -39,6 +40,7 @@ type BannerProps = {
 
 export function Banner({ message, title, tone = 'neutral', icon, action, className }: BannerProps) {
   const { background, color } = TONE_STYLES[tone];
+  useVoiceOverAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { mergeClasses } from '@/shared/lib/merge-classes';
+import { useVoiceOverAnnouncement } from '@/shared/lib/use-voice-over-announcement';
 
 import { Text } from './text';
 
@@ -16,6 +17,7 @@ export function getInputClasses({ error, isFocused }: { error?: string; isFocuse
 }
 
 export function FieldError({ message }: { message?: string }) {
+  useVoiceOverAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" aria-live="polite" variant="caption" color="danger">

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Menu as PaperMenu } from 'react-native-paper';
@@ -30,6 +30,8 @@ export function Menu({ label, items, icon = Ellipsis, variant = 'neutral' }: Men
   const { t } = useTranslation('common');
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
+  // Paper removes its Android back listener whenever `onDismiss` changes.
+  const closeMenu = useCallback(() => setIsOpen(false), []);
   const button = (
     <IconButton icon={icon} label={label} variant={variant} onPress={() => setIsOpen(true)} />
   );
@@ -41,7 +43,10 @@ export function Menu({ label, items, icon = Ellipsis, variant = 'neutral' }: Men
       visible
       anchor={button}
       anchorPosition="bottom"
-      onDismiss={() => setIsOpen(false)}
+      // The app is edge-to-edge, so the anchor's position already includes the status bar.
+      statusBarHeight={0}
+      keyboardShouldPersistTaps="handled"
+      onDismiss={closeMenu}
       overlayAccessibilityLabel={t('actions.dismiss')}
       contentStyle={{ borderRadius: radii.input, borderWidth: 1, borderColor: colors.divider }}
     >
@@ -51,7 +56,7 @@ export function Menu({ label, items, icon = Ellipsis, variant = 'neutral' }: Men
             key={item.label}
             role="menuitem"
             onPress={() => {
-              setIsOpen(false);
+              closeMenu();
               item.onPress();
             }}
             className="min-h-12 min-w-52 flex-row items-center gap-3 px-5 active:opacity-60"

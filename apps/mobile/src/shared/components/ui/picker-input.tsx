@@ -30,7 +30,7 @@ export function PickerInput({
   ...frameProps
 }: PickerInputProps) {
   const { t } = useTranslation('common');
-  const { label, error } = frameProps;
+  const { label, hint, error } = frameProps;
   const canClear = onClear && valueText && !isDisabled;
 
   return (
@@ -40,6 +40,7 @@ export function PickerInput({
           role="button"
           aria-label={label}
           accessibilityValue={{ text: valueText }}
+          accessibilityHint={error ?? hint}
           disabled={isDisabled}
           onPress={() => {
             Keyboard.dismiss();

@@ -52,6 +52,7 @@ function OptionList<Value extends string>({
           <Pressable
             role="radio"
             aria-label={item.label}
+            accessibilityHint={item.description}
             aria-checked={item.value === value}
             onPress={() => onChange(item.value)}
             className="min-h-[52px] flex-row items-center gap-3 border-b border-divider py-2 active:opacity-60"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Snackbar } from 'react-native-paper';
 
 import { useLayout } from '@/shared/lib/use-layout';
+import { useVoiceOverAnnouncement } from '@/shared/lib/use-voice-over-announcement';
 import { radii } from '@/shared/theme';
 
 const DURATION_MS = 4000;
@@ -22,6 +23,7 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
     (options) => setNotice((previous) => ({ ...options, id: (previous?.id ?? 0) + 1 })),
     [],
   );
+  useVoiceOverAnnouncement(notice?.message);
 
   return (
     <SnackbarContext value={showSnackbar}>

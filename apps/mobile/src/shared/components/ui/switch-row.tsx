@@ -19,6 +19,7 @@ export function SwitchRow({ label, hint, value, onChange, isDisabled, className 
     <Pressable
       role="switch"
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}

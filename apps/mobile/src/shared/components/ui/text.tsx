@@ -11,7 +11,7 @@ import {
 
 export const MAX_FONT_SCALE = 1.5;
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;
