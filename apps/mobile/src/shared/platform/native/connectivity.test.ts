@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { AppState } from 'react-native';
 
 import { connectivity } from './connectivity';
 
@@ -36,6 +37,17 @@ test('a late initial state does not overwrite a change', async () => {
   await flushPromises();
 
   expect(listener.mock.calls).toEqual([[true]]);
+});
+
+test('reads the state again when the app returns to the foreground', async () => {
+  const { listener } = subscribeWithState({ isConnected: false });
+  await flushPromises();
+  jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true });
+
+  jest.mocked(AppState.addEventListener).mock.lastCall[1]('active');
+  await flushPromises();
+
+  expect(listener.mock.calls).toEqual([[false], [true]]);
 });
 
 test('reports nothing after unsubscribing', async () => {

@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
 
 import type { ConnectivityAdapter } from '../types';
 
@@ -12,20 +13,30 @@ function isConnected(state: NetworkState): boolean {
 
 export const connectivity: ConnectivityAdapter = {
   subscribe(listener) {
-    let isInitialStateObsolete = false;
-    const subscription = addNetworkStateListener((state) => {
-      isInitialStateObsolete = true;
-      listener(isConnected(state));
-    });
-    void getNetworkStateAsync()
-      .catch((): NetworkState => ({}))
-      .then((state) => {
-        if (!isInitialStateObsolete) listener(isConnected(state));
-      });
+    let isReadObsolete = false;
+
+    async function readState() {
+      isReadObsolete = false;
+      const state = await getNetworkStateAsync().catch((): NetworkState => ({}));
+      if (!isReadObsolete) listener(isConnected(state));
+    }
+
+    const subscriptions = [
+      addNetworkStateListener((state) => {
+        isReadObsolete = true;
+        listener(isConnected(state));
+      }),
+      // Android reports no network while it blocks a background app's access, and expo-network
+      // sends no event when the block ends.
+      AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') void readState();
+      }),
+    ];
+    void readState();
 
     return () => {
-      isInitialStateObsolete = true;
-      subscription.remove();
+      isReadObsolete = true;
+      subscriptions.forEach((subscription) => subscription.remove());
     };
   },
 };
