@@ -1,3 +1,4 @@
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 
 import { createMoneyFormatter } from './money-formatter';
@@ -8,8 +9,6 @@ type Instant = Date | string | number;
 type DayStyle = 'short' | 'medium' | 'weekday';
 
 const LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es-ES' };
-const MILLISECONDS_PER_MINUTE = 60_000;
-const MINUTES_PER_DAY = 24 * 60;
 
 const DATE_OPTIONS = {
   time: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
@@ -49,9 +48,9 @@ export function createFormatters(language: Language, t: TFunction<'common'>, tim
 
   function formatAge(instant: Instant, now: Instant): string {
     const ageMs = new Date(now).getTime() - new Date(instant).getTime();
-    const minutes = Math.floor(ageMs / MILLISECONDS_PER_MINUTE);
+    const minutes = Math.floor(ageMs / millisecondsInMinute);
     if (minutes < 1) return t('format.justNow');
-    const dayCount = Math.floor(minutes / MINUTES_PER_DAY);
+    const dayCount = Math.floor(minutes / minutesInDay);
     const duration = dayCount > 0 ? t('format.days', { count: dayCount }) : formatDuration(minutes);
     return t('format.ago', { duration });
   }

@@ -8,7 +8,7 @@ export const LOUNGE_RADIUS_METERS = 500;
 /** How long the fix may stay missing or coarse before the screen suggests what to do. */
 const ADVICE_DELAY_MS = 10_000;
 
-export type AccurateFix = LocationFix & { accuracy: number };
+type AccurateFix = LocationFix & { accuracy: number };
 
 export function isAccurateFix(fix: LocationFix | null): fix is AccurateFix {
   return fix?.accuracy != null && fix.accuracy <= MAX_ACCURACY_METERS;

@@ -11,7 +11,6 @@ import {
   type SelectProps,
   Stepper,
   type StepperProps,
-  SwitchRow,
   TimeInput,
   type TimeInputProps,
 } from '@/shared/components/ui';
@@ -63,15 +62,6 @@ export function StepperField<Values extends FieldValues, Output>({
   ...inputProps
 }: FieldProps<Values, Output> & InputOptions<StepperProps>) {
   return <Stepper {...inputProps} {...useFieldBinding<number, Values, Output>(control, name)} />;
-}
-
-export function SwitchField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...inputProps
-}: FieldProps<Values, Output> & { isDisabled?: boolean }) {
-  const { value, onChange } = useFieldBinding<boolean, Values, Output>(control, name);
-  return <SwitchRow {...inputProps} value={value} onChange={onChange} />;
 }
 
 type ChipsFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> & {

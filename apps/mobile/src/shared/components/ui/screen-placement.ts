@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-export type ScreenPlacement = {
+type ScreenPlacement = {
   /** The screen has its own item in the rail or tab bar, so it needs no back button. */
   isTopLevel: boolean;
   /** The tab bar below the screen already covers the bottom safe area. */
