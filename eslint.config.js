@@ -10,6 +10,14 @@ const pressableStyleFunction = {
     'JSXOpeningElement[name.name="Pressable"] > JSXAttribute[name.name="style"] > JSXExpressionContainer > :function',
   message: 'NativeWind drops a style function on native. Use `active:` classes.',
 };
+const missingInHermes = {
+  selector: [
+    'MemberExpression[property.name="toSorted"]',
+    'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+    'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  ].join(', '),
+  message: 'Node and browsers have this API, but Hermes does not.',
+};
 const colorLiteral = {
   selector: `Literal[value=${COLOR_PATTERN}]`,
   message: 'Colors are defined in shared/theme/tokens.ts.',
@@ -77,7 +85,7 @@ module.exports = defineConfig([
     ignores: [...TEST_FILES, `${SOURCE}/shared/theme/tokens.ts`],
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'no-restricted-syntax': ['error', pressableStyleFunction, colorLiteral],
+      'no-restricted-syntax': ['error', pressableStyleFunction, missingInHermes, colorLiteral],
     },
   },
   restrictImports('apps/mobile', []),

@@ -94,6 +94,7 @@ function checkAndroidProject(androidDirectory) {
   assert.deepEqual(findUniqueMatches(manifest, permissionPattern), EXPECTED_ANDROID_PERMISSIONS);
   assert.match(manifest, /android:allowBackup="false"/);
   assert.match(manifest, /android:usesCleartextTraffic="false"/);
+  assert.match(manifest, /android:configChanges="[^"]*\bnavigation\b/);
   assert.match(readText(androidDirectory, 'gradle.properties'), /^AsyncStorage_db_size_in_MB=/m);
 }
 
@@ -102,6 +103,8 @@ function checkIosProject(iosDirectory) {
   const usageKeys = findUniqueMatches(infoPlist, /<key>(\w+UsageDescription)<\/key>/g);
   assert.deepEqual(usageKeys, EXPECTED_IOS_USAGE_KEYS);
   assert.doesNotMatch(infoPlist, /UIBackgroundModes/);
+  const spanishTexts = readText(iosDirectory, 'Loungeway/Supporting/es.lproj/InfoPlist.strings');
+  assert.deepEqual(findUniqueMatches(spanishTexts, /(\w+UsageDescription)/g), usageKeys);
 }
 
 const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'loungeway-release-'));

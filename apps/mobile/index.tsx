@@ -3,10 +3,10 @@ import './global.css';
 import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/app-root';
-import { parseApiUrl } from '@/shared/lib/api-url';
 import { nativeAdapters } from '@/shared/platform/native';
 
-const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+// metro.config.js has checked the value.
+const apiUrl = String(process.env.EXPO_PUBLIC_API_URL).replace(/\/+$/, '');
 
 function App() {
   return <AppRoot adapters={nativeAdapters} apiUrl={apiUrl} />;

@@ -26,7 +26,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/src'],
+    roots: ['<rootDir>/src', '<rootDir>/config'],
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
