@@ -7,6 +7,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Button } from './button';
 import { Dialog } from './dialog';
@@ -30,10 +31,10 @@ const ConfirmContext = createContext<Confirm | null>(null);
 export function ConfirmProvider({ children }: PropsWithChildren) {
   const { t } = useTranslation('common');
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
-  const confirm = useCallback<Confirm>(
-    (options) => new Promise((resolve) => setRequest({ ...options, resolve })),
-    [],
-  );
+  const confirm = useCallback<Confirm>((options) => {
+    Keyboard.dismiss();
+    return new Promise((resolve) => setRequest({ ...options, resolve }));
+  }, []);
 
   function settleRequest(isConfirmed: boolean) {
     request?.resolve(isConfirmed);
