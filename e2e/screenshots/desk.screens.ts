@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { admitCustomers, buildBoardingPass, createVisit, describeScreen } from '../support';
 import type { Tablet } from '../support/tablet';
@@ -17,7 +17,11 @@ const findText = (text: string) => (page: Page) => page.getByText(text).first();
 function scanAndPress(text: string, ...buttonNames: string[]) {
   return async ({ page, tablet }: { page: Page; tablet: Tablet }) => {
     await tablet.presentScan(text);
-    for (const name of buttonNames) await page.getByRole('button', { name, exact: true }).click();
+    for (const name of buttonNames) {
+      // A click during the opening animation makes the browser scroll the sheet out of position.
+      await expect(page.getByRole('button', { name: 'Refuse' })).toBeInViewport({ ratio: 1 });
+      await page.getByRole('button', { name, exact: true }).click();
+    }
   };
 }
 
@@ -33,10 +37,15 @@ describeScreen('desk', {
       arrange: ({ tablet }) => tablet.setCameraPermission('blocked'),
       getContent: findText('Camera access is off'),
     },
+    loading: {
+      scenario: 'basic',
+      arrange: ({ page }) => page.route('**/lounges/*/visits', () => undefined),
+      getContent: findText('Getting this lounge ready'),
+    },
     'not-synced': {
       scenario: 'basic',
       arrange: ({ server }) => server.setFaults({ refusalStatus: 503, pathPrefix: '/sync' }),
-      getContent: findText('View sync status'),
+      getContent: findText('This device has not synced yet'),
     },
   },
 });
@@ -45,7 +54,8 @@ describeScreen('result', {
   url: '/desk',
   scenario: 'basic',
   role: 'agent',
-  getContent: findText('Scan a boarding pass, card or voucher'),
+  act: scanAndPress(buildBoardingPass()),
+  getContent: findText('Stay until'),
   states: {
     admit: {
       act: scanAndPress(buildBoardingPass(), 'Increase Free guests'),

@@ -40,6 +40,12 @@ describeScreen('in-lounge', {
       act: openVisitDialog,
       getContent: (page) => page.getByRole('dialog'),
     },
+    'checked-out': {
+      scenario: 'basic',
+      arrange: arrangeOneVisit,
+      act: ({ page }) => page.getByRole('button', { name: /^Check out Maximiliana/ }).click(),
+      getContent: (page) => page.getByRole('button', { name: 'Undo' }),
+    },
     'add-guest': {
       scenario: 'basic',
       arrange: arrangeOneVisit,

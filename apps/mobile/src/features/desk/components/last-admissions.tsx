@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import Armchair from 'lucide-react-native/icons/armchair';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 
 import { getCabinClass } from '@/domain/cabins';
@@ -21,6 +22,7 @@ import { joinDetails } from '@/shared/lib/join-details';
 import { useOpenTab } from '@/shared/lib/use-open-tab';
 import {
   type DeskVisit,
+  selectHasDownloadFailure,
   selectHasSynced,
   selectIsOnline,
   selectPartnersById,
@@ -34,7 +36,6 @@ const ROW_COUNT = 10;
 export function LastAdmissions({ className }: { className?: string }) {
   const { t } = useTranslation(['desk', 'common']);
   const openTab = useOpenTab();
-  const isLoading = useAppSelector((state) => !selectHasSynced(state) && selectIsOnline(state));
   const visits = useAdmissionsToday().slice(0, ROW_COUNT);
   const seeAll = (
     <Button
@@ -54,16 +55,29 @@ export function LastAdmissions({ className }: { className?: string }) {
       {visits.map((visit) => (
         <AdmissionRow key={visit.id} visit={visit} />
       ))}
-      {visits.length === 0 && isLoading && <ListSkeleton rowCount={ROW_COUNT} />}
-      {visits.length === 0 && !isLoading && (
-        <EmptyState
-          icon={Armchair}
-          title={t('lastAdmissions.emptyTitle')}
-          message={t('lastAdmissions.emptyMessage')}
-        />
-      )}
+      {visits.length === 0 && <NoAdmissions />}
     </Section>
   );
+}
+
+function NoAdmissions() {
+  const { t } = useTranslation('desk');
+  const hasSynced = useAppSelector(selectHasSynced);
+  const isOnline = useAppSelector(selectIsOnline);
+  const hasDownloadFailure = useAppSelector(selectHasDownloadFailure);
+
+  if (hasSynced) {
+    return (
+      <EmptyState
+        icon={Armchair}
+        title={t('lastAdmissions.emptyTitle')}
+        message={t('lastAdmissions.emptyMessage')}
+        className="py-4"
+      />
+    );
+  }
+  if (isOnline && !hasDownloadFailure) return <ListSkeleton rowCount={ROW_COUNT} />;
+  return <EmptyState icon={CloudOff} tone="neutral" title={t('lastAdmissions.unavailableTitle')} />;
 }
 
 function AdmissionRow({ visit }: { visit: DeskVisit }) {

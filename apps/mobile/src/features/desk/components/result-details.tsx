@@ -75,7 +75,7 @@ export function AdmissionTerms({ admission }: { admission: Admission }) {
   if (isRefused) {
     return (
       <View>
-        {tierChips && (
+        {tierChips && !admission.reasons.includes('duplicate') && (
           <View className="gap-2 pb-1 pt-4">
             <Text variant="label">{t('result.statusCardQuestion')}</Text>
             {tierChips}

@@ -38,7 +38,9 @@ function useVerdict({ assessment, outcome, reasons, rejection }: Admission) {
   const { t } = useTranslation(['desk', 'common']);
   const format = useFormatters();
   if (outcome === 'refuse') {
-    const subtitle = t('result.reasonCount', { count: reasons.length });
+    const subtitle = assessment.evaluation.canReenter
+      ? t('result.unlessReturning')
+      : t('result.reasonCount', { count: reasons.length });
     return { kind: 'error', icon: CircleX, title: t('result.refuse'), subtitle } as const;
   }
   if (outcome === 'loungeFull') {

@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/shared/components/ui';
 import { useLayout } from '@/shared/lib/use-layout';
 import { useOpenTab } from '@/shared/lib/use-open-tab';
 import {
+  selectHasDownloadFailure,
   selectIsOnline,
   selectSettings,
   settingsChanged,
@@ -68,12 +69,15 @@ export function ScanPane({ isCameraRunning, onCameraScan }: ScanPaneProps) {
 export function NotSyncedPane() {
   const { t } = useTranslation('desk');
   const isOnline = useAppSelector(selectIsOnline);
+  const hasDownloadFailure = useAppSelector(selectHasDownloadFailure);
   const openTab = useOpenTab();
+  const isLoading = isOnline && !hasDownloadFailure;
+  const failureMessage = t(isOnline ? 'notSynced.failedMessage' : 'notSynced.message');
   return (
     <ViewfinderMessage
-      icon={isOnline ? CloudDownload : CloudOff}
-      title={t(isOnline ? 'notSynced.loadingTitle' : 'notSynced.title')}
-      message={t(isOnline ? 'notSynced.loadingMessage' : 'notSynced.message')}
+      icon={isLoading ? CloudDownload : CloudOff}
+      title={t(isLoading ? 'notSynced.loadingTitle' : 'notSynced.title')}
+      message={isLoading ? t('notSynced.loadingMessage') : failureMessage}
       action={{ label: t('notSynced.action'), onPress: () => openTab('/sync') }}
     />
   );

@@ -53,7 +53,7 @@ export function DeskScreen() {
               isDisabled={!desk.hasSynced}
               onPress={desk.openManualEntry}
             />
-            <OccupancySummary />
+            {desk.hasSynced && <OccupancySummary />}
           </View>
           <LastAdmissions className={isWide ? 'flex-1' : 'grow'} />
         </View>

@@ -20,6 +20,7 @@ export const desk = {
     loadingMessage: 'Downloading contracts and vouchers. Scanning starts as soon as they are here.',
     title: 'This device has not synced yet',
     message: 'Connect it to the network once to download contracts and vouchers.',
+    failedMessage: 'Contracts and vouchers could not be downloaded. It keeps trying.',
     action: 'View sync status',
   },
   occupancy: {
@@ -36,6 +37,7 @@ export const desk = {
   },
   lastAdmissions: {
     title: 'Last admissions',
+    unavailableTitle: 'Shown after the first sync',
     emptyTitle: 'No admissions yet today',
     emptyMessage: 'Scan a document to admit the first customer.',
     guests_one: '+{{count}} guest',
@@ -68,6 +70,7 @@ export const desk = {
     refuse: 'Refuse',
     reasonCount_one: '{{count}} reason',
     reasonCount_other: '{{count}} reasons',
+    unlessReturning: 'Unless this customer is returning',
     cabinBasis: '{{cabin}} cabin',
     tierBasis: '{{tier}} status',
     allowance_one: '{{count}} free guest',
