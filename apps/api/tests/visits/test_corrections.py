@@ -107,3 +107,14 @@ async def test_closed_month_blocks_an_added_guest(closed_month_visit, desk):
 
 async def test_closed_month_allows_a_check_out(closed_month_visit, desk):
     assert (await desk.post_change(closed_month_visit, "checkout")).json()["state"] == "closed"
+
+
+async def test_correction_does_not_overwrite_a_guest_added_meanwhile(desk, correct_visit):
+    visit = await desk.create_visit()
+    await desk.post_change(visit, "guests", guestsFree=1)
+
+    response = await correct_visit(
+        visit, customerName="Isabela", expectedRevision=visit["revision"]
+    )
+
+    assert (response.status_code, response.json()["code"]) == (409, "visitChanged")

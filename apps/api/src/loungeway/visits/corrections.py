@@ -19,6 +19,7 @@ from loungeway.visits.changes import (
     require_not_void,
 )
 from loungeway.visits.contract_options import get_contract_option, set_contract
+from loungeway.visits.errors import VisitChangedError
 from loungeway.visits.models import Visit, VisitState
 from loungeway.visits.schemas import ContractOption, VisitCorrection
 from loungeway.visits.voucher_uses import change_voucher_uses
@@ -33,6 +34,10 @@ async def correct_visit(
     await lock_visit_billing(
         session, visit, new_partner_id=contract.partner_id if contract else None
     )
+    if correction.expected_revision not in (None, visit.revision):
+        raise VisitChangedError(
+            f"expectedRevision is {correction.expected_revision}; the visit is at {visit.revision}"
+        )
     is_new_contract = correction.contract_id != visit.contract_id
     if is_new_contract:
         require_not_refused(visit)

@@ -87,3 +87,7 @@ class DuplicateInBulkError(ConflictError):
 
 class ContractMissingError(ConflictError):
     code = "contractMissing"
+
+
+class VisitChangedError(ConflictError):
+    code = "visitChanged"

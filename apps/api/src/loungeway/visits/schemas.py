@@ -210,6 +210,9 @@ class VisitCorrection(Guests):
     reason: ReasonText
     customer_name: Name
     contract_id: UUID | None
+    expected_revision: int | None = Field(
+        default=None, description="When set, a visit of another revision gets 409 `visitChanged`."
+    )
 
 
 class VisitVoid(ApiModel):

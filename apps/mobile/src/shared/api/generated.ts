@@ -1797,6 +1797,8 @@ export type VisitCorrection = {
   reason: string;
   customerName: string;
   contractId: string | null;
+  /** When set, a visit of another revision gets 409 `visitChanged`. */
+  expectedRevision?: number | null;
 };
 export type VisitVoid = {
   reason: string;

@@ -41,7 +41,11 @@ export function useCorrectionForm(visit: Visit, onSaved: () => void) {
   const submitCorrection = form.handleSubmit(async ({ contract, ...values }) => {
     if (!hasChanges) return form.setError('root', { message: t('correction.unchanged') });
     try {
-      const visitCorrection = { ...values, contractId: toContractId(contract) };
+      const visitCorrection = {
+        ...values,
+        contractId: toContractId(contract),
+        expectedRevision: visit.revision,
+      };
       await correctVisit({ visitId: visit.id, visitCorrection }).unwrap();
       showSnackbar({ message: t('correction.done') });
       onSaved();

@@ -42,7 +42,8 @@ export const review = {
     overrideWithoutContract: 'Choose a contract to bill, or make it complimentary.',
     datedInFuture: 'The device’s clock was ahead. It arrived on {{receivedAt}}.',
     datedTooFarBack: 'It only arrived on {{receivedAt}}.',
-    guestFeeTypeMismatch: 'Some paid guests paid at the desk and some are billed to the partner.',
+    guestFeeTypeMismatch:
+      'Some paid guests paid at the desk and some are billed to the partner. Before accepting, correct the visit so that it bills only those the partner owes.',
   },
   duplicateOf: 'Also admitted to {{lounge}} on {{time}}.',
   billTo: 'Bill to',
@@ -82,6 +83,7 @@ export const review = {
     done: 'Visit voided',
   },
   errors: {
+    visitChanged: 'This visit has just changed at the desk. Check the values and save again.',
     visitNotFlagged: 'Someone else has just reviewed this. The list is up to date now.',
     visitVoid: 'Someone else has just voided this visit.',
     contractNotApplicable: 'That contract no longer covers this visit. Choose another.',

@@ -44,7 +44,8 @@ export const review: typeof english = {
     overrideWithoutContract: 'Elige un contrato al que facturar o déjala como cortesía.',
     datedInFuture: 'El reloj del dispositivo iba adelantado. Llegó el {{receivedAt}}.',
     datedTooFarBack: 'No llegó hasta el {{receivedAt}}.',
-    guestFeeTypeMismatch: 'Unos invitados pagaron en el mostrador y otros se facturan al socio.',
+    guestFeeTypeMismatch:
+      'Unos invitados pagaron en el mostrador y otros se facturan al socio. Antes de aceptar, corrige la visita para facturar solo los que debe el socio.',
   },
   duplicateOf: 'También entró en {{lounge}} el {{time}}.',
   billTo: 'Facturar a',
@@ -84,6 +85,7 @@ export const review: typeof english = {
     done: 'Visita anulada',
   },
   errors: {
+    visitChanged: 'La visita acaba de cambiar en recepción. Revisa los valores y guarda de nuevo.',
     visitNotFlagged: 'Otra persona acaba de revisarla. La lista ya está actualizada.',
     visitVoid: 'Otra persona acaba de anular esta visita.',
     contractNotApplicable: 'Ese contrato ya no cubre esta visita. Elige otro.',
