@@ -44,7 +44,7 @@ const REPEATED_FIELDS = {
 } as const;
 
 const SIZE_LENGTH = 2;
-const VERSION_MARKER = ">";
+const VERSION_MARKER = '>';
 const VERSION_LENGTH = 2;
 const CARRIER_CODE = /^[A-Z0-9]{2}[A-Z]?$/;
 const MAX_JULIAN_DAY = 366;
@@ -59,13 +59,9 @@ export function parseBoardingPass(text: string): BoardingPass | null {
   let legText: string | null = text.slice(HEADER_LENGTH);
   while (legs.length < Number(legCount)) {
     if (legText === null || legText.search(LEG) !== 0) return null;
-    const conditionalSize = parseSize(
-      legText.slice(...LEG_FIELDS.conditionalSize),
-    );
+    const conditionalSize = parseSize(legText.slice(...LEG_FIELDS.conditionalSize));
     const conditional = legText.slice(LEG_LENGTH, LEG_LENGTH + conditionalSize);
-    legs.push(
-      parseLeg(legText, getRepeatedSection(conditional, legs.length === 0)),
-    );
+    legs.push(parseLeg(legText, getRepeatedSection(conditional, legs.length === 0)));
     legText = findNextLeg(legText.slice(LEG_LENGTH), conditionalSize);
   }
   return { passengerName, legs };
@@ -84,19 +80,14 @@ function parseLeg(legText: string, repeated: string): BoardingPassLeg {
     seat: readNumber(legText, LEG_FIELDS.seat) || null,
     sequenceNumber: readNumber(legText, LEG_FIELDS.sequenceNumber) || null,
     marketingCarrier: readCarrier(repeated, REPEATED_FIELDS.marketingCarrier),
-    frequentFlyerCarrier: readCarrier(
-      repeated,
-      REPEATED_FIELDS.frequentFlyerCarrier,
-    ),
-    frequentFlyerNumber:
-      readField(repeated, REPEATED_FIELDS.frequentFlyerNumber) || null,
+    frequentFlyerCarrier: readCarrier(repeated, REPEATED_FIELDS.frequentFlyerCarrier),
+    frequentFlyerNumber: readField(repeated, REPEATED_FIELDS.frequentFlyerNumber) || null,
   };
 }
 
 /** Returns the text from the next leg onwards, searching for it if `declaredOffset` is wrong. */
 function findNextLeg(text: string, declaredOffset: number): string | null {
-  if (text.slice(declaredOffset).search(LEG) === 0)
-    return text.slice(declaredOffset);
+  if (text.slice(declaredOffset).search(LEG) === 0) return text.slice(declaredOffset);
   const offset = text.search(LEG);
   return offset === -1 ? null : text.slice(offset);
 }
@@ -104,18 +95,13 @@ function findNextLeg(text: string, declaredOffset: number): string | null {
 /** On the first leg, the version and the unique section precede the repeated section. */
 function getRepeatedSection(conditional: string, isFirstLeg: boolean): string {
   if (!isFirstLeg) return readSizedSection(conditional);
-  if (!conditional.startsWith(VERSION_MARKER)) return "";
+  if (!conditional.startsWith(VERSION_MARKER)) return '';
   const sections = conditional.slice(VERSION_LENGTH);
-  return readSizedSection(
-    sections.slice(SIZE_LENGTH + readSizedSection(sections).length),
-  );
+  return readSizedSection(sections.slice(SIZE_LENGTH + readSizedSection(sections).length));
 }
 
 function readSizedSection(text: string): string {
-  return text.slice(
-    SIZE_LENGTH,
-    SIZE_LENGTH + parseSize(text.slice(0, SIZE_LENGTH)),
-  );
+  return text.slice(SIZE_LENGTH, SIZE_LENGTH + parseSize(text.slice(0, SIZE_LENGTH)));
 }
 
 function parseSize(hexadecimal: string): number {
@@ -127,7 +113,7 @@ function readField(text: string, range: FieldRange): string {
 }
 
 function readNumber(text: string, range: FieldRange): string {
-  return readField(text, range).replace(/^0+(?=\d)/, "");
+  return readField(text, range).replace(/^0+(?=\d)/, '');
 }
 
 function readCarrier(text: string, range: FieldRange): string | null {

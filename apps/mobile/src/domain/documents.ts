@@ -1,18 +1,9 @@
-import {
-  getFlightCarrier,
-  normalizeCode,
-  normalizeFlightNumber,
-} from "./normalization";
-import type {
-  AccessDocument,
-  DocType,
-  PartnerFacts,
-  VoucherFacts,
-} from "./types";
+import { getFlightCarrier, normalizeCode, normalizeFlightNumber } from './normalization';
+import type { AccessDocument, DocType, PartnerFacts, VoucherFacts } from './types';
 
 export const PAYMENT_CARD_DIGITS_KEPT = 4;
 
-const NON_CARRIER_KINDS = ["card", "voucherIssuer"];
+const NON_CARRIER_KINDS = ['card', 'voucherIssuer'];
 
 export function findPartner<Partner extends PartnerFacts>(
   partners: readonly Partner[],
@@ -46,24 +37,21 @@ export function findIssuer<Partner extends PartnerFacts>(
   partners: readonly Partner[],
   voucher: VoucherFacts | null,
 ): Partner | null {
-  if (document.docType === "voucher" && voucher) {
+  if (document.docType === 'voucher' && voucher) {
     return findPartner(partners, voucher.partnerId);
   }
-  if (document.docType === "boardingPass" && document.carrier) {
+  if (document.docType === 'boardingPass' && document.carrier) {
     return findCarrier(partners, document.carrier);
   }
   return findPartner(partners, document.partnerId);
 }
 
-export function isPaymentCard(
-  docType: DocType,
-  issuer: PartnerFacts | null,
-): boolean {
-  return isCard(docType) && issuer?.kind === "card";
+export function isPaymentCard(docType: DocType, issuer: PartnerFacts | null): boolean {
+  return isCard(docType) && issuer?.kind === 'card';
 }
 
 export function isCard(docType: DocType): boolean {
-  return docType === "loyaltyCard" || docType === "membership";
+  return docType === 'loyaltyCard' || docType === 'membership';
 }
 
 /** Returns the form of `document` that is evaluated and stored. Idempotent. */
@@ -73,16 +61,10 @@ export function normalizeDocument(
   today: string,
 ): AccessDocument {
   const code = normalizeCode(document.docNumber);
-  const isMasked = isPaymentCard(
-    document.docType,
-    findPartner(partners, document.partnerId),
-  );
+  const isMasked = isPaymentCard(document.docType, findPartner(partners, document.partnerId));
   const flightNo =
     document.flightNo &&
-    replaceIcaoCarrier(
-      normalizeFlightNumber(document.flightNo) ?? document.flightNo,
-      partners,
-    );
+    replaceIcaoCarrier(normalizeFlightNumber(document.flightNo) ?? document.flightNo, partners);
   return {
     ...document,
     docNumber: isMasked ? code.slice(-PAYMENT_CARD_DIGITS_KEPT) : code,
@@ -92,10 +74,7 @@ export function normalizeDocument(
 }
 
 /** Returns "U28724" for "EZY8724", so that both spellings identify one flight. */
-function replaceIcaoCarrier(
-  flightNo: string,
-  partners: readonly PartnerFacts[],
-): string {
+function replaceIcaoCarrier(flightNo: string, partners: readonly PartnerFacts[]): string {
   const carrier = getFlightCarrier(flightNo);
   if (carrier?.length !== 3) return flightNo;
   const partner = findCarrier(partners, carrier);

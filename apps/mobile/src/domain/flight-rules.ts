@@ -1,14 +1,8 @@
 /** Rules 4 and 5: departure airport, flight date and time until departure. */
-import { millisecondsInMinute } from "date-fns/constants";
+import { millisecondsInMinute } from 'date-fns/constants';
 
-import { countDaysBetween, getLocalDate, getLocalTime } from "./local-time";
-import type {
-  AccessDocument,
-  AdmissionContext,
-  FlightFacts,
-  LoungeFacts,
-  Reason,
-} from "./types";
+import { countDaysBetween, getLocalDate, getLocalTime } from './local-time';
+import type { AccessDocument, AdmissionContext, FlightFacts, LoungeFacts, Reason } from './types';
 
 export const MIN_MINUTES_TO_DEPARTURE = 30;
 /** A status that the tablet has not refreshed for this long counts as unknown. */
@@ -18,12 +12,9 @@ export function getDepartureTime(flight: FlightFacts): number {
   return Date.parse(flight.estimated ?? flight.sched);
 }
 
-export function checkAirport(
-  document: AccessDocument,
-  lounge: LoungeFacts,
-): Reason | null {
+export function checkAirport(document: AccessDocument, lounge: LoungeFacts): Reason | null {
   if (document.flightNo === null || document.fromAirport === null) return null;
-  return document.fromAirport === lounge.airportIata ? null : "wrongAirport";
+  return document.fromAirport === lounge.airportIata ? null : 'wrongAirport';
 }
 
 export function checkDeparture(
@@ -36,26 +27,19 @@ export function checkDeparture(
   const { flight, lounge } = context;
   const today = getLocalDate(now, lounge.timezone);
   const isDatedToday = document.flightDate === today;
-  if (flight === null || flight.status === "cancelled") {
-    return isDatedToday ? null : "flightNotToday";
+  if (flight === null || flight.status === 'cancelled') {
+    return isDatedToday ? null : 'flightNotToday';
   }
   const departureTime = getDepartureTime(flight);
   if (
     !isDatedToday &&
-    !isWithinAdmissionDay(
-      departureTime,
-      lounge.timezone,
-      nextDayCutoffTime,
-      today,
-    )
+    !isWithinAdmissionDay(departureTime, lounge.timezone, nextDayCutoffTime, today)
   ) {
-    return "flightNotToday";
+    return 'flightNotToday';
   }
-  if (flight.status === "departed") return "flightDeparted";
+  if (flight.status === 'departed') return 'flightDeparted';
   const minutesToDeparture = (departureTime - now) / millisecondsInMinute;
-  return minutesToDeparture < MIN_MINUTES_TO_DEPARTURE
-    ? "departsTooSoon"
-    : null;
+  return minutesToDeparture < MIN_MINUTES_TO_DEPARTURE ? 'departsTooSoon' : null;
 }
 
 function isWithinAdmissionDay(
@@ -64,15 +48,9 @@ function isWithinAdmissionDay(
   nextDayCutoffTime: string | null,
   today: string,
 ): boolean {
-  const daysAhead = countDaysBetween(
-    today,
-    getLocalDate(departureTime, timezone),
-  );
+  const daysAhead = countDaysBetween(today, getLocalDate(departureTime, timezone));
   if (daysAhead === 1 && nextDayCutoffTime !== null) {
-    return (
-      getLocalTime(departureTime, timezone) <
-      nextDayCutoffTime.slice(0, "HH:mm".length)
-    );
+    return getLocalTime(departureTime, timezone) < nextDayCutoffTime.slice(0, 'HH:mm'.length);
   }
   return daysAhead === 0;
 }

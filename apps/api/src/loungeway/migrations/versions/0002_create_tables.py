@@ -555,7 +555,8 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "' ' || normalize_search_text(customer_name || ' ' || doc_number || ' ' || coalesce(flight_no, ''))",
+                "' ' || normalize_search_text("
+                "customer_name || ' ' || doc_number || ' ' || coalesce(flight_no, ''))",
                 persisted=True,
             ),
             nullable=False,
