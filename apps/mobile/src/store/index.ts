@@ -30,6 +30,7 @@ export {
   selectPendingWrites,
   selectRejectedWrites,
   selectUnconfirmedWrites,
+  selectUnreadableWriteCount,
 } from './queue/queue-selectors';
 export type { QueuedWrite, WriteOutcome } from './queue/queued-write';
 export * from './session/roles';

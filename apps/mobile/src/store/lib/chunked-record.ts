@@ -20,6 +20,12 @@ export function listChunkedValues<Value>(record: ChunkedRecord<Value>): Value[] 
   return Object.values(record).flatMap((chunk) => Object.values(chunk));
 }
 
+/** Immer visits every value of a chunk that is not frozen, which takes long in a large record. */
+export function freezeChunks<Value>(record: ChunkedRecord<Value>): ChunkedRecord<Value> {
+  Object.values(record).forEach(Object.freeze);
+  return record;
+}
+
 /** Returns a copy of `record` with `changes` applied. A null value removes its key. */
 export function updateChunkedRecord<Value>(
   record: ChunkedRecord<Value>,
@@ -33,5 +39,25 @@ export function updateChunkedRecord<Value>(
     if (value === null) delete chunk[key];
     else chunk[key] = value;
   }
-  return { ...record, ...changedChunks };
+  return Object.freeze({ ...record, ...freezeChunks(changedChunks) });
+}
+
+/** Sets a value in place, in a record that is not yet part of the state. */
+export function setChunkedValue<Value>(
+  record: ChunkedRecord<Value>,
+  key: string,
+  value: Value,
+): void {
+  (record[getChunkKey(key)] ??= {})[key] = value;
+}
+
+/** Returns a copy of `record` with the values of `additions`, whose chunks it takes over. */
+export function mergeChunkedRecords<Value>(
+  record: ChunkedRecord<Value>,
+  additions: ChunkedRecord<Value>,
+): ChunkedRecord<Value> {
+  const changedChunks = Object.entries(additions).map(
+    ([key, chunk]) => [key, record[key] ? { ...record[key], ...chunk } : chunk] as const,
+  );
+  return Object.freeze({ ...record, ...freezeChunks(Object.fromEntries(changedChunks)) });
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { connectionSlice } from '../connection/connection-slice';
 import type { KeyValueStorage } from '../dependencies';
+import { freezeChunks } from '../lib/chunked-record';
 import type { ChunkedRecord } from '../lib/chunked-record';
 import { splitIntoBatches } from '../lib/split-into-batches';
 import type { PolicyState } from '../policy/policy-slice';
@@ -25,57 +26,72 @@ import type { StateEntries } from './state-entries';
 
 const READ_BATCH_SIZE = 32;
 
-/** An entry that can't be read or parsed is present, with the value undefined. */
-async function readEntries(storage: KeyValueStorage): Promise<StateEntries> {
+/** Reads validated values. One that can't be read, parsed or validated is undefined. */
+async function createEntryReader(storage: KeyValueStorage) {
   const allKeys = await storage.getAllKeys().catch(() => []);
   const keys = allKeys.filter((key) => key.startsWith(STATE_KEY_PREFIX));
-  const entries: StateEntries = new Map(keys.map((key) => [key, undefined]));
-  for (const batch of splitIntoBatches(keys, READ_BATCH_SIZE)) {
-    const texts = await storage.multiGet(batch).catch(() => []);
-    for (const [key, text] of texts) entries.set(key, parseEnvelope(STATE_VERSION, text));
+  /** Holds each value as it is returned, so that the persistor sees it as unchanged. */
+  const storedEntries: StateEntries = new Map(keys.map((key) => [key, undefined]));
+
+  /** Batches keep the validation of a large cache from blocking the JavaScript thread. */
+  async function readEntries<Value>(entryKeys: string[], schema: z.ZodType<Value>) {
+    const entries: [key: string, value: Value][] = [];
+    for (const batch of splitIntoBatches(entryKeys, READ_BATCH_SIZE)) {
+      for (const [key, text] of await storage.multiGet(batch).catch(() => [])) {
+        const value = schema.safeParse(parseEnvelope(STATE_VERSION, text)).data;
+        if (value === undefined) continue;
+        storedEntries.set(key, value);
+        entries.push([key, value]);
+      }
+    }
+    return entries;
   }
-  return entries;
+
+  async function readValue<Value>(key: string, schema: z.ZodType<Value>) {
+    const [entry] = await readEntries(storedEntries.has(key) ? [key] : [], schema);
+    return entry?.[1];
+  }
+
+  /** Returns the valid chunks under `prefix`. */
+  async function readChunks<Value>(
+    prefix: string,
+    schema: z.ZodType<Record<string, Value>>,
+  ): Promise<ChunkedRecord<Value>> {
+    const entries = await readEntries(
+      keys.filter((key) => key.startsWith(prefix)),
+      schema,
+    );
+    return freezeChunks(
+      Object.fromEntries(entries.map(([key, chunk]) => [key.slice(prefix.length), chunk])),
+    );
+  }
+
+  return { readValue, readChunks, storedEntries };
 }
 
-/** Replaces the entry with its validated value, so that the persistor sees it as unchanged. */
-function validateEntry<Value>(entries: StateEntries, key: string, schema: z.ZodType<Value>) {
-  const value = schema.safeParse(entries.get(key)).data;
-  if (entries.has(key)) entries.set(key, value);
-  return value;
-}
-
-/** Returns the valid chunks under `prefix`. */
-function validateChunks<Value>(
-  entries: StateEntries,
-  prefix: string,
-  schema: z.ZodType<Record<string, Value>>,
-): ChunkedRecord<Value> {
-  const chunks: ChunkedRecord<Value> = {};
-  for (const key of [...entries.keys()].filter((entryKey) => entryKey.startsWith(prefix))) {
-    const chunk = validateEntry(entries, key, schema);
-    if (chunk) chunks[key.slice(prefix.length)] = chunk;
-  }
-  return chunks;
-}
+type EntryReader = Awaited<ReturnType<typeof createEntryReader>>;
 
 /** All or nothing: a download from the stored cursor would never restore a missing part. */
-function restorePolicy(entries: StateEntries, loungeId: string): PolicyState | undefined {
+async function restorePolicy(
+  reader: EntryReader,
+  loungeId: string,
+): Promise<PolicyState | undefined> {
   const keys = getCacheKeys(loungeId);
-  const partnersById = validateEntry(entries, keys.partners, partnersSchema);
-  const contractsById = validateEntry(entries, keys.contracts, contractsSchema);
-  const checkpoint = validateEntry(entries, keys.policyCheckpoint, policyCheckpointSchema);
-  const vouchersByHash = validateChunks(entries, keys.voucherChunkPrefix, voucherChunkSchema);
+  const partnersById = await reader.readValue(keys.partners, partnersSchema);
+  const contractsById = await reader.readValue(keys.contracts, contractsSchema);
+  const checkpoint = await reader.readValue(keys.policyCheckpoint, policyCheckpointSchema);
+  const vouchersByHash = await reader.readChunks(keys.voucherChunkPrefix, voucherChunkSchema);
   const hasAllChunks = checkpoint?.voucherChunkKeys.every((key) => key in vouchersByHash);
   if (!partnersById || !contractsById || !checkpoint || !hasAllChunks) return undefined;
   return { partnersById, contractsById, vouchersByHash, checkpoint };
 }
 
 /** The valid chunks are kept, because every download lists all visits again. */
-function restoreVisits(entries: StateEntries, loungeId: string): VisitsState {
+async function restoreVisits(reader: EntryReader, loungeId: string): Promise<VisitsState> {
   const keys = getCacheKeys(loungeId);
   return {
-    visitsById: validateChunks(entries, keys.visitChunkPrefix, visitChunkSchema),
-    syncedAt: validateEntry(entries, keys.visitsSyncedAt, instantSchema) ?? null,
+    visitsById: await reader.readChunks(keys.visitChunkPrefix, visitChunkSchema),
+    syncedAt: (await reader.readValue(keys.visitsSyncedAt, instantSchema)) ?? null,
   };
 }
 
@@ -87,22 +103,22 @@ export async function loadState(
   storage: KeyValueStorage,
   hasRefreshToken: boolean,
 ): Promise<{ state: Partial<RootState>; storedEntries: StateEntries }> {
-  const entries = await readEntries(storage);
-  const user = hasRefreshToken ? validateEntry(entries, DEVICE_KEYS.user, userSchema) : undefined;
-  const lounges = validateEntry(entries, DEVICE_KEYS.lounges, loungesStateSchema);
-  const clockOffsetMs = validateEntry(entries, DEVICE_KEYS.clockOffset, z.number()) ?? 0;
+  const reader = await createEntryReader(storage);
+  const user = hasRefreshToken ? await reader.readValue(DEVICE_KEYS.user, userSchema) : undefined;
+  const lounges = await reader.readValue(DEVICE_KEYS.lounges, loungesStateSchema);
+  const clockOffsetMs = (await reader.readValue(DEVICE_KEYS.clockOffset, z.number())) ?? 0;
   const loungeId = lounges?.cachedLoungeId;
 
   const state: Partial<RootState> = {
-    settings: validateEntry(entries, DEVICE_KEYS.settings, settingsSchema),
+    settings: await reader.readValue(DEVICE_KEYS.settings, settingsSchema),
     connection: { ...connectionSlice.getInitialState(), clockOffsetMs },
     session: { user: user ?? null, endReason: null },
     lounges: user || !lounges ? lounges : { ...lounges, selectedLoungeId: null },
   };
   if (loungeId) {
-    state.policy = restorePolicy(entries, loungeId);
-    state.flights = validateEntry(entries, getCacheKeys(loungeId).flights, flightsStateSchema);
-    state.visits = user && restoreVisits(entries, loungeId);
+    state.policy = await restorePolicy(reader, loungeId);
+    state.flights = await reader.readValue(getCacheKeys(loungeId).flights, flightsStateSchema);
+    state.visits = user && (await restoreVisits(reader, loungeId));
   }
-  return { state, storedEntries: entries };
+  return { state, storedEntries: reader.storedEntries };
 }

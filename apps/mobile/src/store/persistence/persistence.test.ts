@@ -2,7 +2,7 @@ import { selectFlights } from '../flights/flight-selectors';
 import { selectLounge } from '../lounges/lounge-selectors';
 import { loungeSelected } from '../lounges/lounges-slice';
 import { selectContracts, selectVoucherByHash } from '../policy/policy-selectors';
-import { recordVisit } from '../queue/desk-writes';
+import { discardUnreadableWrites, recordVisit } from '../queue/desk-writes';
 import { selectUser } from '../session/session-slice';
 import { signOut } from '../session/session-thunks';
 import { selectSettings, settingsChanged } from '../settings/settings-slice';
@@ -115,6 +115,28 @@ it('reports an unreadable queued write and leaves it in storage', async () => {
 
   await tablet.restart();
   await advanceTime();
+
+  expect(tablet.select(selectSyncStatus).attentionCount).toBe(1);
+  expect(listQueueKeys()).toHaveLength(1);
+});
+
+it('discards an unreadable queued write on request', async () => {
+  const { tablet, storage, listQueueKeys } = await setUpOfflineTablet();
+  storage.values.set(listQueueKeys()[0]!, '{"version":1,"da');
+  await tablet.restart();
+
+  await tablet.dispatch(discardUnreadableWrites());
+
+  expect(tablet.select(selectSyncStatus).attentionCount).toBe(0);
+  expect(listQueueKeys()).toEqual([]);
+});
+
+it('does not discard a valid queued write after a read of the storage failed', async () => {
+  const { tablet, storage, listQueueKeys } = await setUpOfflineTablet();
+  jest.spyOn(storage, 'multiGet').mockRejectedValueOnce(new Error('Database locked'));
+  await tablet.restart();
+
+  await tablet.dispatch(discardUnreadableWrites());
 
   expect(tablet.select(selectSyncStatus).attentionCount).toBe(1);
   expect(listQueueKeys()).toHaveLength(1);

@@ -2,12 +2,17 @@ import type { SyncPage } from '@/shared/api';
 
 import { getNow } from '../connection/clock';
 import type { AppThunk } from '../types';
-import { policyDiscarded, policyPagesReceived } from './policy-slice';
+import {
+  addSyncPage,
+  policyDiscarded,
+  type PolicyDownload,
+  policyPagesReceived,
+} from './policy-slice';
 
 /** Downloads the changes since the cached cursor. Resolves to whether it reached the last page. */
 export function downloadPolicy(loungeId: string, signal: AbortSignal): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { apiClient }) => {
-    const pages: SyncPage[] = [];
+    let download: PolicyDownload = { pages: [], vouchersByHash: {} };
     let since = getState().policy.checkpoint.cursor ?? undefined;
     let hasMore = true;
 
@@ -18,17 +23,17 @@ export function downloadPolicy(loungeId: string, signal: AbortSignal): AppThunk<
         signal,
       });
       if (!page) break;
-      if (page.isReset) pages.length = 0;
-      pages.push(page);
+      if (page.isReset) download = { pages: [], vouchersByHash: {} };
+      addSyncPage(download, page);
       since = page.cursor;
       hasMore = page.hasMore;
     }
 
     // Every page touches every voucher chunk, so applying pages one by one would be quadratic.
     // The pages before a failure are applied too, and the retry resumes after them.
-    if (pages.length > 0 && !signal.aborted) {
-      if (pages[0]?.isReset) dispatch(policyDiscarded());
-      dispatch(policyPagesReceived({ pages, now: dispatch(getNow()).toISOString() }));
+    if (download.pages.length > 0 && !signal.aborted) {
+      if (download.pages[0]?.isReset) dispatch(policyDiscarded());
+      dispatch(policyPagesReceived({ ...download, now: dispatch(getNow()).toISOString() }));
     }
     return !hasMore;
   };

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { PolicyVoucher } from '@/shared/api';
 
 import { getChunkedValue } from '../lib/chunked-record';
-import { selectConfirmedWrites } from '../queue/queue-selectors';
+import { selectEffectiveWrites } from '../queue/queue-selectors';
 import type { RootState } from '../types';
 
 export const selectPartnersById = (state: RootState) => state.policy.partnersById;
@@ -24,7 +24,7 @@ export function selectCachedVoucher(state: RootState, codeHash: string): PolicyV
 }
 
 function selectQueuedUseCount(state: RootState, codeHash: string): number {
-  return selectConfirmedWrites(state).filter((write) => write.voucherUse?.codeHash === codeHash)
+  return selectEffectiveWrites(state).filter((write) => write.voucherUse?.codeHash === codeHash)
     .length;
 }
 

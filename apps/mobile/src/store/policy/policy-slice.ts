@@ -3,7 +3,7 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 
 import type { PolicyContract, PolicyPartner, PolicyVoucher, SyncPage } from '@/shared/api';
 
-import { getChunkedValue, updateChunkedRecord } from '../lib/chunked-record';
+import { getChunkedValue, mergeChunkedRecords, setChunkedValue } from '../lib/chunked-record';
 import type { ChunkedRecord } from '../lib/chunked-record';
 
 export interface PolicyCheckpoint {
@@ -27,6 +27,18 @@ export interface VoucherUse {
   maxUsesLeft: number;
 }
 
+/** The pages of one download. Their vouchers are sorted into chunks as each page arrives. */
+export interface PolicyDownload {
+  pages: Omit<SyncPage, 'vouchers'>[];
+  vouchersByHash: ChunkedRecord<PolicyVoucher>;
+}
+
+export function addSyncPage(download: PolicyDownload, { vouchers, ...page }: SyncPage): void {
+  download.pages.push(page);
+  for (const voucher of vouchers)
+    setChunkedValue(download.vouchersByHash, voucher.codeHash, voucher);
+}
+
 const initialState: PolicyState = {
   partnersById: {},
   contractsById: {},
@@ -38,8 +50,8 @@ export const policySlice = createSlice({
   name: 'policy',
   initialState,
   reducers: {
-    policyPagesReceived: (state, action: PayloadAction<{ pages: SyncPage[]; now: string }>) => {
-      const { pages, now } = action.payload;
+    policyPagesReceived: (state, action: PayloadAction<PolicyDownload & { now: string }>) => {
+      const { pages, vouchersByHash, now } = action.payload;
       for (const page of pages) {
         for (const partner of page.partners) state.partnersById[partner.id] = partner;
         for (const contract of page.contracts) state.contractsById[contract.id] = contract;
@@ -47,13 +59,10 @@ export const policySlice = createSlice({
         state.checkpoint.cursor = page.cursor;
         if (!page.hasMore) state.checkpoint.syncedAt = now;
       }
-      const changes = pages.flatMap((page) =>
-        page.vouchers.map((voucher) => [voucher.codeHash, voucher] as const),
-      );
-      if (changes.length === 0) return;
+      if (Object.keys(vouchersByHash).length === 0) return;
       // Reading through the draft would create a proxy for every voucher.
       const cachedVouchers = original(state.vouchersByHash) ?? {};
-      state.vouchersByHash = updateChunkedRecord(cachedVouchers, changes);
+      state.vouchersByHash = mergeChunkedRecords(cachedVouchers, vouchersByHash);
       state.checkpoint.voucherChunkKeys = Object.keys(state.vouchersByHash);
     },
     policyDiscarded: () => initialState,

@@ -134,3 +134,7 @@ export function confirmWrite(writeId: string): AppThunk<Promise<void>> {
 export function discardWrite(writeId: string): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { writeQueue }) => writeQueue.discard(writeId);
 }
+
+export function discardUnreadableWrites(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { writeQueue }) => writeQueue.discardUnreadable();
+}

@@ -12,10 +12,13 @@ function createStatusSelector(...statuses: WriteStatus[]) {
   );
 }
 
-export const selectConfirmedWrites = createStatusSelector('confirmed');
+/** The writes that happened at the desk, whether or not the server will accept them. */
+export const selectEffectiveWrites = createStatusSelector('confirmed', 'rejected');
 export const selectPendingWrites = createStatusSelector('confirmed', 'interrupted');
 export const selectRejectedWrites = createStatusSelector('rejected');
 export const selectUnconfirmedWrites = createStatusSelector('unconfirmed');
+
+export const selectUnreadableWriteCount = (state: RootState) => state.queue.unreadableIds.length;
 
 export function selectWriteById(state: RootState, writeId: string): QueuedWrite | undefined {
   return state.queue.writes.find(({ id }) => id === writeId);

@@ -1,4 +1,4 @@
-import { createSlice, freeze, original } from '@reduxjs/toolkit';
+import { createSlice, freeze, original, prepareAutoBatched } from '@reduxjs/toolkit';
 import type { Draft, PayloadAction } from '@reduxjs/toolkit';
 
 import type { ApiError, Visit } from '@/shared/api';
@@ -8,13 +8,20 @@ import type { QueuedWrite } from './queued-write';
 export interface QueueState {
   /** Ordered by `sequence`. */
   writes: QueuedWrite[];
-  /** Stored writes that failed validation on load. They stay in storage, for recovery. */
-  unreadableCount: number;
+  /** Stored writes that failed validation on load. They stay in storage until discarded. */
+  unreadableIds: string[];
   /** Why the queue is waiting to retry; null while it is moving. */
   retryCause: ApiError | null;
 }
 
-const initialState: QueueState = { writes: [], unreadableCount: 0, retryCause: null };
+interface StoredWrite {
+  writeId: string;
+  visit: Visit;
+  /** Tells the visits slice whether `visit` belongs to the lounge that it caches. */
+  isCached: boolean;
+}
+
+const initialState: QueueState = { writes: [], unreadableIds: [], retryCause: null };
 
 // The queue can hold thousands of writes. Reading the original and freezing the result keeps Immer
 // from visiting each of them on every change.
@@ -39,15 +46,18 @@ export const queueSlice = createSlice({
     writeUpdated: (state, { payload: write }: PayloadAction<QueuedWrite>) => {
       replaceWrite(state, write.id, [write]);
     },
-    /** `isCached` tells the visits slice whether `visit` belongs to the lounge that it caches. */
-    writeStored: (
-      state,
-      { payload }: PayloadAction<{ writeId: string; visit: Visit; isCached: boolean }>,
-    ) => {
-      replaceWrite(state, payload.writeId, []);
+    /** Batched, so that draining a long queue renders at most once in a frame. */
+    writeStored: {
+      prepare: prepareAutoBatched<StoredWrite>(),
+      reducer: (state, { payload }: PayloadAction<StoredWrite>) => {
+        replaceWrite(state, payload.writeId, []);
+      },
     },
     writeRemoved: (state, { payload: writeId }: PayloadAction<string>) => {
       replaceWrite(state, writeId, []);
+    },
+    unreadableWritesRemoved: (state, { payload: writeIds }: PayloadAction<string[]>) => {
+      state.unreadableIds = state.unreadableIds.filter((id) => !writeIds.includes(id));
     },
     retryCauseChanged: (state, { payload: retryCause }: PayloadAction<ApiError | null>) => {
       state.retryCause = retryCause;
@@ -55,5 +65,11 @@ export const queueSlice = createSlice({
   },
 });
 
-export const { retryCauseChanged, writeQueued, writeRemoved, writeStored, writeUpdated } =
-  queueSlice.actions;
+export const {
+  retryCauseChanged,
+  unreadableWritesRemoved,
+  writeQueued,
+  writeRemoved,
+  writeStored,
+  writeUpdated,
+} = queueSlice.actions;

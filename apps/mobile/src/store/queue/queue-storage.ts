@@ -26,12 +26,18 @@ const queuedWriteSchema = createApiSchema<QueuedWrite>({
   rejection: apiErrorSchema.nullable(),
 });
 
+const getQueueKey = (writeId: string) => QUEUE_KEY_PREFIX + writeId;
+
+const getWriteId = (key: string) => key.slice(QUEUE_KEY_PREFIX.length);
+
 /** One key per write, so that the cost of saving does not depend on what else is stored. */
 export interface QueueStorage {
   load: () => Promise<QueueState>;
   /** Resolves to whether the write was persisted. */
   save: (write: QueuedWrite) => Promise<boolean>;
   remove: (writeId: string) => Promise<boolean>;
+  /** Reads the writes again and removes those that are invalid. Resolves to their ids. */
+  removeInvalid: (writeIds: string[]) => Promise<string[]>;
   /** Resolves once all operations so far have finished. */
   flush: () => Promise<unknown>;
 }
@@ -48,31 +54,52 @@ export function createQueueStorage(
     return lastOperation;
   }
 
+  async function readWrites(writeIds: string[]) {
+    const writes: QueuedWrite[] = [];
+    const invalidIds: string[] = [];
+    const entries = writeIds.length > 0 ? await storage.multiGet(writeIds.map(getQueueKey)) : [];
+    for (const [key, text] of entries) {
+      const write = queuedWriteSchema.safeParse(parseEnvelope(QUEUE_VERSION, text)).data;
+      if (write) writes.push(write);
+      else invalidIds.push(getWriteId(key));
+    }
+    return { writes, invalidIds };
+  }
+
   async function load(): Promise<QueueState> {
-    const queue: QueueState = { writes: [], unreadableCount: 0, retryCause: null };
+    const queue: QueueState = { writes: [], unreadableIds: [], retryCause: null };
     await enqueueOperation(async () => {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(QUEUE_KEY_PREFIX));
-      queue.unreadableCount = keys.length;
-      for (const [, text] of keys.length > 0 ? await storage.multiGet(keys) : []) {
-        const write = queuedWriteSchema.safeParse(parseEnvelope(QUEUE_VERSION, text)).data;
-        if (!write) continue;
-        queue.writes.push(
-          write.status === 'submitting' ? { ...write, status: 'interrupted' } : write,
-        );
-        queue.unreadableCount -= 1;
-      }
+      // If the read fails, every write is reported as unreadable.
+      queue.unreadableIds = keys.map(getWriteId);
+      const { writes, invalidIds } = await readWrites(queue.unreadableIds);
+      queue.unreadableIds = invalidIds;
+      queue.writes = writes.map((write) =>
+        write.status === 'submitting' ? { ...write, status: 'interrupted' } : write,
+      );
     });
     queue.writes.sort((first, second) => first.sequence - second.sequence);
     return queue;
   }
 
+  async function removeInvalid(writeIds: string[]): Promise<string[]> {
+    let removedIds: string[] = [];
+    await enqueueOperation(async () => {
+      const { invalidIds } = await readWrites(writeIds);
+      if (invalidIds.length > 0) await storage.multiRemove(invalidIds.map(getQueueKey));
+      removedIds = invalidIds;
+    });
+    return removedIds;
+  }
+
   return {
     load,
+    removeInvalid,
     save: (write) =>
       enqueueOperation(() =>
-        storage.multiSet([[QUEUE_KEY_PREFIX + write.id, serializeEnvelope(QUEUE_VERSION, write)]]),
+        storage.multiSet([[getQueueKey(write.id), serializeEnvelope(QUEUE_VERSION, write)]]),
       ),
-    remove: (writeId) => enqueueOperation(() => storage.multiRemove([QUEUE_KEY_PREFIX + writeId])),
+    remove: (writeId) => enqueueOperation(() => storage.multiRemove([getQueueKey(writeId)])),
     flush: () => lastOperation,
   };
 }

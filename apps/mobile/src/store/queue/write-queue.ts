@@ -10,6 +10,7 @@ import type { StateAccess } from '../types';
 import { selectIsSendable, selectNextWrite, selectWriteById } from './queue-selectors';
 import {
   retryCauseChanged,
+  unreadableWritesRemoved,
   writeQueued,
   writeRemoved,
   writeStored,
@@ -29,9 +30,11 @@ const MAX_SERVER_ERROR_COUNT = 5;
 export interface WriteQueue {
   /** Persists the write, then sends it in its turn. */
   submit: (write: NewWrite) => Promise<WriteOutcome>;
-  /** Puts a rejected or unconfirmed write back in line. */
+  /** Makes a write `confirmed`, so that it is sent as captured offline. */
   confirm: (writeId: string) => Promise<void>;
   discard: (writeId: string) => Promise<void>;
+  /** Keeps a write that was only unreadable for a while; the next start loads it. */
+  discardUnreadable: () => Promise<void>;
   /** Sends without waiting for the back-off. Resolves when the queue is empty or stalls again. */
   sendNow: () => Promise<void>;
   stop: () => void;
@@ -75,6 +78,11 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
   async function discard(writeId: string): Promise<void> {
     dispatch(writeRemoved(writeId));
     await queueStorage.remove(writeId);
+  }
+
+  async function discardUnreadable(): Promise<void> {
+    const removedIds = await queueStorage.removeInvalid(getState().queue.unreadableIds);
+    dispatch(unreadableWritesRemoved(removedIds));
   }
 
   function completeWrite({ id: writeId, voucherUse }: QueuedWrite, visit: Visit): void {
@@ -168,5 +176,12 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
     return waitForOutcome(write.id);
   }
 
-  return { submit, confirm, discard, sendNow: sendTask.runNow, stop: sendTask.stop };
+  return {
+    submit,
+    confirm,
+    discard,
+    discardUnreadable,
+    sendNow: sendTask.runNow,
+    stop: sendTask.stop,
+  };
 }

@@ -9,6 +9,7 @@ import {
   selectPendingWrites,
   selectRejectedWrites,
   selectUnconfirmedWrites,
+  selectUnreadableWriteCount,
 } from '../queue/queue-selectors';
 import type { RootState } from '../types';
 
@@ -26,7 +27,7 @@ export function selectHasSynced(state: RootState): boolean {
 
 function selectAttentionCount(state: RootState): number {
   const writeCount = selectRejectedWrites(state).length + selectUnconfirmedWrites(state).length;
-  return writeCount + state.queue.unreadableCount;
+  return writeCount + selectUnreadableWriteCount(state);
 }
 
 export const selectSyncStatus = createSelector(
@@ -58,8 +59,6 @@ export function selectQueueDelay(state: RootState): 'unauthorized' | 'serverFail
   if (!retryCause) return null;
   return isAuthorizationError(retryCause) ? 'unauthorized' : 'serverFailure';
 }
-
-export const selectUnreadableWriteCount = (state: RootState) => state.queue.unreadableCount;
 
 const selectReviewCountSelector = createSelector(
   [(state: RootState) => state.lounges.selectedLoungeId],

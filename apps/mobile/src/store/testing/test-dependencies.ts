@@ -4,7 +4,7 @@ import { flightsDownloaded } from '../flights/flights-slice';
 import { loungeSelected } from '../lounges/lounges-slice';
 import { serializeEnvelope } from '../persistence/envelope';
 import { getStateEntries, STATE_VERSION } from '../persistence/state-entries';
-import { policyPagesReceived } from '../policy/policy-slice';
+import { addSyncPage, type PolicyDownload, policyPagesReceived } from '../policy/policy-slice';
 import { rootReducer } from '../root-reducer';
 import type { RootState } from '../root-reducer';
 import { sessionStarted } from '../session/session-slice';
@@ -33,8 +33,10 @@ function buildState(data: FakeServerData, options: TestDependencyOptions): RootS
   state = rootReducer(state, loungeSelected(lounges[0]));
   if (!hasSynced) return state;
 
+  const download: PolicyDownload = { pages: [], vouchersByHash: {} };
+  addSyncPage(download, buildSyncPage({ partners, contracts, vouchers }));
   return [
-    policyPagesReceived({ pages: [buildSyncPage({ partners, contracts, vouchers })], now }),
+    policyPagesReceived({ ...download, now }),
     flightsDownloaded({ flights, removedKeys: [], now }),
     visitsDownloaded({ visits, removedIds: [], now }),
   ].reduce(rootReducer, state);

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import type { Visit } from '@/shared/api';
 
 import type { QueuedWrite } from '../queue/queued-write';
@@ -36,22 +38,22 @@ function applyWrite(visit: Visit, write: QueuedWrite): Visit {
   }
 }
 
-/** Keeps the identity of unchanged visits, so that their rows do not render again. */
-const deskVisitCache = new WeakMap<Visit, DeskVisit>();
+// Both are memoized: a change copies only the visits that it affects, and the others keep their
+// identity, so their rows do not render again.
+const toStoredVisit = weakMapMemoize((visit: Visit): DeskVisit => ({ isPending: false, ...visit }));
 
-function toDeskVisit(visit: Visit): DeskVisit {
-  const deskVisit = deskVisitCache.get(visit) ?? { ...visit, isPending: false };
-  deskVisitCache.set(visit, deskVisit);
-  return deskVisit;
-}
+const toPendingVisit = weakMapMemoize(
+  (write: QueuedWrite, visit: Visit | undefined): DeskVisit => ({
+    ...(visit ? applyWrite(visit, write) : write.visit),
+    isPending: true,
+  }),
+);
 
 /** The server's visits as they will be once `writes` have been stored, by id. */
 export function applyWrites(visits: Visit[], writes: QueuedWrite[]): Map<string, DeskVisit> {
-  const visitsById = new Map(visits.map((visit) => [visit.id, toDeskVisit(visit)]));
+  const visitsById = new Map(visits.map((visit) => [visit.id, toStoredVisit(visit)]));
   for (const write of writes) {
-    const visit = visitsById.get(write.visit.id);
-    const updatedVisit = visit ? applyWrite(visit, write) : write.visit;
-    visitsById.set(updatedVisit.id, { ...updatedVisit, isPending: true });
+    visitsById.set(write.visit.id, toPendingVisit(write, visitsById.get(write.visit.id)));
   }
   return visitsById;
 }

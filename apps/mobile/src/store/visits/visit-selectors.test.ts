@@ -16,7 +16,7 @@ import {
 import { advanceTime, installStoreHarness, setUpTablet } from '../testing/store-harness';
 import { buildDraft } from '../testing/visit-draft';
 import type { TestTablet } from '../testing/test-tablet';
-import { selectOccupancy } from './visit-selectors';
+import { selectOccupancy, selectVisits } from './visit-selectors';
 
 installStoreHarness();
 
@@ -30,6 +30,16 @@ async function setUpWithVisit(overrides: Partial<Visit> = {}) {
   return { visit, ...(await setUpTablet(createFakeServer({ visits: [visit] }))) };
 }
 
+async function setUpRejectedAdmission(draft = buildDraft(), server = createFakeServer()) {
+  const { tablet } = await setUpTablet(server);
+  server.on('POST /visits', errorResponse(422, 'invalidInput'));
+  tablet.setNetwork(false);
+  await tablet.dispatch(recordVisit(draft));
+  tablet.setNetwork(true);
+  await advanceTime();
+  return { tablet };
+}
+
 describe('occupancy', () => {
   it('counts a queued admission with its guests', async () => {
     const { tablet } = await setUpWithVisit();
@@ -38,6 +48,21 @@ describe('occupancy', () => {
     await tablet.dispatch(recordVisit(buildDraft({}, { guestsFree: 1 })));
 
     expect(getOccupancy(tablet)).toBe(3);
+  });
+
+  it('counts an offline admission that the server rejected', async () => {
+    const { tablet } = await setUpRejectedAdmission();
+
+    expect(getOccupancy(tablet)).toBe(1);
+  });
+
+  it('follows the check-out of an admission that the server rejected', async () => {
+    const { tablet } = await setUpRejectedAdmission();
+
+    await tablet.dispatch(checkOutVisit(tablet.select(selectVisits)[0]!.id));
+    await advanceTime();
+
+    expect(getOccupancy(tablet)).toBe(0);
   });
 
   it('does not count a queued refusal', async () => {
@@ -155,6 +180,17 @@ describe('voucher uses', () => {
     const { tablet } = await setUpWithVoucher();
 
     await tablet.dispatch(recordVisit(buildDraft(VOUCHER)));
+
+    expect(getUsesLeft(tablet)).toBe(1);
+  });
+
+  it('are reduced by an offline admission that the server rejected', async () => {
+    const vouchers = [buildVoucher({ code: 'HALOTWICE', usesLeft: 2 })];
+
+    const { tablet } = await setUpRejectedAdmission(
+      buildDraft(VOUCHER),
+      createFakeServer({ vouchers }),
+    );
 
     expect(getUsesLeft(tablet)).toBe(1);
   });

@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { countOccupancy, getAutoCheckOutAt, isOccupying } from '@/domain/occupancy';
 import type { Flight, Visit } from '@/shared/api';
@@ -7,7 +7,7 @@ import { selectFlightsByKey } from '../flights/flight-selectors';
 import { getFlightKey } from '../flights/flights-slice';
 import { listChunkedValues } from '../lib/chunked-record';
 import { selectLounge } from '../lounges/lounge-selectors';
-import { selectConfirmedWrites } from '../queue/queue-selectors';
+import { selectEffectiveWrites } from '../queue/queue-selectors';
 import type { RootState } from '../types';
 import { applyWrites } from './apply-writes';
 import type { DeskVisit } from './apply-writes';
@@ -15,7 +15,7 @@ import type { DeskVisit } from './apply-writes';
 export type OpenVisit = DeskVisit & { checkOutDueAt: Date; flight: Flight | null };
 
 const selectVisitsById = createSelector(
-  [(state: RootState) => state.visits.visitsById, selectConfirmedWrites, selectLounge],
+  [(state: RootState) => state.visits.visitsById, selectEffectiveWrites, selectLounge],
   (serverVisits, writes, lounge) =>
     applyWrites(
       listChunkedValues(serverVisits),
@@ -28,10 +28,12 @@ export function selectVisitById(state: RootState, visitId: string): DeskVisit | 
   return selectVisitsById(state).get(visitId);
 }
 
+const getCheckInMs = weakMapMemoize((visit: Visit) => Date.parse(visit.checkInAt));
+
 /** The lounge's visits with queued writes applied, latest check-in first. */
 export const selectVisits = createSelector([selectVisitsById], (visitsById) =>
   [...visitsById.values()]
-    .map((visit) => ({ visit, checkInMs: Date.parse(visit.checkInAt) }))
+    .map((visit) => ({ visit, checkInMs: getCheckInMs(visit) }))
     .sort((first, second) => second.checkInMs - first.checkInMs)
     .map(({ visit }) => visit),
 );
@@ -42,16 +44,19 @@ function findFlight(flightsByKey: Record<string, Flight>, visit: Visit): Flight 
   return flight && (fromAirport ?? flight.fromAirport) === flight.fromAirport ? flight : null;
 }
 
+const toOpenVisit = weakMapMemoize((visit: DeskVisit, flight: Flight | null): OpenVisit => ({
+  ...visit,
+  flight,
+  checkOutDueAt: new Date(getAutoCheckOutAt(visit, flight)),
+}));
+
 /** Visits that nobody has checked out, including those past their automatic check-out. */
 export const selectUnclosedVisits = createSelector(
   [selectVisits, selectFlightsByKey],
   (visits, flightsByKey): OpenVisit[] =>
     visits
       .filter(({ state, voidedAt }) => state === 'open' && voidedAt === null)
-      .map((visit) => {
-        const flight = findFlight(flightsByKey, visit);
-        return { ...visit, flight, checkOutDueAt: new Date(getAutoCheckOutAt(visit, flight)) };
-      }),
+      .map((visit) => toOpenVisit(visit, findFlight(flightsByKey, visit))),
 );
 
 /** The visits that occupy a seat at `now`. */

@@ -1,4 +1,4 @@
-import { createSlice, original } from '@reduxjs/toolkit';
+import { createSlice, original, prepareAutoBatched } from '@reduxjs/toolkit';
 import type { Draft, PayloadAction } from '@reduxjs/toolkit';
 
 import type { Visit } from '@/shared/api';
@@ -39,8 +39,12 @@ export const visitsSlice = createSlice({
       mergeVisits(state, payload.visits, payload.removedIds);
       state.syncedAt = payload.now;
     },
-    visitChanged: (state, { payload: visit }: PayloadAction<Visit>) => {
-      mergeVisits(state, [visit]);
+    /** Batched, so that a burst of live messages renders at most once in a frame. */
+    visitChanged: {
+      prepare: prepareAutoBatched<Visit>(),
+      reducer: (state, { payload: visit }: PayloadAction<Visit>) => {
+        mergeVisits(state, [visit]);
+      },
     },
   },
   extraReducers: (builder) => {
