@@ -16,7 +16,10 @@ export function usePermission(adapter: PermissionAdapter) {
     return () => subscription.remove();
   }, [adapter]);
 
-  const request = useCallback(() => adapter.requestPermission().then(setStatus), [adapter]);
+  const requestPermission = useCallback(
+    () => adapter.requestPermission().then(setStatus),
+    [adapter],
+  );
 
-  return { status, request };
+  return { status, requestPermission };
 }

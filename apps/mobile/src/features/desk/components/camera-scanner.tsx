@@ -26,12 +26,12 @@ type CameraScannerProps = {
 export function CameraScanner({ isRunning, hint, leading, onScan }: CameraScannerProps) {
   const { t } = useTranslation(['desk', 'common']);
   const { camera, system } = usePlatform();
-  const { status, request } = usePermission(camera);
+  const { status, requestPermission } = usePermission(camera);
   const [facing, setFacing] = useState<'back' | 'front'>('back');
   const [isTorchOn, setIsTorchOn] = useState(false);
   const lastSeenAtByText = useRef(new Map<string, number>());
   const isGranted = status === 'granted';
-  const allowCamera = { label: t('scan.allowCamera'), onPress: request };
+  const allowCamera = { label: t('scan.allowCamera'), onPress: requestPermission };
   const openSettings = { label: t('common:actions.openSettings'), onPress: system.openSettings };
 
   function handleFrame(text: string) {

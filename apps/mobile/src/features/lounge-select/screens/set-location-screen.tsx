@@ -16,11 +16,11 @@ const skeleton = <Skeleton className="h-64 rounded-card" />;
 function PermissionGate({ lounge }: { lounge: Lounge }) {
   const { t } = useTranslation(['loungeSelect', 'common']);
   const { location, system } = usePlatform();
-  const { status, request } = usePermission(location);
+  const { status, requestPermission } = usePermission(location);
 
   useEffect(() => {
-    if (status === 'undetermined') void request();
-  }, [status, request]);
+    if (status === 'undetermined') void requestPermission();
+  }, [status, requestPermission]);
 
   if (status === null) return skeleton;
   if (status === 'granted') return <LocationForm lounge={lounge} />;
@@ -33,7 +33,7 @@ function PermissionGate({ lounge }: { lounge: Lounge }) {
       action={
         status === 'blocked'
           ? { label: t('common:actions.openSettings'), onPress: system.openSettings }
-          : { label: t('location.denied.allow'), onPress: request }
+          : { label: t('location.denied.allow'), onPress: requestPermission }
       }
     />
   );

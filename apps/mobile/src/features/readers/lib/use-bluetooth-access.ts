@@ -14,7 +14,7 @@ const RADIO_OBSTACLES: Record<RadioState, BluetoothObstacle | null> = {
 /** The radio is watched only once the permission is granted, so that nothing prompts unasked. */
 export function useBluetoothAccess() {
   const { bluetooth } = usePlatform();
-  const { status, request } = usePermission(bluetooth);
+  const { status, requestPermission } = usePermission(bluetooth);
   const [radioState, setRadioState] = useState<RadioState | null>(null);
   const isGranted = status === 'granted';
 
@@ -27,7 +27,7 @@ export function useBluetoothAccess() {
   return {
     obstacle: isRefused ? status : radioState && RADIO_OBSTACLES[radioState],
     isReady: isGranted && radioState === 'on',
-    requestPermission: request,
+    requestPermission,
   };
 }
 

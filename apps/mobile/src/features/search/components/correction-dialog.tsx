@@ -4,13 +4,18 @@ import { View } from 'react-native';
 
 import { useContractOptions } from '@/features/review/lib/use-contract-options';
 import type { Visit } from '@/shared/api';
-import { ChipsField, SelectField, StepperField, TextField } from '@/shared/components/form';
+import {
+  ChipsField,
+  MAX_REASON_LENGTH,
+  SelectField,
+  StepperField,
+  TextField,
+} from '@/shared/components/form';
 import { Banner, Divider, FormDialog, Skeleton } from '@/shared/components/ui';
 
 import { GUEST_FEE_TYPES, useCorrectionForm } from '../lib/use-correction-form';
 
 const MAX_NAME_LENGTH = 100;
-const MAX_REASON_LENGTH = 500;
 const MAX_GUEST_COUNT = 99;
 
 type CorrectionControl = ReturnType<typeof useCorrectionForm>['form']['control'];

@@ -1,6 +1,6 @@
 export * from './choice-fields';
 export { FieldRow, FormError } from './form-layout';
-export { ReasonDialog } from './reason-dialog';
+export { MAX_REASON_LENGTH, ReasonDialog } from './reason-dialog';
 export { PasswordField, TextField } from './text-fields';
 export { useServerErrors } from './use-server-errors';
 export { useUnsavedChangesGuard } from './use-unsaved-changes-guard';

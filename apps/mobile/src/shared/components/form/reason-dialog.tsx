@@ -9,7 +9,7 @@ import { FormDialog, Text } from '@/shared/components/ui';
 import { TextField } from './text-fields';
 import { useServerErrors } from './use-server-errors';
 
-const MAX_REASON_LENGTH = 500;
+export const MAX_REASON_LENGTH = 500;
 
 type ReasonDialogProps = PropsWithChildren<{
   title: string;
