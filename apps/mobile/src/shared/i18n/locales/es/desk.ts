@@ -9,7 +9,7 @@ export const desk: typeof english = {
     torchOn: 'Encender la linterna',
     torchOff: 'Apagar la linterna',
     flip: 'Cambiar de cámara',
-    hint: 'Escanea un billete, tarjeta o vale',
+    hint: 'Escanea una tarjeta o un vale',
     readerTitle: 'Listo para el lector',
     cameraOff: 'El acceso a la cámara está desactivado',
     cameraOffHint: 'Usa un lector o introduce el documento a mano.',

@@ -85,7 +85,8 @@ export const review: typeof english = {
     done: 'Visita anulada',
   },
   errors: {
-    visitChanged: 'La visita acaba de cambiar en recepción. Revisa los valores y guarda de nuevo.',
+    visitChanged:
+      'La visita acaba de cambiar en el mostrador. Revisa los valores y guarda de nuevo.',
     visitNotFlagged: 'Otra persona acaba de revisarla. La lista ya está actualizada.',
     visitVoid: 'Otra persona acaba de anular esta visita.',
     contractNotApplicable: 'Ese contrato ya no cubre esta visita. Elige otro.',
