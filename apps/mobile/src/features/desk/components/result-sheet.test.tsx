@@ -1,4 +1,4 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
 import {
@@ -212,4 +212,31 @@ describe('override', () => {
     expect(await screen.findByText(/not the credentials of a supervisor/)).toBeOnTheScreen();
     expect(listVisitBodies()).toEqual([]);
   });
+});
+
+test('records one visit for two presses before the next render', async () => {
+  const { listVisitBodies } = await openResult(BUSINESS_PASS);
+  const admitButton = await screen.findByRole('button', { name: 'Admit customer' });
+
+  await act(async () => {
+    fireEvent.press(admitButton);
+    fireEvent.press(admitButton);
+  });
+
+  expect(listVisitBodies()).toHaveLength(1);
+});
+
+test('offers Admit again when a seat is freed after the server found the lounge full', async () => {
+  const { server } = await openResult(BUSINESS_PASS, { lounges: [buildLounge({ capacity: 1 })] });
+  const visit = buildVisit({ ...EARLIER_VISIT, docNumber: 'W3N8RT' });
+  server.on('POST /visits', errorResponse(409, 'admissionRejected', { reasons: ['loungeFull'] }));
+  await pressControl('Admit customer');
+  await findVerdict('Lounge full');
+  await act(async () => server.pushLiveMessage({ type: 'visit', visit }));
+  await screen.findByLabelText('Occupancy 1 of 1', { includeHiddenElements: true });
+
+  const closedVisit = { ...visit, state: 'closed', revision: 2 } as const;
+  await act(async () => server.pushLiveMessage({ type: 'visit', visit: closedVisit }));
+
+  expect(await findVerdict('Admit')).toBeOnTheScreen();
 });

@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 import { findPartner, isCard, isPaymentCard } from '@/domain/documents';
 import { normalizeCode, normalizeFlightNumber } from '@/domain/normalization';
-import { isMagneticStripe } from '@/domain/scan';
 import type { PartnerFacts } from '@/domain/types';
 
 import type { ManualEntryValues } from './manual-entry-values';
@@ -34,10 +33,8 @@ function checkDocument(values: ManualEntryValues, partners: readonly PartnerFact
     if (!/^\d{4,}$/.test(code)) errors.docNumber = t('manualEntry.errors.lastDigits');
   } else if (code === '') {
     errors.docNumber = t('common:validation.required');
-  } else if (values.docType !== 'voucher' && !/^[A-Z0-9]+$/.test(code)) {
+  } else if (!/^[A-Z0-9]+$/.test(code)) {
     errors.docNumber = t('manualEntry.errors.docNumber');
-  } else if (isMagneticStripe(code)) {
-    errors.docNumber = t('common:validation.invalid');
   }
   if (values.customerName.trim() === '') {
     errors.customerName = t('common:validation.required');

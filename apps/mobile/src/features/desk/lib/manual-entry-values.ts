@@ -1,5 +1,6 @@
 /** Conversions between a document and the Manual Entry form, whose values are all strings. */
 import { normalizeDocument } from '@/domain/documents';
+import { isSameName } from '@/domain/names';
 import { getFlightCarrier } from '@/domain/normalization';
 import {
   type AccessDocument,
@@ -8,39 +9,42 @@ import {
   type PartnerFacts,
 } from '@/domain/types';
 
-type TextFieldName = Exclude<keyof AccessDocument, 'docType' | 'carrier'>;
-export type ManualEntryValues = Record<TextFieldName, string> & Pick<AccessDocument, 'docType'>;
-
-/** Fields that only a boarding pass has. The form shows `cabin`; a scan fills in the others. */
-export const BLANK_PASS_VALUES = {
+export const BLANK_VALUES = {
+  partnerId: '',
+  docNumber: '',
+  customerName: '',
+  flightNo: '',
+  flightDate: '',
+  fromAirport: '',
   cabin: '',
-  seat: '',
-  sequenceNumber: '',
-  frequentFlyerCarrier: '',
-  frequentFlyerNumber: '',
+  tier: '',
 };
 
-/** Returns the values that `draft` sets. They are also the route parameters of the form. */
-export function toFormValues(draft: DocumentDraft): Partial<ManualEntryValues> {
-  return Object.fromEntries(Object.entries(draft).filter(([, value]) => value !== null));
+export type ManualEntryValues = typeof BLANK_VALUES & Pick<AccessDocument, 'docType'>;
+
+/** Returns the fields that `draft` sets, as the route parameters of Manual Entry. */
+export function toRouteParams(draft: DocumentDraft): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(draft).filter(
+      (entry): entry is [string, string] => typeof entry[1] === 'string',
+    ),
+  );
 }
 
-export function getInitialValues(
-  params: Record<string, unknown>,
-  defaults: Pick<ManualEntryValues, 'flightDate' | 'fromAirport'>,
-): ManualEntryValues {
+export function parseRouteParams(params: Record<string, unknown>): DocumentDraft {
   return {
-    ...BLANK_PASS_VALUES,
-    partnerId: '',
-    docNumber: '',
-    customerName: '',
-    flightNo: '',
-    toAirport: '',
-    tier: '',
-    ...defaults,
     ...Object.fromEntries(Object.entries(params).filter(([, value]) => typeof value === 'string')),
-    docType: DOC_TYPES.find((docType) => docType === params.docType) ?? 'boardingPass',
+    docType: DOC_TYPES.find((docType) => docType === params.docType),
   };
+}
+
+/** Returns the form fields that `draft` sets. */
+export function toFormValues(draft: DocumentDraft): Partial<ManualEntryValues> {
+  return Object.fromEntries(
+    Object.entries(toRouteParams(draft)).filter(
+      ([name]) => name === 'docType' || name in BLANK_VALUES,
+    ),
+  );
 }
 
 /** The customer and flight of a pass, without the booking. */
@@ -54,12 +58,11 @@ export function getCardDraft(pass: AccessDocument): DocumentDraft {
 }
 
 export function toDocument(
-  formValues: ManualEntryValues,
+  values: ManualEntryValues,
   partners: readonly PartnerFacts[],
   today: string,
 ): AccessDocument {
-  const isPass = formValues.docType === 'boardingPass';
-  const values = isPass ? formValues : { ...formValues, ...BLANK_PASS_VALUES };
+  const isPass = values.docType === 'boardingPass';
   const flightNo = values.flightNo.trim() || null;
   const document = normalizeDocument(
     {
@@ -71,13 +74,13 @@ export function toDocument(
       carrier: null,
       flightNo,
       fromAirport: flightNo && values.fromAirport.trim().toUpperCase(),
-      toAirport: (flightNo && values.toAirport) || null,
-      cabin: values.cabin.toUpperCase() || null,
-      seat: values.seat || null,
+      toAirport: null,
+      cabin: (isPass && values.cabin.toUpperCase()) || null,
+      seat: null,
       tier: values.tier || null,
-      sequenceNumber: values.sequenceNumber || null,
-      frequentFlyerCarrier: values.frequentFlyerCarrier || null,
-      frequentFlyerNumber: values.frequentFlyerNumber || null,
+      sequenceNumber: null,
+      frequentFlyerCarrier: null,
+      frequentFlyerNumber: null,
     },
     partners,
     today,
@@ -87,4 +90,31 @@ export function toDocument(
   return isCarrierFromFlight && document.flightNo
     ? { ...document, carrier: getFlightCarrier(document.flightNo) }
     : document;
+}
+
+/**
+ * Adds the fields of `pass` that the form does not show, if `document` still describes that pass.
+ * Another passenger's `sequenceNumber` would make the customer a duplicate.
+ */
+export function addPassDetails(document: AccessDocument, pass: DocumentDraft): AccessDocument {
+  // Filling in a field that the pass left blank is not a change.
+  const isUnchanged = (name: keyof AccessDocument) => !pass[name] || pass[name] === document[name];
+  const isSameFlight = isUnchanged('flightNo') && isUnchanged('fromAirport');
+  if (!isSameFlight) return document;
+
+  const isSamePass =
+    document.docType === 'boardingPass' &&
+    isUnchanged('docNumber') &&
+    isUnchanged('flightDate') &&
+    isSameName(document.customerName, pass.customerName ?? '');
+  const {
+    toAirport = null,
+    seat = null,
+    sequenceNumber = null,
+    frequentFlyerCarrier = null,
+    frequentFlyerNumber = null,
+  } = pass;
+  return isSamePass
+    ? { ...document, toAirport, seat, sequenceNumber, frequentFlyerCarrier, frequentFlyerNumber }
+    : { ...document, toAirport };
 }

@@ -14,7 +14,7 @@ export type Rejection = z.infer<typeof conflictSchema>;
 export const NO_REJECTION: Rejection = { reasons: [] };
 
 /** Changing the guests or the tier can remove these reasons, so the server is asked again. */
-const ADJUSTABLE_REASONS: readonly Reason[] = [
+export const ADJUSTABLE_REASONS: readonly Reason[] = [
   'cabinOrTierNotEligible',
   'guestAllowanceExceeded',
   'loungeFull',
@@ -24,8 +24,8 @@ export function parseRejection(error: ApiError): Rejection | null {
   return conflictSchema.safeParse(error.body).data ?? null;
 }
 
-export function removeAdjustableReasons(rejection: Rejection): Rejection {
-  const reasons = rejection.reasons.filter((reason) => !ADJUSTABLE_REASONS.includes(reason));
+export function removeReasons(rejection: Rejection, removedReasons: readonly Reason[]): Rejection {
+  const reasons = rejection.reasons.filter((reason) => !removedReasons.includes(reason));
   return { ...rejection, reasons };
 }
 

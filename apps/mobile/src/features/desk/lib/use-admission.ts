@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatCustomerName } from '@/domain/names';
@@ -17,7 +17,13 @@ import {
   type WriteOutcome,
 } from '@/store';
 
-import { mergeReasons, NO_REJECTION, parseRejection, removeAdjustableReasons } from './rejection';
+import {
+  ADJUSTABLE_REASONS,
+  mergeReasons,
+  NO_REJECTION,
+  parseRejection,
+  removeReasons,
+} from './rejection';
 import { type Assessment, useAssessment } from './use-assessment';
 
 const NO_GUESTS: Party = { guestsFree: 0, guestsPaid: 0 };
@@ -55,11 +61,17 @@ export function useAdmission(
   const [failure, setFailure] = useState<string | null>(null);
   // The assessment is frozen during a write, or the new visit would make itself a duplicate.
   const [pending, setPending] = useState<{ action: Action; assessment: Assessment } | null>(null);
+  // `pending` disables the buttons only from the next render.
+  const isWritingRef = useRef(false);
 
   const liveAssessment = useAssessment({ ...presentedDocument, tier }, party);
   const assessment = pending?.assessment ?? liveAssessment;
   const { document, evaluation } = assessment;
   const customerName = formatCustomerName(document.customerName);
+  // Once the cache has the visits that filled the lounge, the verdict can follow their check-out.
+  if (rejection.reasons.includes('loungeFull') && evaluation.reasons.includes('loungeFull')) {
+    setRejection(removeReasons(rejection, ['loungeFull']));
+  }
   const allReasons = mergeReasons(evaluation.reasons, rejection);
   // An exceeded allowance is a field error, not a reason to refuse the customer.
   const reasons = allReasons.filter((reason) => reason !== 'guestAllowanceExceeded');
@@ -70,6 +82,8 @@ export function useAdmission(
   }
 
   async function runWrite(action: Action, write: () => Promise<WriteOutcome>, notice?: string) {
+    if (isWritingRef.current) return;
+    isWritingRef.current = true;
     setPending({ action, assessment });
     setFailure(null);
     const result = await write();
@@ -78,6 +92,7 @@ export function useAdmission(
       onDecided();
       return;
     }
+    isWritingRef.current = false;
     setPending(null);
     if (result.status === 'rejected') {
       setRejection(parseRejection(result.error) ?? rejection);
@@ -118,7 +133,7 @@ export function useAdmission(
 
   function adjust(applyChange: () => void) {
     applyChange();
-    setRejection(removeAdjustableReasons);
+    setRejection(removeReasons(rejection, ADJUSTABLE_REASONS));
     setFailure(null);
   }
 

@@ -1,5 +1,6 @@
-import { findIssuer, findPartner } from '@/domain/documents';
+import { findIssuer, findPartner, normalizeDocument } from '@/domain/documents';
 import { evaluateAdmission } from '@/domain/evaluation';
+import { getLocalDate } from '@/domain/local-time';
 import { hashVoucherCode } from '@/domain/normalization';
 import type { AccessDocument, Party } from '@/domain/types';
 import {
@@ -17,8 +18,8 @@ import {
 /** The evaluation of a document, with the records that explain it to the agent. */
 export type Assessment = ReturnType<typeof useAssessment>;
 
-/** Evaluates `document` against the cache, and again whenever the cache or the time changes. */
-export function useAssessment(document: AccessDocument, party: Party) {
+/** Evaluates a document against the cache, and again whenever the cache or the time changes. */
+export function useAssessment(presentedDocument: AccessDocument, party: Party) {
   const now = useNow();
   const lounge = useLounge();
   const partners = useAppSelector(selectPartners);
@@ -26,6 +27,9 @@ export function useAssessment(document: AccessDocument, party: Party) {
   const priorVisits = useAppSelector(selectVisits);
   const occupancy = useAppSelector((state) => selectOccupancy(state, now));
   const flights = useAppSelector((state) => selectCurrentFlights(state, now));
+  // A document without a flight is dated today, which changes if it is on screen at midnight.
+  const today = getLocalDate(now.getTime(), lounge.timezone);
+  const document = normalizeDocument(presentedDocument, partners, today);
   const codeHash = document.docType === 'voucher' ? hashVoucherCode(document.docNumber) : null;
   const voucher = useAppSelector(
     (state) => (codeHash ? selectVoucherByHash(state, codeHash) : null) ?? null,

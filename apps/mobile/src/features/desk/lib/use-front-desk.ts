@@ -7,7 +7,7 @@ import type { Visit } from '@/shared/api';
 import { usePlatform } from '@/shared/platform';
 import { selectHasSynced, useAppSelector, useFlightRefresh } from '@/store';
 
-import { getCardDraft, toFormValues } from './manual-entry-values';
+import { getCardDraft, toRouteParams } from './manual-entry-values';
 import { EMPTY_SCAN_QUEUE, listUndecided, reduceScanQueue } from './scan-queue';
 import { useFeedback } from './use-feedback';
 
@@ -37,7 +37,7 @@ export function useFrontDesk() {
 
   function openManualEntry(draft: DocumentDraft = {}) {
     dispatch({ type: 'closed' });
-    router.push({ pathname: '/manual-entry', params: toFormValues(draft) });
+    router.push({ pathname: '/manual-entry', params: toRouteParams(draft) });
   }
 
   /** Takes over a card or voucher that was scanned while the pass was on screen. */
@@ -64,7 +64,8 @@ export function useFrontDesk() {
   return {
     isFocused,
     hasSynced,
-    current: isFocused ? current : null,
+    // A database restore discards the policy, and a verdict from part of it would be wrong.
+    current: isFocused && hasSynced ? current : null,
     waitingCount: waiting.length,
     handleScan,
     openManualEntry,

@@ -15,11 +15,12 @@ import { selectPartners, useAppSelector, useLounge, useNow } from '@/store';
 
 import { createManualEntrySchema } from './manual-entry-schema';
 import {
-  BLANK_PASS_VALUES,
+  addPassDetails,
+  BLANK_VALUES,
   getCardDraft,
-  getInitialValues,
   getTravellerDraft,
   type ManualEntryValues,
+  parseRouteParams,
   toDocument,
   toFormValues,
 } from './manual-entry-values';
@@ -27,7 +28,7 @@ import { useFeedback } from './use-feedback';
 
 export function useManualEntry() {
   const { t } = useTranslation(['desk', 'common']);
-  const params = useLocalSearchParams();
+  const initialDraft = parseRouteParams(useLocalSearchParams());
   const lounge = useLounge();
   const partners = useAppSelector(selectPartners);
   const today = getLocalDate(useNow().getTime(), lounge.timezone);
@@ -36,11 +37,18 @@ export function useManualEntry() {
   const giveFeedback = useFeedback();
   const showSnackbar = useSnackbar();
   const [document, setDocument] = useState<AccessDocument | null>(null);
+  const [scannedPass, setScannedPass] = useState(initialDraft);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
   const form = useForm<ManualEntryValues>({
     resolver: zodResolver(createManualEntrySchema(t, partners)),
-    defaultValues: getInitialValues(params, { flightDate: today, fromAirport: lounge.airportIata }),
+    defaultValues: {
+      ...BLANK_VALUES,
+      docType: 'boardingPass',
+      flightDate: today,
+      fromAirport: lounge.airportIata,
+      ...toFormValues(initialDraft),
+    },
   });
   const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
 
@@ -52,7 +60,8 @@ export function useManualEntry() {
   function fillInFromScan(scanned: DocumentDraft) {
     const isPass = scanned.docType === 'boardingPass';
     if (isPass && form.getValues('docType') !== 'boardingPass') fillIn(getTravellerDraft(scanned));
-    else fillIn({ ...BLANK_PASS_VALUES, partnerId: '', tier: '', ...toFormValues(scanned) });
+    else fillIn({ partnerId: '', cabin: '', tier: '', ...toFormValues(scanned) });
+    if (isPass) setScannedPass(scanned);
     setIsCameraOpen(false);
     giveFeedback('success');
   }
@@ -81,10 +90,11 @@ export function useManualEntry() {
     handleNameSubmit: () => {
       const scan = classifyScan(form.getValues('customerName'));
       if (scan.kind === 'document') fillInFromScan(scan.document);
+      if (scan.kind === 'paymentCard') form.setValue('customerName', '');
     },
     submit: form.handleSubmit((values) => {
       Keyboard.dismiss();
-      setDocument(toDocument(values, partners, today));
+      setDocument(addPassDetails(toDocument(values, partners, today), scannedPass));
     }),
     closeResult: () => setDocument(null),
     enterCardOrVoucher: (pass: AccessDocument) => {

@@ -9,6 +9,7 @@ import {
   createDeskServer,
   ECONOMY_PASS,
   findVerdict,
+  interruptPolicyReset,
   pressControl,
   scanWithCamera,
   scanWithWedge,
@@ -72,6 +73,25 @@ test('gives no verdict before the first sync', async () => {
   await scanWithWedge(BUSINESS_PASS);
 
   expect(screen.queryByText('Isabel Ferreira')).toBeNull();
+});
+
+test('shows no occupancy before the first sync', async () => {
+  const server = createDeskServer();
+  server.setOffline(true);
+
+  await renderDesk({ server, hasSynced: false });
+
+  expect(await screen.findByText('Shown after the first sync')).toBeOnTheScreen();
+  expect(screen.queryByText(/seats free/)).toBeNull();
+});
+
+test('shows no verdict while the policy is downloaded again', async () => {
+  const { server } = await renderDesk();
+  await scanWithWedge(BUSINESS_PASS);
+
+  await interruptPolicyReset(server);
+
+  expect(screen.queryByRole('heading', { name: 'Refuse' })).toBeNull();
 });
 
 test('stops the camera in reader mode', async () => {
@@ -152,6 +172,14 @@ describe('keyboard wedge', () => {
     expect(screen.queryByText('Jonas Weber')).toBeNull();
     await pressControl('Admit customer');
     expect(await screen.findByText('Jonas Weber')).toBeOnTheScreen();
+  });
+
+  test('holds the second of two passes that arrive as one read', async () => {
+    await renderDesk();
+
+    await scanWithWedge(BUSINESS_PASS + ECONOMY_PASS);
+
+    expect(screen.getByText(/Another scan is waiting/)).toBeOnTheScreen();
   });
 
   test.each([

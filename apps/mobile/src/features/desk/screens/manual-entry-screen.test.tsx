@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildContract, buildPartner, buildVoucher, PARTNER_ID } from '@/store/testing';
 import { renderScreen } from '@/testing/render-screen';
@@ -7,6 +7,7 @@ import {
   BUSINESS_PASS,
   createDeskServer,
   findVerdict,
+  interruptPolicyReset,
   pressControl,
   scanWithCamera,
   scanWithWedge,
@@ -104,4 +105,79 @@ test('keeps only the last four digits of a typed payment card', async () => {
   typeText('Last four digits', '4000 0012 3456 7899');
 
   expect(screen.getByLabelText('Last four digits')).toHaveDisplayValue('7899');
+});
+
+test('dates a voucher without a flight by the day of the decision', async () => {
+  const { server } = await renderManualEntry(VOUCHER_QUERY, VOUCHER_POLICY);
+  typeText('Customer name', 'Mei Tanaka');
+  await pressControl('Check access');
+
+  server.data.clockOffsetMs += 24 * 3_600_000;
+  await act(async () => server.pushLiveMessage({ type: 'policyChanged' }));
+  await pressControl('Admit customer');
+
+  expect(server.getRequests('POST /visits')).toMatchObject([
+    { body: { document: { flightDate: '2027-05-13' } } },
+  ]);
+});
+
+test('shows no verdict while the policy is downloaded again', async () => {
+  const { server } = await renderManualEntry();
+  await typePass();
+
+  await interruptPolicyReset(server);
+
+  expect(screen.queryByRole('heading', { name: 'Refuse' })).toBeNull();
+});
+
+describe('a scanned pass', () => {
+  async function admitEditedPass(label: string, text: string, pass = BUSINESS_PASS) {
+    const { server } = await renderManualEntry();
+    await scanWithWedge(pass);
+    typeText(label, text);
+    await pressControl('Check access');
+    await pressControl('Admit customer');
+    return server.getRequests('POST /visits')[0]?.body.document;
+  }
+
+  test.each([
+    ['Customer name', 'Tiago Ferreira'],
+    ['Booking reference', 'W3N8RT'],
+    ['Flight number', 'A7 990'],
+  ])('loses its seat and sequence number when "%s" is changed', async (label, text) => {
+    expect(await admitEditedPass(label, text)).toMatchObject({ seat: null, sequenceNumber: null });
+  });
+
+  test('loses its destination when the flight is changed', async () => {
+    expect(await admitEditedPass('Flight number', 'A7 990')).toMatchObject({ toAirport: null });
+  });
+
+  test('keeps its details when a blank booking reference is filled in', async () => {
+    const pass = BUSINESS_PASS.replace('K7Q2ZP', '      ');
+
+    const document = await admitEditedPass('Booking reference', 'K7Q2ZP', pass);
+
+    expect(document).toMatchObject({ seat: '4A', sequenceNumber: '25', toAirport: 'JFK' });
+  });
+});
+
+describe('a swiped payment card', () => {
+  test('is not accepted as a voucher code, even without the start of its track', async () => {
+    await renderManualEntry(VOUCHER_QUERY, VOUCHER_POLICY);
+    typeText('Customer name', 'Omar Haddad');
+
+    typeText('Voucher code', 'HADDAD/OMAR^2912101?;4000001234567899=2912101?');
+    await pressControl('Check access');
+
+    expect(screen.queryByRole('heading', { name: 'Refuse' })).toBeNull();
+  });
+
+  test('is removed from the name field', async () => {
+    await renderManualEntry();
+
+    typeText('Customer name', '%B4000001234567899^HADDAD/OMAR^2912101000000?');
+    fireEvent(screen.getByLabelText('Customer name'), 'submitEditing');
+
+    expect(screen.getByLabelText('Customer name')).toHaveDisplayValue('');
+  });
 });

@@ -56,7 +56,7 @@ export function ManualEntryScreen() {
           <CameraScanner isRunning hint={t('manualEntry.scanHint')} onScan={entry.handleScan} />
         </Viewfinder>
       </Dialog>
-      {entry.document && (
+      {entry.document && hasSynced && (
         <ResultSheet
           document={entry.document}
           source="manual"

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { createFakeServer } from '@/store/testing';
+import { buildSyncPage, createFakeServer, errorResponse, type FakeServer } from '@/store/testing';
 import type { FakeDevice } from '@/testing/fake-device';
 
 /** The passes below are for this day, day 132 of the year. */
@@ -38,4 +38,15 @@ export function typeText(label: string, text: string): void {
 
 export function findVerdict(name: string) {
   return screen.findByRole('heading', { name });
+}
+
+/** Makes the tablet discard its policy, as after a database restore, and get only its first page. */
+export async function interruptPolicyReset(server: FakeServer): Promise<void> {
+  server.on('GET /sync', ({ query }) =>
+    query.since === 'page-1'
+      ? errorResponse(503, 'databaseUnavailable')
+      : buildSyncPage({ isReset: true, cursor: 'page-1', hasMore: true }),
+  );
+  await act(async () => server.pushLiveMessage({ type: 'policyChanged' }));
+  await screen.findByText(/has not synced yet|^Downloading/, { includeHiddenElements: true });
 }

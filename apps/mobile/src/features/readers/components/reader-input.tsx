@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { splitScans } from '@/domain/scan';
+
 import { useBluetoothReader } from '../lib/reader-context';
 import { WedgeInput } from './wedge-input';
 
@@ -13,12 +15,16 @@ type ReaderInputProps = {
 /** Delivers the reads of every hardware reader while `isEnabled`. It draws nothing. */
 export function ReaderInput({ isEnabled, onScan }: ReaderInputProps) {
   const { subscribeToReads } = useBluetoothReader();
-  const deliverBluetoothRead = useEffectEvent((text: string) => onScan(text, 'bleReader'));
+
+  function deliverRead(text: string, source: ReaderSource) {
+    splitScans(text).forEach((scanText) => onScan(scanText, source));
+  }
+  const deliverBluetoothRead = useEffectEvent((text: string) => deliverRead(text, 'bleReader'));
 
   useEffect(
     () => (isEnabled ? subscribeToReads((text) => deliverBluetoothRead(text)) : undefined),
     [isEnabled, subscribeToReads],
   );
 
-  return isEnabled ? <WedgeInput onRead={(text) => onScan(text, 'wedge')} /> : null;
+  return isEnabled ? <WedgeInput onRead={(text) => deliverRead(text, 'wedge')} /> : null;
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatCustomerName } from '@/domain/names';
@@ -44,12 +44,16 @@ export function useAddGuest(visit: OpenVisit, onAdded: () => void) {
   const [isFullOnServer, setIsFullOnServer] = useState(false);
   // Frozen during a write, or the live update of that write would count its guests twice.
   const [frozenLimits, setFrozenLimits] = useState<typeof liveLimits | null>(null);
+  // `frozenLimits` disables the button only from the next render.
+  const isWritingRef = useRef(false);
 
   const limits = frozenLimits ?? liveLimits;
   const guestCount = party.guestsFree + party.guestsPaid;
   const name = formatCustomerName(visit.customerName);
 
   async function submit(override?: Override): Promise<void> {
+    if (isWritingRef.current) return;
+    isWritingRef.current = true;
     setFrozenLimits(liveLimits);
     const outcome = await dispatch(
       addGuests({
@@ -70,6 +74,7 @@ export function useAddGuest(visit: OpenVisit, onAdded: () => void) {
     setIsFullOnServer(isFull);
     setFailure(isFull ? null : failureMessage);
     setFrozenLimits(null);
+    isWritingRef.current = false;
   }
 
   function changeParty(changes: Partial<Party>): void {
