@@ -13,6 +13,8 @@ export type RenderOptions = {
   isSignedIn?: boolean;
   hasLounge?: boolean;
   hasSynced?: boolean;
+  /** Values that are in the device's storage before the app starts, by key. */
+  storedValues?: Record<string, string>;
   url?: string;
 };
 
@@ -24,6 +26,7 @@ export async function renderRoutes(routes: MockContextConfig, options: RenderOpt
   const { server = createFakeServer(), device = createFakeDevice(), url = '/' } = options;
   const { isSignedIn = true, hasLounge = isSignedIn, hasSynced } = options;
   const dependencies = await createTestDependencies(server, { isSignedIn, hasLounge, hasSynced });
+  await dependencies.storage.multiSet(Object.entries(options.storedValues ?? {}));
   const storeDependencies = { ...dependencies, connectivity: device.adapters.connectivity };
   const onRouteRender = jest.fn<void, [{ pathname: string; params: object }]>();
 

@@ -1,35 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Section } from '@/shared/components/ui';
+import { Section } from '@/shared/components/ui';
 import {
   selectRejectedWrites,
   selectSyncStatus,
   selectUnconfirmedWrites,
-  selectUnreadableWriteCount,
   useAppSelector,
 } from '@/store';
 
 import { RejectedWriteRow } from './rejected-write-row';
 import { UnconfirmedWriteRow } from './unconfirmed-write-row';
+import { UnreadableWritesBanner } from './unreadable-writes-banner';
 
 export function AttentionSection() {
   const { t } = useTranslation('sync');
   const { attentionCount } = useAppSelector(selectSyncStatus);
-  const unreadableCount = useAppSelector(selectUnreadableWriteCount);
   const unconfirmedWrites = useAppSelector(selectUnconfirmedWrites);
   const rejectedWrites = useAppSelector(selectRejectedWrites);
 
   if (attentionCount === 0) return null;
   return (
     <Section title={t('sections.attention')}>
-      {unreadableCount > 0 && (
-        <Banner
-          tone="danger"
-          title={t('unreadable.title', { count: unreadableCount })}
-          message={t('unreadable.message')}
-          className="my-2"
-        />
-      )}
+      <UnreadableWritesBanner />
       {unconfirmedWrites.map((write) => (
         <UnconfirmedWriteRow key={write.id} write={write} />
       ))}

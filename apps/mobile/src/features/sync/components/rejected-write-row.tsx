@@ -9,6 +9,7 @@ import { confirmWrite, discardWrite, useAppDispatch, useHasRole } from '@/store'
 import type { QueuedWrite } from '@/store';
 
 import { getRejectionCause, getWriteAction } from '../lib/describe-write';
+import { useWriteLounge } from '../lib/use-write-lounge';
 import { WriteRow } from './write-row';
 
 export function RejectedWriteRow({ write }: { write: QueuedWrite }) {
@@ -16,8 +17,9 @@ export function RejectedWriteRow({ write }: { write: QueuedWrite }) {
   const { isTablet } = useLayout();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const isAssigned = useWriteLounge(write) !== undefined;
   // Discarding may lose a billable visit.
-  const canDiscard = useHasRole('supervisor');
+  const canDiscard = useHasRole('supervisor') && isAssigned;
 
   async function requestDiscard(): Promise<void> {
     const isConfirmed = await confirm({

@@ -6,16 +6,11 @@ import { formatFlightNumber } from '@/domain/normalization';
 import { ListRow, PartnerMark } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
 import { joinDetails } from '@/shared/lib/join-details';
-import {
-  selectAssignedLounges,
-  selectLounge,
-  selectPartnersById,
-  useAppSelector,
-  useNow,
-} from '@/store';
+import { selectLounge, selectPartnersById, useAppSelector, useNow } from '@/store';
 import type { QueuedWrite } from '@/store';
 
 import { getWriteAction } from '../lib/describe-write';
+import { useWriteLounge } from '../lib/use-write-lounge';
 
 type WriteRowProps = { write: QueuedWrite } & Pick<
   ComponentProps<typeof ListRow>,
@@ -27,7 +22,7 @@ export function WriteRow({ write, ...rowProps }: WriteRowProps) {
   const { customerName, flightNo, loungeId, partnerId } = write.visit;
   const partnersById = useAppSelector(selectPartnersById);
   const isSelectedLounge = useAppSelector((state) => selectLounge(state)?.id === loungeId);
-  const lounge = useAppSelector(selectAssignedLounges).find(({ id }) => id === loungeId);
+  const lounge = useWriteLounge(write);
   const { formatDate, formatDateTime, formatTime } = useFormatters(lounge?.timezone);
   const { occurredAt } = write.body;
   const isToday = formatDate(occurredAt) === formatDate(useNow());
@@ -35,12 +30,12 @@ export function WriteRow({ write, ...rowProps }: WriteRowProps) {
   return (
     <ListRow
       leading={<PartnerMark partner={partnersById[partnerId ?? ''] ?? null} />}
-      title={formatCustomerName(customerName)}
+      title={lounge ? formatCustomerName(customerName) : t('otherLounge')}
       subtitle={joinDetails(
         t(`writes.${getWriteAction(write)}`),
-        flightNo && formatFlightNumber(flightNo),
+        lounge && flightNo && formatFlightNumber(flightNo),
         isToday ? formatTime(occurredAt) : formatDateTime(occurredAt),
-        isSelectedLounge ? null : (lounge?.name ?? t('otherLounge')),
+        isSelectedLounge ? null : lounge?.name,
       )}
       {...rowProps}
     />

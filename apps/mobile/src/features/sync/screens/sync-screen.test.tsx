@@ -4,8 +4,10 @@ import { screen as routerScreen } from 'expo-router/testing-library';
 import type { Role } from '@/shared/api';
 import { Button } from '@/shared/components/ui';
 import { recordVisit, useAppDispatch } from '@/store';
+import { QUEUE_KEY_PREFIX } from '@/store/queue/queue-storage';
 import { createFakeServer, errorResponse } from '@/store/testing';
 import { buildDraft } from '@/store/testing/visit-draft';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
 import { SyncIndicator } from '../components/sync-indicator';
@@ -45,6 +47,17 @@ it('lists a write made offline, and counts it in the indicator', async () => {
   expect(screen.getByRole('button', { name: 'Sync: Offline · 1 pending' })).toBeOnTheScreen();
 });
 
+it('withholds the customer of a write for a lounge that the user is not assigned to', async () => {
+  const { device, server } = await admitOffline();
+  server.on('POST /visits', errorResponse(403, 'loungeNotAssigned'));
+  server.data.user = { ...server.data.user, loungeIds: [] };
+
+  act(() => device.setOnline(true));
+
+  await screen.findByText(/Other lounge/);
+  expect(screen.queryByText('Isabel Ferreira')).toBeNull();
+});
+
 it('is up to date once the connection is back', async () => {
   const { device } = await admitOffline();
 
@@ -69,6 +82,18 @@ it('reports a write that the device could not save', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Admit' }));
 
   expect(await screen.findByText('This device can’t save')).toBeOnTheScreen();
+});
+
+it('lets a supervisor discard an unreadable write', async () => {
+  const server = createFakeServer({ role: 'supervisor' });
+  const storedValues = { [`${QUEUE_KEY_PREFIX}damaged`]: '{"version":1,"da' };
+  await renderScreen(<SyncScreen />, { server, storedValues });
+  await pressControl('Discard');
+  await screen.findByText('Discard the unreadable change?');
+
+  await pressControl('Discard');
+
+  expect(await screen.findByText('Nothing waiting')).toBeOnTheScreen();
 });
 
 describe('a rejected write', () => {

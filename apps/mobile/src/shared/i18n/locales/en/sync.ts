@@ -92,7 +92,11 @@ export const sync = {
     title_one: '{{count}} saved change can’t be read',
     title_other: '{{count}} saved changes can’t be read',
     message:
-      'The data is still on this device. Keep the app installed and contact your administrator.',
+      'Close and reopen the app. If this message stays, a supervisor can discard the damaged data.',
+    discardTitle_one: 'Discard the unreadable change?',
+    discardTitle_other: 'Discard {{count}} unreadable changes?',
+    discardMessage:
+      'Damaged data will be deleted from this device and never recorded or billed. Check In Lounge for anyone who is missing, and scan them again.',
   },
   question: {
     open: 'Decide',

@@ -94,7 +94,11 @@ export const sync: typeof english = {
     title_one: 'No se puede leer {{count}} cambio guardado',
     title_other: 'No se pueden leer {{count}} cambios guardados',
     message:
-      'Los datos siguen en este dispositivo. No desinstales la aplicación y avisa a tu administrador.',
+      'Cierra la aplicación y vuelve a abrirla. Si el aviso sigue, un supervisor puede descartar los datos dañados.',
+    discardTitle_one: '¿Descartar el cambio ilegible?',
+    discardTitle_other: '¿Descartar {{count}} cambios ilegibles?',
+    discardMessage:
+      'Los datos dañados se borrarán de este dispositivo y no se registrarán ni se facturarán. Comprueba si falta alguien en la lista de la sala y vuelve a escanear su documento.',
   },
   question: {
     open: 'Decidir',
