@@ -36,7 +36,7 @@ function useVisitSummary(visit: OpenVisit) {
   return {
     partner,
     name,
-    title: guestCount > 0 ? `${name} +${guestCount}` : name,
+    guestSuffix: guestCount > 0 ? `+${guestCount}` : undefined,
     reference: visit.flightNo ? formatFlightNumber(visit.flightNo) : documentLabel,
   };
 }
@@ -44,13 +44,14 @@ function useVisitSummary(visit: OpenVisit) {
 function PhoneRow({ visit, onPress }: VisitRowProps) {
   const { t } = useTranslation('visits');
   const { formatTime } = useFormatters();
-  const { partner, reference, title } = useVisitSummary(visit);
+  const { guestSuffix, name, partner, reference } = useVisitSummary(visit);
   const flightBadge = visit.flight && <FlightStatusBadge flight={visit.flight} />;
 
   return (
     <ListRow
       leading={<PartnerMark partner={partner} />}
-      title={title}
+      title={name}
+      titleSuffix={guestSuffix}
       subtitle={joinDetails(reference, t('until', { time: formatTime(visit.checkOutDueAt) }))}
       trailing={visit.isPending ? <PendingBadge /> : flightBadge}
       onPress={onPress}
@@ -63,14 +64,15 @@ function TabletRow({ visit, onAddGuest, onCheckOut, onPress }: VisitRowProps) {
   const { t } = useTranslation('visits');
   const { formatTime } = useFormatters();
   const { isWide } = useLayout();
-  const { name, partner, reference, title } = useVisitSummary(visit);
+  const { guestSuffix, name, partner, reference } = useVisitSummary(visit);
   const gate = visit.flight?.gate;
 
   return (
     <View className="flex-row items-center gap-3 border-b border-divider">
       <ListRow
         leading={<PartnerMark partner={partner} />}
-        title={title}
+        title={name}
+        titleSuffix={guestSuffix}
         subtitle={joinDetails(
           isWide ? partner?.name : null,
           reference,

@@ -10,6 +10,8 @@ import { Text } from './text';
 
 type ListRowProps = {
   title: string;
+  /** Stays visible when a long title is truncated. */
+  titleSuffix?: string;
   subtitle?: string;
   /** Shown after the subtitle. */
   badge?: ReactNode;
@@ -27,6 +29,7 @@ type ListRowProps = {
 
 export function ListRow({
   title,
+  titleSuffix,
   subtitle,
   badge,
   leading,
@@ -51,9 +54,12 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1 gap-0.5">
-        <Text variant="label" numberOfLines={1}>
-          {title}
-        </Text>
+        <View className="flex-row gap-1">
+          <Text variant="label" numberOfLines={1} className="shrink">
+            {title}
+          </Text>
+          {titleSuffix ? <Text variant="label">{titleSuffix}</Text> : null}
+        </View>
         {subtitle ? (
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text className="shrink" variant="caption" color="muted" numberOfLines={2}>
