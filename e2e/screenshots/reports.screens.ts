@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { describeScreen, type TestServer } from '../support';
+import { createVisit, describeScreen, type TestServer } from '../support';
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first();
 const getHeading = (page: Page, name: string) => page.getByRole('heading', { name });
@@ -53,7 +53,7 @@ describeScreen('visit', {
     flagged: { url: findVisitUrl('flagged') },
     locked: { url: findVisitUrl("billing_month = '2027-03'") },
     correction: {
-      act: ({ page }) => getButton(page, 'Correct').click(),
+      act: ({ page }) => getButton(page, 'Correct visit').click(),
       getContent: (page) => page.getByText(/allowed$/),
     },
   },
@@ -77,6 +77,16 @@ describeScreen('traffic', {
 });
 
 describeScreen('audit', {
+  // The `demo` log would begin with the sign-ins of every test that has reused its database.
+  scenario: 'basic',
+  async arrange({ server }) {
+    await createVisit(server, { guestsPaid: 1 });
+    await createVisit(server, {
+      document: { customerName: 'LUND/HENRIK MR', docNumber: 'H3NR1K', cabin: 'Y' },
+      verdict: 'refused',
+      reasons: ['cabinOrTierNotEligible'],
+    });
+  },
   url: '/audit',
   requestPath: '/audit-entries',
   getContent: getFirstRow,

@@ -81,9 +81,9 @@ function buildRequestStates(pathPrefix: string, loaded: ScreenDescription) {
 async function reachState(state: ScreenState, context: StateContext): Promise<void> {
   const { page, tablet, server } = context;
   const { role = 'admin', lounge = state.scenario === 'empty' ? null : DEFAULT_LOUNGE } = state;
-  const url = typeof state.url === 'function' ? await state.url(server) : state.url;
 
   await state.arrange?.(context);
+  const url = typeof state.url === 'function' ? await state.url(server) : state.url;
   if (role === null) {
     await state.beforeOpen?.(context);
     await tablet.openApp(url);

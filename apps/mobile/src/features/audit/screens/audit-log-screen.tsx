@@ -2,11 +2,10 @@ import { useRouter } from 'expo-router';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import type { AuditEntry } from '@/shared/api';
 import { ActiveFilters, FilterButton, hasFilters } from '@/shared/components/filters';
-import { Dialog, EmptyState, PagedList, Screen, TwoPane } from '@/shared/components/ui';
+import { EmptyState, ListDetail, PagedList, Screen } from '@/shared/components/ui';
 import { useLayout } from '@/shared/lib/use-layout';
 
 import { AuditEntryDetail } from '../components/audit-entry-detail';
@@ -19,12 +18,13 @@ export function AuditLogScreen() {
   const router = useRouter();
   const { isWide } = useLayout();
   const { query, filterProps } = useAuditLog();
-  const [selectedEntry, setSelectedEntry] = useState<AuditEntry | null>(null);
-  const [isVoiding, setIsVoiding] = useState(false);
+  const [chosenEntry, setChosenEntry] = useState<AuditEntry | null>(null);
+  const [entryToVoid, setEntryToVoid] = useState<AuditEntry | null>(null);
+  const selectedEntry = chosenEntry ?? (isWide ? query.currentData?.pages[0]?.items[0] : null);
 
   function openVisit(visitId: string) {
     // A dialog would stay above the next screen.
-    if (!isWide) setSelectedEntry(null);
+    if (!isWide) setChosenEntry(null);
     router.push(`/visits/${visitId}`);
   }
 
@@ -32,7 +32,7 @@ export function AuditLogScreen() {
     <AuditEntryDetail
       entry={selectedEntry}
       onOpenVisit={() => openVisit(selectedEntry.entityId)}
-      onVoid={() => setIsVoiding(true)}
+      onVoid={() => setEntryToVoid(selectedEntry)}
     />
   );
   const emptyProps = hasFilters(filterProps.filters)
@@ -48,7 +48,7 @@ export function AuditLogScreen() {
       layout="fixed"
       actions={<FilterButton {...filterProps} isInHeader />}
     >
-      <TwoPane
+      <ListDetail
         list={
           <>
             <ActiveFilters {...filterProps} />
@@ -60,20 +60,16 @@ export function AuditLogScreen() {
                 <AuditEntryRow
                   entry={item}
                   today={filterProps.today}
-                  isSelected={isWide && item.id === selectedEntry?.id}
-                  onPress={() => setSelectedEntry(item)}
+                  isSelected={item.id === selectedEntry?.id}
+                  onPress={() => setChosenEntry(item)}
                 />
               )}
             />
           </>
         }
-        detail={
-          detail && (
-            <ScrollView key={selectedEntry.id} contentContainerClassName="p-6">
-              {detail}
-            </ScrollView>
-          )
-        }
+        detail={detail}
+        dialogTitle={t('entities.auditEntry')}
+        onCloseDetail={() => setChosenEntry(null)}
         placeholder={
           <EmptyState
             icon={ScrollText}
@@ -83,18 +79,11 @@ export function AuditLogScreen() {
           />
         }
       />
-      <Dialog
-        isVisible={!isWide && detail !== null}
-        title={t('entities.auditEntry')}
-        onClose={() => setSelectedEntry(null)}
-      >
-        {detail}
-      </Dialog>
-      {isVoiding && selectedEntry && (
+      {entryToVoid && (
         <VoidEntryDialog
-          entry={selectedEntry}
-          onVoided={setSelectedEntry}
-          onClose={() => setIsVoiding(false)}
+          entry={entryToVoid}
+          onVoided={setChosenEntry}
+          onClose={() => setEntryToVoid(null)}
         />
       )}
     </Screen>

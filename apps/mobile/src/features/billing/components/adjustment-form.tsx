@@ -13,8 +13,12 @@ import { ADJUSTMENT_KINDS, MAX_REASON_LENGTH, useAdjustmentForm } from '../lib/u
 export function AdjustmentForm({ visitId, charge }: { visitId: string; charge: VisitCharge }) {
   const { t } = useTranslation('billing');
   const { formatDay, formatMoney, formatMonth } = useFormatters();
-  const { control, kind, errorMessage, isSaving, submitForm } = useAdjustmentForm(visitId, charge);
+  const { control, kind, errorMessage, isSaving, enterFullAmount, submitForm } = useAdjustmentForm(
+    visitId,
+    charge,
+  );
   const { partner, currency, billedAmount, netAmount } = charge;
+  const canCreditInFull = kind === 'credit' && Number(netAmount) > 0;
 
   return (
     <>
@@ -45,6 +49,11 @@ export function AdjustmentForm({ visitId, charge }: { visitId: string; charge: V
         name="amount"
         label={t('adjustment.amount', { currency })}
         inputMode="decimal"
+        trailing={
+          canCreditInFull && (
+            <Button variant="ghost" label={t('adjustment.fullAmount')} onPress={enterFullAmount} />
+          )
+        }
       />
       <TextField
         control={control}

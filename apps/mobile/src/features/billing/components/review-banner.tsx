@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { FlaggedLounge } from '@/shared/api';
@@ -7,7 +8,7 @@ import { useOpenTab } from '@/shared/lib/use-open-tab';
 import { selectLounge, useAppSelector } from '@/store';
 
 export function ReviewBanner({ flaggedLounges }: { flaggedLounges: FlaggedLounge[] }) {
-  const { t } = useTranslation('billing');
+  const { t } = useTranslation(['billing', 'settings']);
   const { formatList } = useFormatters();
   const openTab = useOpenTab();
   const selectedLounge = useAppSelector(selectLounge);
@@ -23,7 +24,9 @@ export function ReviewBanner({ flaggedLounges }: { flaggedLounges: FlaggedLounge
       title={t('statement.flaggedTitle', { count })}
       message={t('statement.flaggedMessage', { lounges })}
       action={
-        canReview ? { label: t('statement.review'), onPress: () => openTab('/review') } : undefined
+        canReview
+          ? { label: t('statement.review'), onPress: () => openTab('/review') }
+          : { label: t('settings:switchLounge'), onPress: () => router.push('/select-lounge') }
       }
     />
   );

@@ -80,6 +80,8 @@ export function useAdjustmentForm(visitId: string, charge: VisitCharge) {
     kind: useWatch({ control: form.control, name: 'kind' }),
     errorMessage: form.formState.errors.root?.message,
     isSaving: isLoading,
+    enterFullAmount: () =>
+      form.setValue('amount', charge.netAmount, { shouldDirty: true, shouldValidate: true }),
     submitForm,
   };
 }

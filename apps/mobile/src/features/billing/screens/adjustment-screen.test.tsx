@@ -50,6 +50,14 @@ test('the confirmation states the amount and the month', async () => {
   expect(screen.getByText(/June 2025 statement of Aurora Air/)).toBeOnTheScreen();
 });
 
+test('the full amount is what remains after earlier credits', async () => {
+  await renderAdjustment({ ...CHARGE, netAmount: '25.00' });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Full amount' }));
+
+  expect(screen.getByLabelText('Amount (GBP)')).toHaveDisplayValue('25.00');
+});
+
 test('a debit typed with a decimal comma is sent as a decimal string', async () => {
   const { server } = await renderAdjustment();
   await userEvent.press(await screen.findByText('Debit'));

@@ -62,7 +62,6 @@ export function LoungesScreen() {
                 keyExtractor={(lounge) => lounge.id}
                 renderItem={({ item: lounge }) => (
                   <ListRow
-                    className="md:px-3"
                     leading={<AirportMark code={lounge.airportIata} />}
                     title={lounge.name}
                     subtitle={joinDetails(lounge.terminal, t('seats', { count: lounge.capacity }))}

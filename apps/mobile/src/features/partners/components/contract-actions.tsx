@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@/domain/local-time';
 import type { Contract } from '@/shared/api';
-import { HeaderAction, useConfirmDiscard } from '@/shared/components/ui';
+import { Button, Menu, useConfirmDiscard } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
+import { useLayout } from '@/shared/lib/use-layout';
 
 import { useToday } from '../lib/use-today';
 import { PriceChangeDialog } from './price-change-dialog';
@@ -26,6 +27,7 @@ export function ContractActions({
 }: ContractActionsProps) {
   const { t } = useTranslation('partners');
   const { formatDay } = useFormatters();
+  const { isTablet } = useLayout();
   const router = useRouter();
   const today = useToday();
   const confirmDiscard = useConfirmDiscard();
@@ -37,22 +39,25 @@ export function ContractActions({
     if (!hasUnsavedChanges || (await confirmDiscard())) setIsChangingPrice(true);
   }
 
+  const priceChange = {
+    icon: CalendarClock,
+    label: t('priceChange.open'),
+    onPress: openPriceChange,
+  };
+  const renewal = {
+    icon: CopyPlus,
+    label: t('contract.renew'),
+    onPress: () => router.replace(`/contracts/new?renewedId=${contract.id}`),
+  };
+  const actions = canChangePrice ? [priceChange, renewal] : [renewal];
+
   return (
     <>
-      {canChangePrice && (
-        <HeaderAction
-          icon={CalendarClock}
-          variant="neutral"
-          label={t('priceChange.open')}
-          onPress={openPriceChange}
-        />
+      {isTablet ? (
+        actions.map((action) => <Button key={action.label} variant="neutral" {...action} />)
+      ) : (
+        <Menu label={t('detail.menu')} items={actions} />
       )}
-      <HeaderAction
-        icon={CopyPlus}
-        variant="neutral"
-        label={t('contract.renew')}
-        onPress={() => router.replace(`/contracts/new?renewedId=${contract.id}`)}
-      />
       {isChangingPrice && (
         <PriceChangeDialog
           contract={contract}

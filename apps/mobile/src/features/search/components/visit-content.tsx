@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { AuditTimeline } from '@/features/audit/components/audit-timeline';
 import { toApiError, type VisitDetail } from '@/shared/api';
 import { Card, EmptyState, QueryState, Section } from '@/shared/components/ui';
+import { useOpenTab } from '@/shared/lib/use-open-tab';
+import { useHasRole } from '@/store';
 
 import type { useVisitDetail } from '../lib/use-visit-detail';
 import { VisitActions } from './visit-actions';
@@ -40,6 +42,8 @@ type VisitContentProps = { query: ReturnType<typeof useVisitDetail>; hasTwoColum
 
 export function VisitContent({ query, hasTwoColumns }: VisitContentProps) {
   const { t } = useTranslation(['search', 'common']);
+  const openTab = useOpenTab();
+  const isAdmin = useHasRole('admin');
 
   // Billing and the audit log list the visits of every lounge, so an admin can arrive here.
   if (query.error && toApiError(query.error).code === 'loungeNotAssigned') {
@@ -49,6 +53,9 @@ export function VisitContent({ query, hasTwoColumns }: VisitContentProps) {
         tone="neutral"
         title={t('common:errors.forbidden.title')}
         message={t('visit.notAssigned')}
+        action={
+          isAdmin ? { label: t('visit.openUsers'), onPress: () => openTab('/users') } : undefined
+        }
       />
     );
   }

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -14,6 +13,7 @@ import { SearchEmptyState } from '../components/search-empty-state';
 import { SearchResultRow } from '../components/search-result-row';
 import { VisitPane } from '../components/visit-pane';
 import { useSearch } from '../lib/use-search';
+import { useVisitSelection } from '../lib/use-visit-selection';
 
 const MAX_TEXT_LENGTH = 100;
 
@@ -23,12 +23,13 @@ export function SearchScreen() {
   const { isWide } = useLayout();
   const canExport = useHasRole('supervisor');
   const { text, setText, params, query, filterProps } = useSearch();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const hasResults = Boolean(query.currentData?.pages[0]?.items.length);
+  const searchKey = JSON.stringify(params);
+  const firstResults = query.currentData?.pages[0]?.items;
+  const { selectedId, selectVisit } = useVisitSelection(searchKey, firstResults);
 
   function openVisit(visitId: string) {
     Keyboard.dismiss();
-    if (isWide) setSelectedId(visitId);
+    if (isWide) selectVisit(visitId);
     else router.push(`/visits/${visitId}`);
   }
 
@@ -47,7 +48,7 @@ export function SearchScreen() {
       <ActiveFilters {...filterProps} />
       <PagedList
         // A new search starts at the top.
-        key={JSON.stringify(params)}
+        key={searchKey}
         query={query}
         keepsPreviousData
         keyExtractor={(result) => result.id}
@@ -55,7 +56,7 @@ export function SearchScreen() {
           <SearchResultRow
             result={item}
             today={filterProps.today}
-            isSelected={isWide && item.id === selectedId}
+            isSelected={item.id === selectedId}
             onPress={() => openVisit(item.id)}
           />
         )}
@@ -76,7 +77,11 @@ export function SearchScreen() {
       layout="fixed"
       actions={
         canExport && (
-          <ExportButton params={params} today={filterProps.today} isDisabled={!hasResults} />
+          <ExportButton
+            params={params}
+            today={filterProps.today}
+            isDisabled={!firstResults?.length}
+          />
         )
       }
     >

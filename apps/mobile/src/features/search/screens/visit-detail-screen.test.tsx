@@ -37,7 +37,7 @@ async function saveCorrection(reason = 'Guest was missed') {
 }
 
 function listActions() {
-  return ['Correct', 'Void visit', 'Add credit or debit'].filter((name) =>
+  return ['Correct visit', 'Void visit', 'Add credit or debit'].filter((name) =>
     screen.queryByRole('button', { name }),
   );
 }
@@ -71,8 +71,8 @@ test('a visit in a closed month says why it is locked', async () => {
 
 test.each<[Role, string, string[], object]>([
   ['agent', 'open', [], buildVisitDetail()],
-  ['supervisor', 'open', ['Correct'], buildVisitDetail()],
-  ['admin', 'open', ['Correct', 'Void visit'], buildVisitDetail()],
+  ['supervisor', 'open', ['Correct visit'], buildVisitDetail()],
+  ['admin', 'open', ['Correct visit', 'Void visit'], buildVisitDetail()],
   ['supervisor', 'locked', [], LOCKED_DETAIL],
   ['admin', 'locked', ['Add credit or debit'], LOCKED_DETAIL],
   ['admin', 'void', [], buildVisitDetail({ voidedAt: '2027-05-12T14:00:00Z', voidReason: 'Test' })],
@@ -88,7 +88,7 @@ test.each<[Role, string, string[], object]>([
 test('a correction sends the new values and the reason', async () => {
   const server = await renderVisit('supervisor');
 
-  await pressControl('Correct');
+  await pressControl('Correct visit');
   await pressControl('Increase Paid guests');
   await pressControl('Paid at desk', 'radio');
   await saveCorrection();
@@ -103,7 +103,7 @@ test('a correction sends the new values and the reason', async () => {
 test('a correction without a change is not sent', async () => {
   const server = await renderVisit('supervisor');
 
-  await pressControl('Correct');
+  await pressControl('Correct visit');
   await saveCorrection();
 
   expect(await screen.findByText(/Change the name, guests or contract/)).toBeOnTheScreen();
@@ -114,7 +114,7 @@ test('a correction that a close overtakes is blocked and keeps its input', async
   const server = await renderVisit('supervisor');
   server.on(CORRECT_ROUTE, () => errorResponse(423, 'periodClosed'));
 
-  await pressControl('Correct');
+  await pressControl('Correct visit');
   await pressControl('Increase Paid guests');
   await saveCorrection();
 
@@ -134,7 +134,7 @@ test('reloads when another desk changes the visit', async () => {
 
 test('a correction keeps a paid guest who was added while its form was open', async () => {
   const server = await renderVisit('supervisor');
-  await pressControl('Correct');
+  await pressControl('Correct visit');
   await pressControl('Increase Free guests');
   const changedDetail = buildVisitDetail({ revision: 2, guestsPaid: 1 });
   server.on(DETAIL_ROUTE, changedDetail);

@@ -44,7 +44,8 @@ export function ShareList({ shares, total }: { shares: Share[]; total: number })
   const { isWide } = useLayout();
   const maxCount = Math.max(...shares.map((share) => share.count));
   const rowCount = Math.ceil(shares.length / 2);
-  const columns = isWide ? [shares.slice(0, rowCount), shares.slice(rowCount)] : [shares];
+  const columns =
+    isWide && shares.length > 1 ? [shares.slice(0, rowCount), shares.slice(rowCount)] : [shares];
 
   return (
     <View className="flex-row gap-10">

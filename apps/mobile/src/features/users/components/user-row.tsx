@@ -23,7 +23,6 @@ export function UserRow({ user, status, lounges, ...rowProps }: UserRowProps) {
   return (
     <ListRow
       {...rowProps}
-      className="md:px-3"
       leading={<Avatar name={user.name} />}
       title={user.name}
       subtitle={joinDetails(t(`common:roles.${user.role}`), loungeSummary)}

@@ -4,6 +4,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { useLayout } from '@/shared/lib/use-layout';
+
 import { Button, IconButton } from './button';
 
 type PeriodSwitcherProps = PropsWithChildren<{
@@ -23,9 +25,15 @@ export function PeriodSwitcher({
   onChoose,
   children,
 }: PeriodSwitcherProps) {
+  const { isTablet } = useLayout();
+  const previousButton = (
+    <IconButton icon={ChevronLeft} label={previous} onPress={() => onStep(-1)} />
+  );
+
+  // On a phone, a leading chevron would sit directly below the header's identical back button.
   return (
     <View className="flex-row items-center gap-2">
-      <IconButton icon={ChevronLeft} label={previous} onPress={() => onStep(-1)} />
+      {isTablet && previousButton}
       <Button
         variant="neutral"
         icon={CalendarIcon}
@@ -34,6 +42,7 @@ export function PeriodSwitcher({
         onPress={onChoose}
         className="min-w-48 shrink grow"
       />
+      {!isTablet && previousButton}
       <IconButton
         icon={ChevronRight}
         label={next}

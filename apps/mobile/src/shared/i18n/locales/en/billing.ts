@@ -85,6 +85,7 @@ export const billing = {
     billed: 'Billed',
     net: 'After credits and debits',
     amount: 'Amount ({{currency}})',
+    fullAmount: 'Full amount',
     reason: 'Reason',
     reasonHint: 'The partner sees this on the statement.',
     submit: { credit: 'Add credit', debit: 'Add debit' },

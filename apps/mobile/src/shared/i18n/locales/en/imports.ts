@@ -27,6 +27,7 @@ export const imports = {
   },
   guide: {
     title: 'Column headings',
+    example: 'Example',
     required: 'Required',
   },
   columns: {

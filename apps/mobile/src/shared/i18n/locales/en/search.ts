@@ -31,6 +31,7 @@ export const search = {
   },
   visit: {
     title: 'Visit',
+    openUsers: 'Open Users',
     notAssigned:
       'This visit is at a lounge that you are not assigned to. An administrator can add it to your account under Users.',
     document: 'Document',
@@ -55,7 +56,7 @@ export const search = {
     lockedTitle: 'Locked: {{month}} is closed',
     lockedMessage:
       'Statement {{statementNumber}} was issued on {{day}}, so this visit can no longer be corrected or voided.',
-    correct: 'Correct',
+    correct: 'Correct visit',
     void: 'Void visit',
     adjust: 'Add credit or debit',
   },

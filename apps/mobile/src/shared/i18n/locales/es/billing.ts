@@ -87,6 +87,7 @@ export const billing: typeof english = {
     billed: 'Facturado',
     net: 'Tras abonos y cargos',
     amount: 'Importe ({{currency}})',
+    fullAmount: 'Importe total',
     reason: 'Motivo',
     reasonHint: 'El socio lo verá en el extracto.',
     submit: { credit: 'Añadir abono', debit: 'Añadir cargo' },

@@ -29,6 +29,7 @@ export const imports: typeof english = {
   },
   guide: {
     title: 'Encabezados de columna',
+    example: 'Ejemplo',
     required: 'Obligatoria',
   },
   columns: {
