@@ -2,7 +2,7 @@ import { DefaultTheme, type Theme as NavigationTheme } from 'expo-router';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './theme-context';
-import { backdropColor, fontFamilies } from './tokens';
+import { backdropColor, fontFamilies, palettes } from './tokens';
 
 const paperFonts = configureFonts({
   config: { fontFamily: fontFamilies.semibold, fontWeight: 'normal', letterSpacing: 0 },
@@ -29,7 +29,7 @@ export function createPaperTheme({ colorScheme, colors }: Theme): MD3Theme {
       onSurfaceVariant: colors.muted,
       inverseSurface: colors.ink,
       inverseOnSurface: colors.screen,
-      inversePrimary: colors.accentTint,
+      inversePrimary: palettes[colorScheme === 'dark' ? 'light' : 'dark'].accent,
       outline: colors.divider,
       outlineVariant: colors.divider,
       error: colors.danger,

@@ -3,7 +3,10 @@ import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-nativ
 
 import { useColors } from '@/shared/theme';
 
-const OUTER_ARCH_RADII = [290, 240, 190];
+const SHAPES = {
+  column: { className: 'm-4 w-[42%]', viewBox: '0 0 500 800', archRadii: [290, 240, 190] },
+  banner: { className: 'h-[380px]', viewBox: '-290 190 1080 510', archRadii: [460, 340, 230] },
+};
 const WINDOW_RADIUS = 140;
 const AIRPLANE_PATH =
   'M0-28q4 2 4 10v10L28 7v5L4 5v13l8 6v4L0 25l-12 3v-4l8-6V5l-24 7V7L-4-8v-10q0-8 4-10Z';
@@ -13,15 +16,16 @@ function getArchPath(radius: number): string {
 }
 
 /** The logo's arch as a lounge window, with a departure at sunset. */
-export function BrandPanel() {
+export function BrandPanel({ shape }: { shape: keyof typeof SHAPES }) {
+  const { className, viewBox, archRadii } = SHAPES[shape];
   const { brand, white, gold, scanLine, viewfinder } = useColors();
   return (
-    <View aria-hidden className="m-4 w-[42%] overflow-hidden rounded-sheet bg-brand">
+    <View aria-hidden className={`overflow-hidden rounded-sheet bg-brand ${className}`}>
       <Svg
         style={StyleSheet.absoluteFill}
         width="100%"
         height="100%"
-        viewBox="0 0 500 800"
+        viewBox={viewBox}
         preserveAspectRatio="xMidYMid slice"
       >
         <Defs>
@@ -31,7 +35,7 @@ export function BrandPanel() {
             <Stop offset={0.72} stopColor={scanLine} />
           </LinearGradient>
         </Defs>
-        {OUTER_ARCH_RADII.map((radius) => (
+        {archRadii.map((radius) => (
           <Path key={radius} d={getArchPath(radius)} fill={white} opacity={0.07} />
         ))}
         <Path d={getArchPath(WINDOW_RADIUS)} fill="url(#sky)" />

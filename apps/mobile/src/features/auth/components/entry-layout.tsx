@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,8 @@ import { BrandPanel } from './brand-panel';
 
 /** Keeps the submit button below the focused field clear of the keyboard. */
 const KEYBOARD_MARGIN = 104;
+/** A shorter window needs all of its height for the form. */
+const MIN_HEIGHT_FOR_BANNER = 1100;
 
 type EntryLayoutProps = PropsWithChildren<{
   title: string;
@@ -23,6 +25,7 @@ type EntryLayoutProps = PropsWithChildren<{
 export function EntryLayout({ title, subtitle, action, children }: EntryLayoutProps) {
   const { t } = useTranslation('common');
   const { isWide, gutter } = useLayout();
+  const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
   return (
@@ -30,14 +33,15 @@ export function EntryLayout({ title, subtitle, action, children }: EntryLayoutPr
       className="flex-1 flex-row bg-screen"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
-      {isWide && <BrandPanel />}
+      {isWide && <BrandPanel shape="column" />}
       <View className="flex-1">
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_MARGIN}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: gutter }}
+          contentContainerStyle={{ flexGrow: 1, gap: gutter, padding: gutter }}
         >
-          <View className="w-full max-w-[440px] gap-5 self-center">
+          {!isWide && height >= MIN_HEIGHT_FOR_BANNER && <BrandPanel shape="banner" />}
+          <View className="w-full max-w-[440px] grow justify-center gap-5 self-center">
             <View className="flex-row items-center gap-3">
               <Logo size={48} />
               <Text variant="title" className="flex-1">

@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -36,7 +35,7 @@ export function LoungeOption({ lounge, isCurrent, onPress }: LoungeOptionProps) 
       {hasLocation ? (
         <Icon icon={ChevronRight} size={18} />
       ) : (
-        <Badge tone="warning" icon={MapPinOff} label={t('noLocation')} />
+        <Badge tone="warning" label={t('noLocation')} />
       )}
     </Card>
   );

@@ -43,12 +43,18 @@ export function Menu({ label, items, icon = Ellipsis, variant = 'neutral' }: Men
       visible
       anchor={button}
       anchorPosition="bottom"
+      mode="flat"
       // The app is edge-to-edge, so the anchor's position already includes the status bar.
       statusBarHeight={0}
       keyboardShouldPersistTaps="handled"
       onDismiss={closeMenu}
       overlayAccessibilityLabel={t('actions.dismiss')}
-      contentStyle={{ borderRadius: radii.input, borderWidth: 1, borderColor: colors.divider }}
+      contentStyle={{
+        marginTop: 4,
+        borderRadius: radii.input,
+        borderWidth: 1,
+        borderColor: colors.divider,
+      }}
     >
       <View role="menu" aria-label={label}>
         {items.map((item) => (

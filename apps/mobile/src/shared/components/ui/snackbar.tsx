@@ -2,13 +2,13 @@ import { createContext, type PropsWithChildren, useCallback, useContext, useStat
 import { useTranslation } from 'react-i18next';
 import { Snackbar } from 'react-native-paper';
 
-import { useLayout } from '@/shared/lib/use-layout';
 import { useVoiceOverAnnouncement } from '@/shared/lib/use-voice-over-announcement';
 import { radii } from '@/shared/theme';
 
 const DURATION_MS = 4000;
 const UNDO_DURATION_MS = 8000;
-const TAB_BAR_CLEARANCE = 88;
+/** Clears the tab bar and the footers of forms and sheets, so that Undo never covers a button. */
+const BOTTOM_CLEARANCE = 96;
 
 type SnackbarOptions = { message: string; onUndo?: () => void };
 type ShowSnackbar = (options: SnackbarOptions) => void;
@@ -17,7 +17,6 @@ const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
 export function SnackbarProvider({ children }: PropsWithChildren) {
   const { t } = useTranslation('common');
-  const { isTablet } = useLayout();
   const [notice, setNotice] = useState<(SnackbarOptions & { id: number }) | null>(null);
   const showSnackbar = useCallback<ShowSnackbar>(
     (options) => setNotice((previous) => ({ ...options, id: (previous?.id ?? 0) + 1 })),
@@ -36,12 +35,9 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
           duration={notice.onUndo ? UNDO_DURATION_MS : DURATION_MS}
           action={notice.onUndo && { label: t('actions.undo'), onPress: notice.onUndo }}
           onDismiss={() => setNotice((current) => (current === notice ? null : current))}
-          wrapperStyle={{
-            bottom: isTablet ? 16 : TAB_BAR_CLEARANCE,
-            maxWidth: 480,
-            alignSelf: 'center',
-          }}
-          style={{ borderRadius: radii.input, minHeight: 52 }}
+          wrapperStyle={{ bottom: BOTTOM_CLEARANCE, maxWidth: 480, alignSelf: 'center' }}
+          elevation={0}
+          style={{ borderRadius: radii.input, marginHorizontal: 16, paddingVertical: 2 }}
         >
           {notice.message}
         </Snackbar>

@@ -32,7 +32,7 @@ export const loungeSelect = {
     replacesSaved: 'This lounge already has a location. Saving replaces it.',
     advice:
       'The signal is weak here. Move next to a window, or sign in on a phone and set the location from there.',
-    privacy: 'Stand inside the lounge. Location is read only while this screen is open.',
+    privacy: 'Stand inside the lounge. Your location is used on this screen only.',
     unavailable: {
       title: 'Position unavailable',
       message: 'Turn on location services on this device, then try again.',

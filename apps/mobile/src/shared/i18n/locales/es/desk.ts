@@ -201,7 +201,7 @@ export const desk: typeof english = {
     subtitle: 'No se ha guardado nada',
     message: 'No es una tarjeta de embarque, ni una tarjeta o un vale de un socio.',
     paymentCard: 'Las tarjetas de pago no se leen por banda. Introduce los últimos cuatro dígitos.',
-    scanAgain: 'Escanear de nuevo',
+    scanAgain: 'Repetir',
   },
   manualEntry: {
     title: 'Entrada manual',
