@@ -30,6 +30,12 @@ Amount = Annotated[
     WithJsonSchema({"type": "string", "pattern": r"^\d{1,8}(\.\d{1,4})?$"}),
 ]
 Currency = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$"), AfterValidator(check_currency)]
+# The format `time` of JSON Schema requires a UTC offset, which a local time does not have.
+LocalTime = Annotated[
+    time,
+    AfterValidator(check_local_minute),
+    WithJsonSchema({"type": "string", "pattern": r"^([01]\d|2[0-3]):[0-5]\d(:00)?$"}),
+]
 Cabin = Annotated[str, StringConstraints(pattern=r"^[A-Z]$")]
 Tier = Annotated[str, limit_text(40)]
 
@@ -50,7 +56,7 @@ class ContractTerms(PriceInput):
     tiers: Annotated[list[Tier], Field(max_length=20), Unique]
     guest_allowance: Annotated[int, Field(ge=0, le=9)]
     max_stay_h: Annotated[float, Field(ge=0.5, le=MAX_STAY_HOURS)]
-    next_day_cutoff_time: Annotated[time, AfterValidator(check_local_minute)] | None = None
+    next_day_cutoff_time: LocalTime | None = None
     status: ContractStatus
 
 
@@ -82,7 +88,7 @@ class Contract(ApiModel):
     visit_rate: Decimal
     currency: str
     max_stay_h: float
-    next_day_cutoff_time: time | None
+    next_day_cutoff_time: LocalTime | None
     status: ContractStatus
     version: int
 
