@@ -17,18 +17,12 @@ from loungeway_dev.flight_simulator import FlightSimulator
 from loungeway_dev.mail_catcher import run_mail_catcher
 from loungeway_dev.seeding.scenarios import seed_or_extend_demo
 from loungeway_dev.server import create_dev_app, create_http_server
+from loungeway_dev.server_options import add_server_options
 
 
 @click.command(context_settings={"show_default": True})
 @click.option("--database-url", envvar="DATABASE_URL", default="postgresql:///loungeway_dev")
-@click.option("--host", envvar="API_HOST", default="0.0.0.0", help="A tablet needs all interfaces.")
-@click.option("--port", envvar="API_PORT", default=8000)
-@click.option(
-    "--start-time",
-    envvar="START_TIME",
-    type=click.DateTime(["%Y-%m-%dT%H:%M%z"]),
-    help="Run the clock from this instant, such as 2027-05-12T13:33Z.",
-)
+@add_server_options
 def run_dev_server(database_url: str, host: str, port: int, start_time: datetime | None) -> None:
     """Create, migrate and seed the development database, then serve the API."""
     try:

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toApiError } from '@/shared/api';
+import { isConnectionError, toApiError } from '@/shared/api';
 
 const ERROR_KINDS_BY_STATUS = {
   401: 'forbidden',
@@ -12,6 +12,7 @@ const ERROR_KINDS_BY_STATUS = {
   422: 'invalid',
   423: 'locked',
   429: 'throttled',
+  501: 'unsupported',
 } as const;
 
 type KnownStatus = keyof typeof ERROR_KINDS_BY_STATUS;
@@ -22,8 +23,8 @@ function isKnownStatus(status: number): status is KnownStatus {
 }
 
 export function getErrorKind(error: unknown): ErrorKind {
-  const { status, code } = toApiError(error);
-  if (code === 'networkError' || code === 'timeout') return 'offline';
+  if (isConnectionError(error)) return 'offline';
+  const { status } = toApiError(error);
   return status !== null && isKnownStatus(status) ? ERROR_KINDS_BY_STATUS[status] : 'unexpected';
 }
 

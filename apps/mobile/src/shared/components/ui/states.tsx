@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
+import ServerOff from 'lucide-react-native/icons/server-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -46,6 +47,7 @@ const ERROR_APPEARANCES: Partial<Record<ErrorKind, { icon: LucideIcon; tone: Ton
   offline: { icon: WifiOff, tone: 'warning' },
   forbidden: { icon: Lock, tone: 'neutral' },
   notFound: { icon: SearchX, tone: 'neutral' },
+  unsupported: { icon: ServerOff, tone: 'neutral' },
 };
 
 type ErrorStateProps = { error: unknown; onRetry?: () => void; className?: string };

@@ -85,6 +85,10 @@ export const common = {
     invalid: { title: 'Not accepted', message: 'Some values were not accepted. Check them.' },
     locked: { title: 'Month closed', message: 'This month is closed and can no longer change.' },
     throttled: { title: 'Too many attempts', message: 'Too many attempts. Wait a few minutes.' },
+    unsupported: {
+      title: 'Not available',
+      message: 'The server that this app is connected to does not offer this feature.',
+    },
     unexpected: {
       title: 'Something went wrong',
       message: 'That could not be completed. Try again in a moment.',

@@ -94,6 +94,10 @@ export const common: typeof english = {
       title: 'Demasiados intentos',
       message: 'Demasiados intentos. Espera unos minutos.',
     },
+    unsupported: {
+      title: 'No disponible',
+      message: 'El servidor al que está conectada la aplicación no ofrece esta función.',
+    },
     unexpected: {
       title: 'Algo ha fallado',
       message: 'No se ha podido completar. Vuelve a intentarlo en un momento.',

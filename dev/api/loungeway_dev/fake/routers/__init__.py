@@ -1,0 +1,1 @@
+"""Each endpoint has the path and schemas of its namesake in the real server."""
