@@ -26,6 +26,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'bench', testDir: 'bench/app', testMatch: '*.bench.ts' },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

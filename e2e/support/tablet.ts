@@ -49,9 +49,10 @@ export class Tablet {
     });
   }
 
-  static async create(page: Page, apiUrl: string, now: string): Promise<Tablet> {
+  /** With `now` null, the page keeps the browser's own clock and timers. */
+  static async create(page: Page, apiUrl: string, now: string | null): Promise<Tablet> {
     const tablet = new Tablet(page, apiUrl);
-    await page.clock.install({ time: now });
+    if (now !== null) await page.clock.install({ time: now });
     await tablet.network.install();
     return tablet;
   }
