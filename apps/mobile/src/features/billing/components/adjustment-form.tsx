@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { formatCustomerName } from '@/domain/names';
 import type { VisitCharge } from '@/shared/api';
-import { ChipsField, FormError, TextField } from '@/shared/components/form';
+import { ChipsField, FormError, MAX_REASON_LENGTH, TextField } from '@/shared/components/form';
 import { Button, DetailRow, ListRow, PartnerMark } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
 import { joinDetails } from '@/shared/lib/join-details';
 
-import { ADJUSTMENT_KINDS, MAX_REASON_LENGTH, useAdjustmentForm } from '../lib/use-adjustment-form';
+import { ADJUSTMENT_KINDS, useAdjustmentForm } from '../lib/use-adjustment-form';
 
 export function AdjustmentForm({ visitId, charge }: { visitId: string; charge: VisitCharge }) {
   const { t } = useTranslation('billing');

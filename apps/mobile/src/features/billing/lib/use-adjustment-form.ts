@@ -14,7 +14,6 @@ import { useGoBack } from '@/shared/lib/use-go-back';
 import { generateId, useAppDispatch } from '@/store';
 
 export const ADJUSTMENT_KINDS = ['credit', 'debit'] as const;
-export const MAX_REASON_LENGTH = 500;
 const EXAMPLE_AMOUNT = 25;
 
 function createAdjustmentSchema(t: TFunction<['billing', 'common']>, { currency }: VisitCharge) {
