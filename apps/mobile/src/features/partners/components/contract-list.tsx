@@ -38,30 +38,28 @@ function ContractRow({ contract, partner, today, loungeNames }: ContractRowProps
     <Pressable
       role="button"
       onPress={() => router.push(`/contracts/${contract.id}`)}
-      className="flex-row items-center gap-3 border-b border-divider py-3.5 active:opacity-60"
+      className="gap-1 border-b border-divider py-3.5 active:opacity-60"
     >
-      <View className="flex-1 gap-1">
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
-            <Text variant="label" className="shrink">
-              {contract.name}
-            </Text>
-            {dayCount === null ? (
-              <Badge tone={PHASE_TONES[phase]} label={t(`phases.${phase}`)} />
-            ) : (
-              <ExpiryBadge dayCount={dayCount} />
-            )}
-          </View>
-          <Text variant="label" isTabular>
-            {formatMoney(contract.visitRate, contract.currency)}
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+          <Text variant="label" className="shrink">
+            {contract.name}
           </Text>
+          {dayCount === null ? (
+            <Badge tone={PHASE_TONES[phase]} label={t(`phases.${phase}`)} />
+          ) : (
+            <ExpiryBadge dayCount={dayCount} />
+          )}
         </View>
-        <Text color={phase === 'expired' ? 'muted' : 'ink'}>{describePolicy(contract)}</Text>
-        <Text variant="caption" color="muted" numberOfLines={2}>
-          {joinDetails(dates, formatList(loungeNames))}
+        <Text variant="label" isTabular>
+          {formatMoney(contract.visitRate, contract.currency)}
         </Text>
+        <Icon icon={ChevronRight} size={18} />
       </View>
-      <Icon icon={ChevronRight} size={18} />
+      <Text color={phase === 'expired' ? 'muted' : 'ink'}>{describePolicy(contract)}</Text>
+      <Text variant="caption" color="muted" numberOfLines={2}>
+        {joinDetails(dates, formatList(loungeNames))}
+      </Text>
     </Pressable>
   );
 }

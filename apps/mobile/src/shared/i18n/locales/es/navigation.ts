@@ -38,7 +38,7 @@ export const navigation: typeof english = {
       description: 'Contratos y vales',
     },
     billing: {
-      label: 'Facturación',
+      label: 'Facturas',
       title: 'Facturación',
       description: 'Extractos mensuales',
     },
