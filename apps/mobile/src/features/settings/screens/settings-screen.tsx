@@ -18,16 +18,19 @@ import {
   Text,
 } from '@/shared/components/ui';
 import { joinDetails } from '@/shared/lib/join-details';
+import { useLayout } from '@/shared/lib/use-layout';
 import { selectLounge, selectUser, useAppSelector } from '@/store';
 
 import { PreferencesSection } from '../components/preferences-section';
 
 function ProfileCard() {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation(['common', 'auth']);
+  const { isTablet } = useLayout();
+  const { requestSignOut, isSigningOut } = useSignOut();
   const user = useAppSelector(selectUser);
   if (!user) return null;
   return (
-    <Card className="flex-row items-center gap-4">
+    <Card className="flex-row flex-wrap items-center gap-4">
       <Avatar name={user.name} size={56} />
       <View className="flex-1 gap-0.5">
         <Text variant="section">{user.name}</Text>
@@ -38,15 +41,22 @@ function ProfileCard() {
           {user.email}
         </Text>
       </View>
+      <Button
+        variant="dangerTonal"
+        icon={LogOut}
+        label={t('auth:signOut.action')}
+        isBusy={isSigningOut}
+        onPress={requestSignOut}
+        className={isTablet ? undefined : 'w-full'}
+      />
     </Card>
   );
 }
 
 export function SettingsScreen() {
-  const { t } = useTranslation(['settings', 'auth']);
+  const { t } = useTranslation('settings');
   const router = useRouter();
   const lounge = useAppSelector(selectLounge);
-  const { requestSignOut, isSigningOut } = useSignOut();
 
   return (
     <Screen title={t('title')} layout="form">
@@ -67,18 +77,9 @@ export function SettingsScreen() {
         />
       </Section>
       <PreferencesSection />
-      <View className="flex-row items-center justify-between gap-4">
-        <Button
-          variant="dangerTonal"
-          icon={LogOut}
-          label={t('auth:signOut.action')}
-          isBusy={isSigningOut}
-          onPress={requestSignOut}
-        />
-        <Text variant="caption" color="muted" className="shrink">
-          {t('version', { version: Constants.expoConfig?.version ?? '' })}
-        </Text>
-      </View>
+      <Text variant="caption" color="muted" className="text-center">
+        {t('version', { version: Constants.expoConfig?.version ?? '' })}
+      </Text>
     </Screen>
   );
 }

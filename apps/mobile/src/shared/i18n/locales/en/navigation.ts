@@ -58,7 +58,7 @@ export const navigation = {
     'accepted-partners': {
       label: 'Accepted',
       title: 'Who we accept',
-      description: 'Partners and documents valid here',
+      description: 'Partners and their documents',
     },
     devices: {
       label: 'Devices',
@@ -73,7 +73,7 @@ export const navigation = {
     settings: {
       label: 'Settings',
       title: 'Settings',
-      description: 'Lounge, appearance, language, sign out',
+      description: 'Lounge, language, sign out',
     },
     more: {
       label: 'More',

@@ -241,7 +241,7 @@ export const desk: typeof english = {
     },
   },
   flightStatus: {
-    unknown: 'Estado desconocido',
+    unknown: 'Sin datos',
     scheduled: 'En hora',
     delayed: 'Retrasado',
     delay: '+{{duration}}',
