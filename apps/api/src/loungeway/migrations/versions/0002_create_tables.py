@@ -662,6 +662,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_table(
         "billing_adjustments",
@@ -736,6 +737,7 @@ def downgrade() -> None:
         table_name="visits",
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.drop_index(op.f("ix_visits_partner_id_check_in_at"), table_name="visits")
     op.drop_index("ix_visits_open", table_name="visits", postgresql_where=sa.text("state = 'open'"))
