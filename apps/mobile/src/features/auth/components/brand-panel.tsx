@@ -4,9 +4,13 @@ import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-nativ
 import { useColors } from '@/shared/theme';
 
 const SHAPES = {
-  column: { className: 'm-4 w-[42%]', viewBox: '0 0 500 800', archRadii: [290, 240, 190] },
-  banner: { className: 'h-[380px]', viewBox: '-290 190 1080 510', archRadii: [460, 340, 230] },
-};
+  column: {
+    style: { margin: 16, width: '42%' },
+    viewBox: '0 0 500 800',
+    archRadii: [290, 240, 190],
+  },
+  banner: { style: { height: 380 }, viewBox: '-290 190 1080 510', archRadii: [460, 340, 230] },
+} as const;
 const WINDOW_RADIUS = 140;
 const AIRPLANE_PATH =
   'M0-28q4 2 4 10v10L28 7v5L4 5v13l8 6v4L0 25l-12 3v-4l8-6V5l-24 7V7L-4-8v-10q0-8 4-10Z';
@@ -17,10 +21,10 @@ function getArchPath(radius: number): string {
 
 /** The logo's arch as a lounge window, with a departure at sunset. */
 export function BrandPanel({ shape }: { shape: keyof typeof SHAPES }) {
-  const { className, viewBox, archRadii } = SHAPES[shape];
+  const { style, viewBox, archRadii } = SHAPES[shape];
   const { brand, white, gold, scanLine, viewfinder } = useColors();
   return (
-    <View aria-hidden className={`overflow-hidden rounded-sheet bg-brand ${className}`}>
+    <View aria-hidden className="overflow-hidden rounded-sheet bg-brand" style={style}>
       <Svg
         style={StyleSheet.absoluteFill}
         width="100%"

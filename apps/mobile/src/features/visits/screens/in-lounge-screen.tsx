@@ -11,6 +11,7 @@ import {
   OfflineBanner,
   Screen,
   SearchField,
+  useSnackbar,
 } from '@/shared/components/ui';
 import { useLayout } from '@/shared/lib/use-layout';
 
@@ -26,9 +27,17 @@ export function InLoungeScreen() {
   const { t } = useTranslation('visits');
   const { isTablet } = useLayout();
   const { isSyncing, startSync } = useSyncNow();
+  const showSnackbar = useSnackbar();
   const checkOut = useCheckOut();
   const lounge = useInLounge();
   const { departedVisits, dialog, filter, lastSyncedAt, matchingVisits, selectedVisit } = lounge;
+  const hasDepartedVisits = departedVisits.length > 0;
+
+  // A row can read "Departed" before it counts, so the button explains instead of being disabled.
+  function checkOutDeparted() {
+    if (hasDepartedVisits) void checkOut(departedVisits);
+    else showSnackbar({ message: t('noneDeparted') });
+  }
 
   return (
     <Screen
@@ -52,11 +61,10 @@ export function InLoungeScreen() {
               className={isTablet ? 'flex-1' : undefined}
             />
             <Button
-              variant="tonal"
+              variant={hasDepartedVisits ? 'tonal' : 'neutral'}
               icon={LogOut}
               label={t('checkOutDeparted', { count: departedVisits.length })}
-              isDisabled={departedVisits.length === 0}
-              onPress={() => void checkOut(departedVisits)}
+              onPress={checkOutDeparted}
             />
           </View>
           {isTablet && matchingVisits.length > 0 && <VisitColumnHeadings />}

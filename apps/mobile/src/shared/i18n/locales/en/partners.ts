@@ -37,7 +37,7 @@ export const partners = {
   },
   accepted: {
     title: 'Who we accept',
-    nextDay: 'Tomorrow’s flights before {{time}}',
+    nextDay: 'Also tomorrow’s flights before {{time}}',
     empty: 'No contract applies today',
     emptyHint: 'Partners appear here once an administrator activates a contract for this lounge.',
     notSynced: 'Not downloaded yet',

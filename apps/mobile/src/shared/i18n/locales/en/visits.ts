@@ -10,6 +10,7 @@ export const visits = {
   checkOut: 'Check out',
   checkOutNamed: 'Check out {{name}}',
   checkOutDeparted: 'Check out all departed ({{count}})',
+  noneDeparted: 'No one here is on a flight that left over 15 minutes ago.',
   checkedOut: '{{name}} checked out',
   checkedOutCount_one: '{{count}} customer checked out',
   checkedOutCount_other: '{{count}} customers checked out',

@@ -40,7 +40,7 @@ export const partners: typeof english = {
   },
   accepted: {
     title: 'A quién admitimos',
-    nextDay: 'Vuelos de mañana antes de las {{time}}',
+    nextDay: 'También vuelos de mañana antes de las {{time}}',
     empty: 'Hoy no rige ningún contrato',
     emptyHint:
       'Los socios aparecen aquí cuando un administrador activa un contrato para esta sala.',

@@ -17,6 +17,7 @@ export const visits: typeof english = {
   checkOut: 'Dar salida',
   checkOutNamed: 'Dar salida a {{name}}',
   checkOutDeparted: 'Dar salida a vuelos despegados ({{count}})',
+  noneDeparted: 'Nadie en la sala tiene un vuelo que saliera hace más de 15 minutos.',
   checkedOut: 'Salida de {{name}} registrada',
   checkedOutCount_one: '{{count}} salida registrada',
   checkedOutCount_other: '{{count}} salidas registradas',
