@@ -1,17 +1,22 @@
-import type { Page } from '@playwright/test';
-
-import { admitCustomers, buildBoardingPass, createVisit, expect, PASSWORD, test } from './support';
-import { confirmAdmission, expectOccupancy } from './support/desk-actions';
+import {
+  admitCustomers,
+  buildBoardingPass,
+  createVisit,
+  expect,
+  getButton,
+  PASSWORD,
+  pressButton,
+  test,
+} from './support';
+import {
+  confirmAdmission,
+  expectOccupancy,
+  expectVerdict,
+  getResultSheet,
+} from './support/desk-actions';
 import type { TestServer } from './support/test-server';
 
 const SECOND_TRAVELLER = { customerName: 'FERREIRA/RUI MR', seat: '4B', sequenceNumber: '26' };
-
-const getSheet = (page: Page) => page.getByRole('dialog', { name: 'Validation result' });
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-
-async function expectVerdict(page: Page, verdict: string) {
-  await expect(getSheet(page).getByRole('heading', { name: verdict, exact: true })).toBeVisible();
-}
 
 function listVisits(server: TestServer) {
   return server.queryRows('SELECT * FROM visits ORDER BY check_in_at');
@@ -30,7 +35,7 @@ test('acceptance 3: a business-cabin pass is admitted and appears in In Lounge',
   await confirmAdmission(page);
 
   await expectOccupancy(page, 1);
-  await getButton(page, 'See all').click();
+  await pressButton(page, 'See all');
   await expect(page).toHaveURL(/in-lounge/);
   await expect(page.getByText('Isabel Ferreira').last()).toBeVisible();
   await expect.poll(() => listVisits(server)).toMatchObject([{ verdict: 'admitted' }]);
@@ -51,7 +56,7 @@ test('acceptance 4: a pass that was admitted is refused as a duplicate', async (
   await tablet.presentScan(buildBoardingPass());
 
   await expectVerdict(page, 'Refuse');
-  await expect(getSheet(page).getByText('Duplicate')).toBeVisible();
+  await expect(getResultSheet(page).getByText('Duplicate')).toBeVisible();
 });
 
 test('acceptance 5: a typed voucher with no use left is refused', async ({
@@ -60,16 +65,16 @@ test('acceptance 5: a typed voucher with no use left is refused', async ({
   server,
 }) => {
   await tablet.signIn('agent');
-  await getButton(page, 'Enter manually').click();
+  await pressButton(page, 'Enter manually');
   await page.getByRole('radio', { name: 'Voucher' }).click();
   await page.getByRole('textbox', { name: 'Voucher code' }).fill('halo-used');
   await page.getByRole('textbox', { name: 'Customer name' }).fill('Mei Tanaka');
 
-  await getButton(page, 'Check access').click();
+  await pressButton(page, 'Check access');
 
   await expectVerdict(page, 'Refuse');
   await expect(page.getByText('Voucher used up')).toBeVisible();
-  await getButton(page, 'Refuse').click();
+  await pressButton(page, 'Refuse');
   await expect(page).toHaveURL(/desk/);
   await expect
     .poll(() => listVisits(server))
@@ -83,8 +88,8 @@ test('acceptance 6: two free guests on an allowance of one disable Admit', async
   await tablet.signIn('agent');
   await tablet.presentScan(buildBoardingPass());
 
-  await getButton(page, 'Increase Free guests').click();
-  await getButton(page, 'Increase Free guests').click();
+  await pressButton(page, 'Increase Free guests');
+  await pressButton(page, 'Increase Free guests');
 
   await expect(page.getByText('Only 1 free guest is allowed.')).toBeVisible();
   await expect(getButton(page, 'Admit customer + 2 guests')).toBeDisabled();
@@ -100,13 +105,13 @@ test('acceptance 7: a party above capacity needs a supervisor’s override', asy
   await expectOccupancy(page, 49);
   await tablet.presentScan(buildBoardingPass());
 
-  await getButton(page, 'Increase Free guests').click();
+  await pressButton(page, 'Increase Free guests');
   await expectVerdict(page, 'Lounge full');
-  await getButton(page, 'Ask a supervisor').click();
+  await pressButton(page, 'Ask a supervisor');
   await page.getByRole('radio', { name: 'Flight disruption' }).click();
   await page.getByLabel('Supervisor e-mail').fill('supervisor@loungeway.example');
   await page.getByLabel('Supervisor password').fill(PASSWORD);
-  await getButton(page, 'Approve and admit').click();
+  await pressButton(page, 'Approve and admit');
 
   await expectOccupancy(page, 51);
   await expect
@@ -162,7 +167,7 @@ test('a customer who checked out is let back in on the same visit', async ({
   await tablet.signIn('agent');
   await tablet.presentScan(buildBoardingPass());
 
-  await getButton(page, 'Let back in').click();
+  await pressButton(page, 'Let back in');
 
   await expectOccupancy(page, 1);
   await expect.poll(() => listVisits(server)).toMatchObject([{ id, state: 'open' }]);
@@ -176,16 +181,16 @@ test('a wedge scan presses no button while a result is open, and opens after it'
   await tablet.signIn('supervisor');
   await expect(page.getByText('Scan a boarding pass, card or voucher')).toBeVisible();
   await page.keyboard.type(`${buildBoardingPass({ cabin: 'Y' })}\n`);
-  await getButton(page, 'Override').click();
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Override');
+  await pressButton(page, 'Cancel');
   await expect(page.getByTestId('wedge-input')).toBeFocused();
 
   await page.keyboard.type(`${buildBoardingPass(SECOND_TRAVELLER)}\n`);
 
   await expect(page.getByText('Another scan is waiting.')).toBeVisible();
   expect(await listVisits(server)).toEqual([]);
-  await getButton(page, 'Refuse').click();
-  await expect(getSheet(page).getByText('Rui Ferreira')).toBeVisible();
+  await pressButton(page, 'Refuse');
+  await expect(getResultSheet(page).getByText('Rui Ferreira')).toBeVisible();
 });
 
 test('a wedge delivers two scans that follow each other at once', async ({ page, tablet }) => {
@@ -194,18 +199,18 @@ test('a wedge delivers two scans that follow each other at once', async ({ page,
 
   await page.keyboard.type(`${buildBoardingPass()}\n${buildBoardingPass(SECOND_TRAVELLER)}\n`);
 
-  await expect(getSheet(page).getByText('Isabel Ferreira')).toBeVisible();
-  await getButton(page, 'Admit customer').click();
-  await expect(getSheet(page).getByText('Rui Ferreira')).toBeVisible();
+  await expect(getResultSheet(page).getByText('Isabel Ferreira')).toBeVisible();
+  await pressButton(page, 'Admit customer');
+  await expect(getResultSheet(page).getByText('Rui Ferreira')).toBeVisible();
 });
 
 test('Manual Entry asks before the rail discards typed values', async ({ page, tablet }) => {
   await tablet.signIn('agent');
-  await getButton(page, 'Enter manually').click();
+  await pressButton(page, 'Enter manually');
   await page.getByRole('textbox', { name: 'Customer name' }).fill('Mei Tanaka');
 
   await page.getByText('Desk', { exact: true }).click();
-  await getButton(page, 'Discard').click();
+  await pressButton(page, 'Discard');
 
   await expect(page).toHaveURL(/desk/);
 });

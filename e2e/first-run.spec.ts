@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { buildBoardingPass, expect, test } from './support';
+import { buildBoardingPass, expect, pressButton, test } from './support';
 
 const AGENT_EMAIL = 'mei@example.com';
 
 test.use({ scenario: 'empty' });
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function fillFields(page: Page, values: Record<string, string>) {
   for (const [name, value] of Object.entries(values)) {

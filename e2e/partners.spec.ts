@@ -1,19 +1,10 @@
 import type { Page } from '@playwright/test';
 import decodeQrCode from 'jsqr';
 
-import { buildBoardingPass, createVisit, expect, type Tablet, test } from './support';
+import { buildBoardingPass, createVisit, expect, pressButton, type Tablet, test } from './support';
+import { expectVerdict, getResultSheet } from './support/desk-actions';
 
 const QR_IMAGE_SIZE = 200;
-
-const getSheet = (page: Page) => page.getByRole('dialog', { name: 'Validation result' });
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function expectVerdict({ page }: Tablet, verdict: string) {
-  await expect(getSheet(page).getByRole('heading', { name: verdict, exact: true })).toBeVisible();
-}
 
 async function checkVoucher(desk: Tablet, code: string) {
   await desk.presentScan(code);
@@ -62,7 +53,7 @@ test.describe('an open desk', () => {
     await syncAfter(desk, '"W"', () => pressButton(page, 'Save'));
     await desk.presentScan(buildBoardingPass({ cabin: 'W' }));
 
-    await expectVerdict(desk, 'Admit');
+    await expectVerdict(desk.page, 'Admit');
   });
 
   test('refuses a partner that was just deactivated', async ({ page, tablet }) => {
@@ -74,7 +65,7 @@ test.describe('an open desk', () => {
     await syncAfter(desk, '"active":false', () => pressButton(page, 'Deactivate'));
     await desk.presentScan(buildBoardingPass());
 
-    await expectVerdict(desk, 'Refuse');
+    await expectVerdict(desk.page, 'Refuse');
   });
 
   test('refuses a voucher that was just voided', async ({ page, tablet, server }) => {
@@ -86,7 +77,7 @@ test.describe('an open desk', () => {
     await syncAfter(desk, '"void"', () => pressButton(page, 'Void'));
     await checkVoucher(desk, 'HALOSINGLE');
 
-    await expectVerdict(desk, 'Refuse');
+    await expectVerdict(desk.page, 'Refuse');
   });
 
   test('admits the QR code of a voucher that was just printed', async ({
@@ -104,7 +95,7 @@ test.describe('an open desk', () => {
 
     await checkVoucher(desk, await scanPrintedQrCode(page, html));
 
-    await expectVerdict(desk, 'Admit');
+    await expectVerdict(desk.page, 'Admit');
   });
 
   test('admits a voucher that was just imported', async ({ page, tablet, server }) => {
@@ -118,7 +109,7 @@ test.describe('an open desk', () => {
     await syncAfter(desk, '"2027-06-01"', () => pressButton(page, 'Import 1 voucher'));
     await checkVoucher(desk, 'SUM0001');
 
-    await expectVerdict(desk, 'Admit');
+    await expectVerdict(desk.page, 'Admit');
   });
 });
 
@@ -164,5 +155,5 @@ test('an imported schedule gives the desk its departure time', async ({ page, ta
 
   await tablet.presentScan(buildBoardingPass({ flightNo: 'A7555' }));
 
-  await expect(getSheet(page).getByText(/The flight leaves in/)).toBeVisible();
+  await expect(getResultSheet(page).getByText(/The flight leaves in/)).toBeVisible();
 });

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { buildBoardingPass, expect, test } from './support';
-import { confirmAdmission } from './support/desk-actions';
+import { confirmAdmission, expectVerdict, getResultSheet } from './support/desk-actions';
 import { pairReader } from './support/reader-actions';
 
-const getSheet = (page: Page) => page.getByRole('dialog', { name: 'Validation result' });
 const getReadyBadge = (page: Page) => page.getByRole('button', { name: 'Reader ready' });
 
 test.beforeEach(async ({ tablet }) => {
@@ -22,7 +21,7 @@ test('acceptance 11: a pass read by a paired Bluetooth reader opens the Validati
 
   await tablet.scanWithReader(buildBoardingPass());
 
-  await expect(getSheet(page).getByRole('heading', { name: 'Admit', exact: true })).toBeVisible();
+  await expectVerdict(page, 'Admit');
   await confirmAdmission(page);
   await expect
     .poll(() => server.queryRows('SELECT doc_number, source FROM visits'))
@@ -40,7 +39,7 @@ test('a disconnected reader shows a banner and reconnects by itself', async ({ p
 
   await expect(banner).toBeHidden();
   await tablet.scanWithReader(buildBoardingPass());
-  await expect(getSheet(page)).toBeVisible();
+  await expect(getResultSheet(page)).toBeVisible();
 });
 
 test('the paired reader connects again after a restart', async ({ page, tablet, server }) => {
@@ -60,7 +59,7 @@ test('a test read does not reach Front Desk', async ({ page, tablet }) => {
   await tablet.navigateTo('/desk');
 
   await expect(getReadyBadge(page)).toBeVisible();
-  await expect(getSheet(page)).toBeHidden();
+  await expect(getResultSheet(page)).toBeHidden();
 });
 
 test('the developer panel turns the stand-in reader off', async ({ page, tablet }) => {

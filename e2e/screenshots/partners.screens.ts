@@ -1,13 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { describeScreen, type TestServer } from '../support';
+import { describeScreen, getButton, pressButton, type TestServer } from '../support';
 
 const findText = (text: string | RegExp) => (page: Page) =>
   page.getByText(text).filter({ visible: true }).first();
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 async function getPartnerUrl(server: TestServer, name: string) {
   return `/partners/${await server.findId('partners', name)}`;
@@ -92,7 +88,7 @@ describeScreen('vouchers', {
       getContent: findText('No vouchers yet'),
     },
     issue: {
-      act: ({ page }) => pressButton(page, 'Issue vouchers'),
+      act: ({ page }) => getButton(page, 'Issue vouchers').first().click(),
       getContent: findText('Visits per voucher'),
     },
   },

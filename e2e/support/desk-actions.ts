@@ -1,11 +1,21 @@
 import { expect, type Page } from '@playwright/test';
 
 import { buildBoardingPass } from './boarding-pass';
+import { getButton, pressButton } from './controls';
 import type { Tablet } from './tablet';
 
+export function getResultSheet(page: Page) {
+  return page.getByRole('dialog', { name: 'Validation result' });
+}
+
+export async function expectVerdict(page: Page, verdict: string): Promise<void> {
+  const heading = getResultSheet(page).getByRole('heading', { name: verdict, exact: true });
+  await expect(heading).toBeVisible();
+}
+
 export async function confirmAdmission(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Admit customer', exact: true }).click();
-  await expect(page.getByRole('dialog', { name: 'Validation result' })).toBeHidden();
+  await pressButton(page, 'Admit customer');
+  await expect(getResultSheet(page)).toBeHidden();
 }
 
 /** Scans a pass on Front Desk and admits its holder. */
@@ -32,7 +42,7 @@ export async function interruptAdmission(tablet: Tablet): Promise<void> {
   const isVisitsUrl = (url: URL) => url.pathname === '/visits';
   await page.route(isVisitsUrl, () => undefined);
   await tablet.presentScan(buildBoardingPass());
-  const admitButton = page.getByRole('button', { name: 'Admit customer', exact: true });
+  const admitButton = getButton(page, 'Admit customer');
   await admitButton.hover();
   // A paused clock keeps the submission from timing out before the restart.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5_000);

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { errorResponse } from '@/store/testing';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
 import {
@@ -24,10 +25,6 @@ function renderMonth(server = createBillingServer()) {
     route: 'billing/[partnerId]',
     url: '/billing/aurora?month=2025-05',
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('the statement', () => {
@@ -79,7 +76,7 @@ describe('a line item', () => {
   test('on a closed statement offers a credit or debit', async () => {
     await renderMonth(createBillingServer(buildClosedMonth()));
 
-    await pressButton('Add a credit or debit for Isabel Ferreira');
+    await pressControl('Add a credit or debit for Isabel Ferreira');
 
     expect(screen).toHaveSearchParams(expect.objectContaining({ visitId: 'visit-1' }));
   });
@@ -105,7 +102,7 @@ describe('a line item', () => {
     await screen.findByRole('button', { name: 'Retry' });
     server.on(LINES_ROUTE, { items: [buildLine()], nextCursor: null });
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('Isabel Ferreira')).toBeOnTheScreen();
   });
@@ -115,7 +112,7 @@ describe('closing', () => {
   test('asks first and states the amount in each currency', async () => {
     const { server } = await renderMonth(createBillingServer(TWO_CURRENCIES));
 
-    await pressButton('Close month');
+    await pressControl('Close month');
 
     expect(await screen.findByText(/is billed £145\.00 and KWD\s37\.050/)).toBeOnTheScreen();
     expect(server.getRequests(CLOSE_ROUTE)).toEqual([]);
@@ -124,10 +121,10 @@ describe('closing', () => {
   test('sends the confirmed amounts and shows the statement number', async () => {
     const { server } = await renderMonth();
     server.on(CLOSE_ROUTE, buildClosedMonth());
-    await pressButton('Close month');
+    await pressControl('Close month');
     server.on('GET /billing/:partnerId/:month', buildClosedMonth());
 
-    await pressButton('Close and bill');
+    await pressControl('Close and bill');
 
     expect(await screen.findByText(/ST-202505-0001/)).toBeOnTheScreen();
     expect(server.getRequests(CLOSE_ROUTE)[0]?.body).toEqual({
@@ -138,11 +135,11 @@ describe('closing', () => {
   test('shows the new amount when it changed in the meantime', async () => {
     const { server } = await renderMonth();
     server.on(CLOSE_ROUTE, () => errorResponse(409, 'totalsChanged'));
-    await pressButton('Close month');
+    await pressControl('Close month');
     const statements = [buildStatement({ amount: '185.00' })];
     server.on('GET /billing/:partnerId/:month', buildPartnerMonth({ statements }));
 
-    await pressButton('Close and bill');
+    await pressControl('Close and bill');
 
     expect(await screen.findByText(/The amount changed/)).toBeOnTheScreen();
     expect(await screen.findByText('£185.00')).toBeOnTheScreen();
@@ -174,14 +171,14 @@ describe('exporting', () => {
   }
 
   async function chooseMenuItem(name: string) {
-    await pressButton('More ways to export');
+    await pressControl('More ways to export');
     await userEvent.press(await screen.findByText(name));
   }
 
   test('shares the PDF', async () => {
     const { device } = await renderWithFiles();
 
-    await pressButton('Export PDF');
+    await pressControl('Export PDF');
 
     const name = 'A7-2025-05-GBP-ST-202505-0001.pdf';
     await waitFor(() =>
@@ -210,7 +207,7 @@ describe('exporting', () => {
     await screen.findByText('Isabel Ferreira');
     server.setOffline(true);
 
-    await pressButton('Export PDF');
+    await pressControl('Export PDF');
 
     expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
   });

@@ -8,6 +8,7 @@ import {
   buildVisit,
   errorResponse,
 } from '@/store/testing';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
 import { DeskScreen } from '../screens/desk-screen';
@@ -16,7 +17,6 @@ import {
   createDeskServer,
   ECONOMY_PASS,
   findVerdict,
-  pressControl,
   scanWithWedge,
   TODAY,
   typeText,

@@ -2,6 +2,7 @@ import { screen, waitFor } from 'expo-router/testing-library';
 
 import { buildPartner, buildVisit, buildVoucher } from '@/store/testing';
 import { createFakeDevice } from '@/testing/fake-device';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
 import {
@@ -10,7 +11,6 @@ import {
   ECONOMY_PASS,
   findVerdict,
   interruptPolicyReset,
-  pressControl,
   scanWithCamera,
   scanWithWedge,
   TODAY,

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildContract, buildPartner, buildVoucher, PARTNER_ID } from '@/store/testing';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
 import {
@@ -8,7 +9,6 @@ import {
   createDeskServer,
   findVerdict,
   interruptPolicyReset,
-  pressControl,
   scanWithCamera,
   scanWithWedge,
   TODAY,

@@ -27,11 +27,6 @@ export async function scanWithWedge(text: string): Promise<void> {
   });
 }
 
-export async function pressControl(name: string, role: 'button' | 'radio' = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 export function typeText(label: string, text: string): void {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, pressByRole } from '@/features/partners/testing/fixtures';
 import { buildFlight, createFakeServer, errorResponse } from '@/store/testing';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
 import { FlightImportScreen } from './flight-import-screen';
@@ -27,7 +27,7 @@ async function chooseFile(preview: object = CLEAN_PREVIEW, text = 'flight,date,t
   server.on(IMPORT_ROUTE, { rowCount: 1200 });
   const { device } = await renderScreen(<FlightImportScreen />, { server });
   device.setPickedFile({ name: 'may.csv', text });
-  await pressButton('Choose file');
+  await pressControl('Choose file');
   return server;
 }
 
@@ -41,7 +41,7 @@ test('previews rows in the lounge’s time and imports nothing yet', async () =>
 test('imports the previewed file', async () => {
   await chooseFile();
 
-  await pressButton('Import 1,200 flights');
+  await pressControl('Import 1,200 flights');
 
   expect(await screen.findByText('1,200 flights imported')).toBeOnTheScreen();
 });
@@ -59,8 +59,8 @@ test('imports ambiguous dates in the chosen order', async () => {
   await screen.findByText('Row 4');
   server.on(PREVIEW_ROUTE, CLEAN_PREVIEW);
 
-  await pressByRole('radio', /Month first/);
-  await pressButton('Import 1,200 flights');
+  await pressControl(/Month first/, 'radio');
+  await pressControl('Import 1,200 flights');
 
   await waitFor(() =>
     expect(server.getRequests(IMPORT_ROUTE)).toMatchObject([{ body: { dateOrder: 'monthFirst' } }]),
@@ -79,7 +79,7 @@ test('a rejected import shows the current problems', async () => {
   server.on(IMPORT_ROUTE, () => errorResponse(422, 'importRejected'));
   server.on(PREVIEW_ROUTE, buildFailedPreview('invalidDate', 'soon'));
 
-  await pressButton('Import 1,200 flights');
+  await pressControl('Import 1,200 flights');
 
   expect(await screen.findByText('1 problem found')).toBeOnTheScreen();
 });
@@ -89,7 +89,7 @@ test('a failed check can be retried without choosing the file again', async () =
   await screen.findByText(/could not be completed/);
   server.on(PREVIEW_ROUTE, CLEAN_PREVIEW);
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('1,200 rows are ready to import.')).toBeOnTheScreen();
 });

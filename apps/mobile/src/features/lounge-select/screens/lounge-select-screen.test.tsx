@@ -1,6 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildLounge, buildUser, createFakeServer, errorResponse } from '@/store/testing';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
 import { LoungeSelectScreen } from './lounge-select-screen';
@@ -12,14 +13,10 @@ function renderLoungeSelect(server = createFakeServer({ lounges: [skyline, summi
   return renderScreen(<LoungeSelectScreen />, { server, hasLounge: false });
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('a lounge with a location opens the desk', async () => {
   await renderLoungeSelect();
 
-  await pressButton(/Skyline Lounge/);
+  await pressControl(/Skyline Lounge/);
 
   expect(screen).toHavePathname('/desk');
 });
@@ -27,7 +24,7 @@ test('a lounge with a location opens the desk', async () => {
 test('a lounge without a location loads no data for an agent', async () => {
   const { server } = await renderLoungeSelect();
 
-  await pressButton(/Summit Lounge/);
+  await pressControl(/Summit Lounge/);
 
   expect(screen.getByText('Lounge not configured – contact administrator')).toBeOnTheScreen();
   expect(server.getRequests('GET /sync')).toEqual([]);
@@ -36,8 +33,8 @@ test('a lounge without a location loads no data for an agent', async () => {
 test('a lounge without a location leads an admin to Set location', async () => {
   await renderLoungeSelect(createFakeServer({ role: 'admin', lounges: [summit] }));
 
-  await pressButton(/Summit Lounge/);
-  await pressButton('Set location');
+  await pressControl(/Summit Lounge/);
+  await pressControl('Set location');
 
   expect(screen).toHavePathname('/set-location/summit');
 });
@@ -54,7 +51,7 @@ test('lists only the assigned lounges', async () => {
 test('an admin reaches the administration screens', async () => {
   await renderLoungeSelect(createFakeServer({ role: 'admin' }));
 
-  await pressButton('Administration');
+  await pressControl('Administration');
 
   expect(screen).toHavePathname('/lounges');
 });
@@ -72,7 +69,7 @@ test('Retry loads the lounges after a failure', async () => {
   await screen.findByText('Something went wrong');
   server.on('GET /lounges', [skyline]);
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('Skyline Lounge')).toBeOnTheScreen();
 });

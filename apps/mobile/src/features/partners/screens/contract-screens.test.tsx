@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { CONTRACT_ID, errorResponse, LOUNGE_ID, PARTNER_ID } from '@/store/testing';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
 import {
@@ -8,8 +9,6 @@ import {
   createAdminServer,
   fillField,
   getDayFromToday,
-  pressButton,
-  pressByRole,
 } from '../testing/fixtures';
 import { EditContractScreen, NewContractScreen } from './contract-screens';
 
@@ -51,7 +50,7 @@ async function waitForBody(server: ReturnType<typeof createServer>, route: strin
 test('the sentence follows the form', async () => {
   await renderNew();
 
-  await pressByRole('checkbox', 'Business');
+  await pressControl('Business', 'checkbox');
   await fillField('Tiers', 'Gold');
   await fillField('Rate per visit', '40');
 
@@ -63,7 +62,7 @@ test('removing a cabin preset keeps the other letters', async () => {
   await renderNew();
   await fillField('Letters on the pass', 'jcdiz y');
 
-  await pressByRole('checkbox', 'Business');
+  await pressControl('Business', 'checkbox');
 
   expect(screen.getByLabelText('Letters on the pass')).toHaveDisplayValue('Y');
 });
@@ -71,12 +70,12 @@ test('removing a cabin preset keeps the other letters', async () => {
 test('creates a contract from amounts with a decimal comma', async () => {
   const server = await renderNew();
   await fillField('Contract name', 'Business 2027');
-  await pressByRole('checkbox', 'First');
+  await pressControl('First', 'checkbox');
   await fillField('Rate per visit', '40,50');
   await fillField('Fee per paid guest', '25');
   await fillField('Maximum stay in hours', '2,5');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await waitForBody(server, 'POST /contracts')).toMatchObject({
     partnerId: PARTNER_ID,
@@ -91,7 +90,7 @@ test('creates a contract from amounts with a decimal comma', async () => {
 test('saving reports every invalid field at once', async () => {
   const server = await renderNew();
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Check the 4 marked fields.')).toBeOnTheScreen();
   expect(screen.getByText('Boarding passes need a cabin or a tier')).toBeOnTheScreen();
@@ -102,7 +101,7 @@ test('a renewal copies the terms to the next year', async () => {
   const renewed = buildStoredContract({ validTo: '2098-05-31', guestAllowance: 2 });
   const server = await renderNew(`?renewedId=${CONTRACT_ID}`, createServer(renewed));
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await waitForBody(server, 'POST /contracts')).toMatchObject({
     validFrom: '2098-06-01',
@@ -115,7 +114,7 @@ test('an edit that keeps the price saves without a preview', async () => {
   const server = await renderEdit();
   await fillField('Rate per visit', '40');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await waitForBody(server, 'PUT /contracts/:id')).toMatchObject({ expectedVersion: 7 });
   expect(server.getRequests('POST /contracts/:id/repricing-preview')).toEqual([]);
@@ -125,7 +124,7 @@ test('a corrected rate shows the difference before anything is saved', async () 
   const server = await renderEdit();
   await fillField('Rate per visit', '45');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('+£15.00')).toBeOnTheScreen();
   expect(server.getRequests('PUT /contracts/:id')).toEqual([]);
@@ -134,9 +133,9 @@ test('a corrected rate shows the difference before anything is saved', async () 
 test('a confirmed repricing saves the rate', async () => {
   const server = await renderEdit();
   await fillField('Rate per visit', '45');
-  await pressButton('Save');
+  await pressControl('Save');
 
-  await pressButton('Reprice and save');
+  await pressControl('Reprice and save');
 
   expect(await waitForBody(server, 'PUT /contracts/:id')).toMatchObject({ visitRate: '45' });
 });
@@ -146,10 +145,10 @@ test('after a conflict, saving again keeps the edits of both admins', async () =
   await fillField('Contract name', 'Business plus');
   server.on('GET /contracts/:id', buildStoredContract({ guestAllowance: 3, version: 8 }));
   server.on('PUT /contracts/:id', () => errorResponse(409, 'contractChanged'));
-  await pressButton('Save');
+  await pressControl('Save');
   await screen.findByText('Someone else changed this contract');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await waitForBody(server, 'PUT /contracts/:id', 1)).toMatchObject({
     name: 'Business plus',
@@ -160,10 +159,11 @@ test('after a conflict, saving again keeps the edits of both admins', async () =
 
 test('a price change starts tomorrow by default', async () => {
   const server = await renderEdit();
-  await pressButton('Change price');
+  await pressControl('More actions');
+  await pressControl('Change price', 'menuitem');
   await fillField('New rate per visit (GBP)', '44');
 
-  await pressButton('Schedule price');
+  await pressControl('Schedule price');
 
   expect(await waitForBody(server, 'POST /contracts/:id/price-change')).toEqual({
     visitRate: '44',

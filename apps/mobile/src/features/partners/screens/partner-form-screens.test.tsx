@@ -1,9 +1,10 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 
 import { buildPartner, errorResponse, PARTNER_ID } from '@/store/testing';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
-import { createAdminServer, fillField, pressButton, pressByRole } from '../testing/fixtures';
+import { createAdminServer, fillField } from '../testing/fixtures';
 import { NewPartnerScreen } from './partner-form-screens';
 
 async function renderFilledForm() {
@@ -17,10 +18,10 @@ async function renderFilledForm() {
 
 test('sends normalized values and opens the new partner', async () => {
   const server = await renderFilledForm();
-  await pressByRole('radio', 'Orange');
+  await pressControl('Orange', 'radio');
   await fillField('Card numbers start with', '60 41, 6042,');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   await waitFor(() => expect(screen).toHavePathname(`/partners/${PARTNER_ID}`));
   expect(server.getRequests('POST /partners')[0]?.body).toEqual({
@@ -37,7 +38,7 @@ test('an invalid colour is reported without a request', async () => {
   const server = await renderFilledForm();
   await fillField('Exact brand colour', 'red');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText(/Enter # and six characters/)).toBeOnTheScreen();
   expect(server.getRequests('POST /partners')).toEqual([]);
@@ -48,7 +49,7 @@ test('a code that is taken is reported on its field', async () => {
   const fieldErrors = [{ field: 'code', code: 'codeTaken', message: '' }];
   server.on('POST /partners', () => errorResponse(422, 'invalidInput', { fieldErrors }));
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Another partner uses this code')).toBeOnTheScreen();
 });
@@ -57,7 +58,7 @@ test('saving offline explains why and keeps the input', async () => {
   const server = await renderFilledForm();
   server.setOffline(true);
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('s9');

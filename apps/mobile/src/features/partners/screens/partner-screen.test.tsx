@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { errorResponse, PARTNER_ID } from '@/store/testing';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
-import { buildOverview, createAdminServer, pressButton, pressByRole } from '../testing/fixtures';
+import { buildOverview, createAdminServer } from '../testing/fixtures';
 import { PartnerScreen } from './partner-screen';
 
 function renderPartner(partner = buildOverview()) {
@@ -15,8 +16,8 @@ function renderPartner(partner = buildOverview()) {
 }
 
 async function openDeactivation() {
-  await pressButton('More actions');
-  await pressByRole('menuitem', 'Deactivate');
+  await pressControl('More actions');
+  await pressControl('Deactivate', 'menuitem');
 }
 
 test('states the policy of each contract', async () => {
@@ -34,7 +35,7 @@ test('a confirmed deactivation shows the partner as inactive', async () => {
   });
 
   await openDeactivation();
-  await pressButton('Deactivate');
+  await pressControl('Deactivate');
 
   expect(await screen.findByRole('button', { name: 'Reactivate' })).toBeOnTheScreen();
 });
@@ -43,7 +44,7 @@ test('a cancelled deactivation sends nothing', async () => {
   const { server } = await renderPartner();
 
   await openDeactivation();
-  await pressButton('Cancel');
+  await pressControl('Cancel');
 
   expect(server.getRequests('POST /partners/:id/deactivate')).toEqual([]);
 });
@@ -52,7 +53,7 @@ test('a failed reactivation is shown', async () => {
   const { server } = await renderPartner(buildOverview({ active: false }));
   server.on('POST /partners/:id/reactivate', () => errorResponse(500, 'internalError'));
 
-  await pressButton('Reactivate');
+  await pressControl('Reactivate');
 
   expect(await screen.findByText(/could not be completed/)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { errorResponse, PARTNER_ID } from '@/store/testing';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
 import {
@@ -9,7 +10,6 @@ import {
   createAdminServer,
   fillField,
   getDayFromToday,
-  pressButton,
 } from '../testing/fixtures';
 import { PartnersScreen } from './partners-screen';
 
@@ -46,7 +46,7 @@ test('search matches a carrier alias', async () => {
 test('a card opens its partner', async () => {
   await renderGrid();
 
-  await pressButton(/Aurora Air/);
+  await pressControl(/Aurora Air/);
 
   expect(screen).toHavePathname(`/partners/${PARTNER_ID}`);
 });
@@ -54,7 +54,7 @@ test('a card opens its partner', async () => {
 test('the empty state leads to the partner form', async () => {
   await renderGrid([]);
 
-  await pressButton('Add your first partner');
+  await pressControl('Add your first partner');
 
   expect(screen).toHavePathname('/partners/new');
 });
@@ -66,7 +66,7 @@ test('Retry reloads after a failure', async () => {
   await screen.findByRole('button', { name: 'Retry' });
   server.on('GET /partners', [buildOverview()]);
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('Aurora Air')).toBeOnTheScreen();
 });

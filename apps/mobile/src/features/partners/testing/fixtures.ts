@@ -26,14 +26,6 @@ export function createAdminServer(partners = [buildOverview()]) {
   return server;
 }
 
-export async function pressByRole(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-export function pressButton(name: string | RegExp) {
-  return pressByRole('button', name);
-}
-
 export async function fillField(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }

@@ -3,6 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import type { ReviewItem, Visit } from '@/shared/api';
 import { buildVisit, createFakeServer, errorResponse } from '@/store/testing';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
 import { ReviewScreen } from './review-screen';
@@ -45,10 +46,6 @@ async function renderReview(items: ReviewItem[], role: 'supervisor' | 'admin' = 
   return renderScreen(<ReviewScreen />, { server });
 }
 
-async function pressButton(name: string) {
-  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
-}
-
 async function chooseBilling(name: string) {
   await userEvent.press(await screen.findByRole('button', { name: /^Bill to/ }));
   await userEvent.press(await screen.findByRole('radio', { name }));
@@ -56,7 +53,7 @@ async function chooseBilling(name: string) {
 
 async function submitReason(submitLabel: string) {
   await userEvent.paste(screen.getByLabelText('Reason'), 'Airline confirmed');
-  await pressButton(submitLabel);
+  await pressControl(submitLabel);
 }
 
 describe('the list', () => {
@@ -114,7 +111,7 @@ describe('the list', () => {
 describe('accepting one visit', () => {
   test('bills its own contract by default', async () => {
     const { server } = await renderReview([MEI]);
-    await pressButton('Accept Mei');
+    await pressControl('Accept Mei');
     await screen.findByText('Aurora Air · Business');
 
     await submitReason('Accept visit');
@@ -130,7 +127,7 @@ describe('accepting one visit', () => {
 
   test('as complimentary sends no contract', async () => {
     const { server } = await renderReview([MEI]);
-    await pressButton('Accept Mei');
+    await pressControl('Accept Mei');
     await chooseBilling('Complimentary');
 
     await submitReason('Accept visit');
@@ -143,10 +140,10 @@ describe('accepting one visit', () => {
 
   test('needs a reason', async () => {
     const { server } = await renderReview([MEI]);
-    await pressButton('Accept Mei');
+    await pressControl('Accept Mei');
     await screen.findByText('Aurora Air · Business');
 
-    await pressButton('Accept visit');
+    await pressControl('Accept visit');
 
     expect(await screen.findByText('Give a reason')).toBeOnTheScreen();
     expect(server.getRequests('POST /visits/:visitId/accept')).toEqual([]);
@@ -155,7 +152,7 @@ describe('accepting one visit', () => {
   test('needs a billing choice for a duplicate', async () => {
     await renderReview([DUPLICATE]);
 
-    await pressButton('Accept Rui');
+    await pressControl('Accept Rui');
 
     await screen.findByRole('button', { name: /^Bill to/ });
     expect(screen.getByRole('button', { name: 'Accept visit' })).toBeDisabled();
@@ -163,7 +160,7 @@ describe('accepting one visit', () => {
 
   test('warns that a duplicate is billed again', async () => {
     await renderReview([DUPLICATE]);
-    await pressButton('Accept Rui');
+    await pressControl('Accept Rui');
 
     await chooseBilling('Aurora Air · Business');
 
@@ -172,7 +169,7 @@ describe('accepting one visit', () => {
 
   test('offline says so and keeps the reason', async () => {
     const { server } = await renderReview([MEI]);
-    await pressButton('Accept Mei');
+    await pressControl('Accept Mei');
     await screen.findByText('Aurora Air · Business');
     server.setOffline(true);
 
@@ -186,8 +183,8 @@ describe('accepting one visit', () => {
 describe('accepting several visits', () => {
   test('leaves duplicates out of Select all', async () => {
     const { server } = await renderReview([MEI, DUPLICATE, OMAR]);
-    await pressButton('Select all');
-    await pressButton('Accept 2 visits');
+    await pressControl('Select all');
+    await pressControl('Accept 2 visits');
 
     await submitReason('Accept 2 visits');
 
@@ -201,7 +198,7 @@ describe('accepting several visits', () => {
     await renderReview([MEI, WITHOUT_CONTRACT]);
     await userEvent.press(await screen.findByRole('checkbox', { name: 'Select Ana' }));
 
-    await pressButton('Accept 1 visit');
+    await pressControl('Accept 1 visit');
 
     expect(screen.getByText(/^1 of these visits has no contract/)).toBeOnTheScreen();
     expect(
@@ -221,7 +218,7 @@ describe('voiding', () => {
 
   test("sends the admin's reason", async () => {
     const { server } = await renderReview([MEI], 'admin');
-    await pressButton('Void Mei');
+    await pressControl('Void Mei');
 
     await submitReason('Void visit');
 
@@ -235,7 +232,7 @@ describe('voiding', () => {
   test('explains that someone else was first', async () => {
     const { server } = await renderReview([MEI], 'admin');
     server.on('POST /visits/:visitId/void', () => errorResponse(409, 'visitVoid'));
-    await pressButton('Void Mei');
+    await pressControl('Void Mei');
 
     await submitReason('Void visit');
 

@@ -1,13 +1,10 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { palettes } from '@/shared/theme';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
 import { SettingsScreen } from './settings-screen';
-
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 test('choosing Dark applies the dark palette', async () => {
   await renderScreen(<SettingsScreen />);
@@ -40,7 +37,7 @@ test.each([
 ])('%s opens %s', async (name, expectedPathname) => {
   await renderScreen(<SettingsScreen />);
 
-  await pressButton(name);
+  await pressControl(name);
 
   expect(screen).toHavePathname(expectedPathname);
 });
@@ -48,7 +45,7 @@ test.each([
 test('signing out while online asks nothing', async () => {
   await renderScreen(<SettingsScreen />);
 
-  await pressButton('Sign out');
+  await pressControl('Sign out');
 
   await waitFor(() => expect(screen.queryByText('Elena Rossi')).toBeNull());
 });
@@ -56,10 +53,10 @@ test('signing out while online asks nothing', async () => {
 test('cancelling the offline warning keeps the session', async () => {
   const { device } = await renderScreen(<SettingsScreen />);
   act(() => device.setOnline(false));
-  await pressButton('Sign out');
+  await pressControl('Sign out');
   await screen.findByText('Sign out while offline?');
 
-  await pressButton('Cancel');
+  await pressControl('Cancel');
 
   expect(screen.getByText('Elena Rossi')).toBeOnTheScreen();
 });
@@ -67,9 +64,9 @@ test('cancelling the offline warning keeps the session', async () => {
 test('confirming the offline warning ends the session', async () => {
   const { device } = await renderScreen(<SettingsScreen />);
   act(() => device.setOnline(false));
-  await pressButton('Sign out');
+  await pressControl('Sign out');
 
-  await pressButton('Sign out anyway');
+  await pressControl('Sign out anyway');
 
   await waitFor(() => expect(screen.queryByText('Elena Rossi')).toBeNull());
 });

@@ -9,6 +9,7 @@ import {
   errorResponse,
   getInstantFromNow,
 } from '@/store/testing';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
 import { InLoungeScreen } from './in-lounge-screen';
@@ -25,13 +26,9 @@ function renderInLounge(data: Parameters<typeof createFakeServer>[0] = {}) {
   return renderScreen(<InLoungeScreen />, { server });
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function chooseAction(customerName: string, action: string) {
   fireEvent.press(await screen.findByText(customerName));
-  await pressButton(action);
+  await pressControl(action);
 }
 
 it('lists open visits with their guests, and the occupancy', async () => {
@@ -76,7 +73,7 @@ describe('checking out', () => {
     await chooseAction('Isabel Ferreira', 'Check out');
     await screen.findByText('The lounge is empty');
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(await screen.findByText('Isabel Ferreira')).toBeOnTheScreen();
     expect(server.data.visits).toMatchObject([{ state: 'open', revision: 3 }]);
@@ -90,9 +87,18 @@ describe('checking out', () => {
     );
     await chooseAction('Isabel Ferreira', 'Check out');
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(await screen.findByText(/The lounge is full now/)).toBeOnTheScreen();
+  });
+
+  it('of all departed explains why a flight that has just left does not count', async () => {
+    const flights = [buildFlight({ status: 'departed', sched: getInstantFromNow(-5) })];
+    await renderInLounge({ flights });
+
+    await pressControl('Check out all departed (0)');
+
+    expect(await screen.findByText(/left over 15 minutes ago/)).toBeOnTheScreen();
   });
 
   it('of all departed takes only flights that left over 15 minutes ago', async () => {
@@ -102,7 +108,7 @@ describe('checking out', () => {
     ];
     const { server } = await renderInLounge({ flights });
 
-    await pressButton('Check out all departed (1)');
+    await pressControl('Check out all departed (1)');
 
     await waitFor(() =>
       expect(server.data.visits).toMatchObject([{ state: 'open' }, { state: 'closed' }]),
@@ -115,7 +121,7 @@ describe('adding a guest', () => {
     const { server } = await renderInLounge();
     await chooseAction('Isabel Ferreira', 'Add a guest');
 
-    await pressButton('Add 1 guest');
+    await pressControl('Add 1 guest');
 
     expect(await screen.findByText('+1')).toBeOnTheScreen();
     expect(server.data.visits[0]).toMatchObject({ guestsFree: 1, guestsPaid: 0 });
@@ -125,7 +131,7 @@ describe('adding a guest', () => {
     const { server } = await renderInLounge({ visits: [{ ...ISABEL, guestsFree: 1 }] });
     await chooseAction('Isabel Ferreira', 'Add a guest');
 
-    await pressButton('Add 1 guest');
+    await pressControl('Add 1 guest');
 
     await screen.findByText('+2');
     expect(server.data.visits[0]).toMatchObject({ guestsPaid: 1, guestFeeType: 'billedToPartner' });
@@ -135,7 +141,7 @@ describe('adding a guest', () => {
     await renderInLounge();
     await chooseAction('Isabel Ferreira', 'Add a guest');
 
-    await pressButton('Increase Free guests');
+    await pressControl('Increase Free guests');
 
     expect(screen.getByRole('button', { name: 'Add 2 guests' })).toBeDisabled();
   });
@@ -145,7 +151,7 @@ describe('adding a guest', () => {
     act(() => device.setOnline(false));
     await chooseAction('Isabel Ferreira', 'Add a guest');
 
-    await pressButton('Add 1 guest');
+    await pressControl('Add 1 guest');
 
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
   });
@@ -165,10 +171,10 @@ describe('adding a guest', () => {
       lounges: [buildLounge({ capacity: 2 })],
     });
     await chooseAction('Isabel Ferreira', 'Add a guest');
-    await pressButton('Override');
+    await pressControl('Override');
 
     fireEvent.press(await screen.findByText('Goodwill'));
-    await pressButton('Override and admit');
+    await pressControl('Override and admit');
 
     await screen.findByText('+1');
     expect(server.getRequests('POST /visits/:id/guests')[0]?.body.overrideReason).toBe('Goodwill');

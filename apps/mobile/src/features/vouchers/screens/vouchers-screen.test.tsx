@@ -5,11 +5,10 @@ import {
   buildStoredContract,
   createAdminServer,
   fillField,
-  pressButton,
-  pressByRole,
 } from '@/features/partners/testing/fixtures';
 import type { Voucher } from '@/shared/api';
 import { NO_RESPONSE, PARTNER_ID } from '@/store/testing';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
 import { VouchersScreen } from './vouchers-screen';
@@ -40,8 +39,8 @@ function renderVouchers(
 }
 
 async function chooseRowAction(name: string) {
-  await pressButton('Actions for K7Q2-ZP4M');
-  await pressByRole('menuitem', name);
+  await pressControl('Actions for K7Q2-ZP4M');
+  await pressControl(name, 'menuitem');
 }
 
 test.each([
@@ -73,7 +72,7 @@ test('voids a voucher after confirmation', async () => {
   server.on('POST /vouchers/:id/void', { ...VOUCHER, status: 'void' });
 
   await chooseRowAction('Void');
-  await pressButton('Void');
+  await pressControl('Void');
 
   expect(await screen.findByText('K7Q2-ZP4M is void')).toBeOnTheScreen();
 });
@@ -81,10 +80,10 @@ test('voids a voucher after confirmation', async () => {
 test('offers to print an issued batch', async () => {
   const { device } = await renderVouchers();
   const printHtml = jest.spyOn(device.adapters.documents, 'printHtml');
-  await pressButton('Issue vouchers');
-  await pressButton('Issue');
+  await pressControl('Issue vouchers');
+  await pressControl('Issue');
 
-  await pressButton('Print');
+  await pressControl('Print');
 
   await waitFor(() => expect(printHtml).toHaveBeenCalledWith(expect.stringContaining('K7Q2-ZP4M')));
 });
@@ -92,11 +91,11 @@ test('offers to print an issued batch', async () => {
 test('a retried issue reuses its batch id', async () => {
   const { server } = await renderVouchers();
   server.on(ISSUE_ROUTE, () => NO_RESPONSE);
-  await pressButton('Issue vouchers');
-  await pressButton('Issue');
+  await pressControl('Issue vouchers');
+  await pressControl('Issue');
   await screen.findByText(/needs a connection/);
 
-  await pressButton('Issue');
+  await pressControl('Issue');
 
   await waitFor(() => expect(server.getRequests(ISSUE_ROUTE)).toHaveLength(2));
   const [first, second] = server.getRequests(ISSUE_ROUTE);

@@ -3,6 +3,7 @@ import { router, Stack } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
 import { Button, Screen } from '@/shared/components/ui';
+import { pressControl } from '@/testing/press-control';
 import { renderRoutes } from '@/testing/render-routes';
 
 import { FormError, SelectField, TextField, useServerErrors, useUnsavedChangesGuard } from '.';
@@ -36,10 +37,6 @@ function ExampleForm({ serverError }: { serverError?: object }) {
   );
 }
 
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
-
 async function openChangedForm(serverError?: object) {
   const routes = {
     _layout: () => <Stack screenOptions={{ headerShown: false }} />,
@@ -47,25 +44,25 @@ async function openChangedForm(serverError?: object) {
     form: () => <ExampleForm serverError={serverError} />,
   };
   await renderRoutes(routes, {});
-  await pressButton('Open');
+  await pressControl('Open');
   await userEvent.paste(screen.getByLabelText('Name'), 'Aurora');
 }
 
 describe('unsaved changes', () => {
   test('Keep editing keeps the input', async () => {
     await openChangedForm();
-    await pressButton('Back');
+    await pressControl('Back');
 
-    await pressButton('Keep editing');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Aurora');
   });
 
   test('Discard leaves the form', async () => {
     await openChangedForm();
-    await pressButton('Back');
+    await pressControl('Back');
 
-    await pressButton('Discard');
+    await pressControl('Discard');
 
     expect(screen).toHavePathname('/');
   });
@@ -73,7 +70,7 @@ describe('unsaved changes', () => {
   test('leaving after a save asks nothing', async () => {
     await openChangedForm();
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(screen).toHavePathname('/');
   });
@@ -92,7 +89,7 @@ describe('server errors', () => {
   ])('%s is shown on its field', async (_description, overrides, expectedMessage) => {
     await openChangedForm({ ...apiError, ...overrides });
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(screen.getByHintText(expectedMessage)).toBe(screen.getByLabelText('Name'));
   });
@@ -103,7 +100,7 @@ describe('server errors', () => {
       fieldErrors: [{ field: 'other', code: 'missing', message: '' }],
     });
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/Some values were not accepted/)).toBeOnTheScreen();
   });
@@ -111,7 +108,7 @@ describe('server errors', () => {
 
 test('the search of a select ignores case and accents', async () => {
   await openChangedForm();
-  await pressButton('City');
+  await pressControl('City');
   await userEvent.paste(screen.getByLabelText('Search'), 'BOGOTA');
 
   await userEvent.press(screen.getByRole('radio'));
