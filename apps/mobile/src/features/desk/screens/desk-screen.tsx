@@ -32,9 +32,9 @@ export function DeskScreen() {
         subtitle={isTablet ? joinDetails(lounge.airportIata, lounge.terminal) : undefined}
         actions={<DeskHeaderActions />}
       >
-        <DisconnectBanner />
         <View className={isWide ? 'grow flex-row gap-6' : 'grow gap-5'}>
           <View className={isWide ? 'flex-[1.36] gap-4' : 'gap-3'}>
+            <DisconnectBanner />
             <Viewfinder className={isTablet ? 'min-h-[360px] grow' : 'min-h-[268px]'}>
               {desk.hasSynced ? (
                 <ScanPane

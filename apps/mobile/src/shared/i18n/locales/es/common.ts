@@ -71,7 +71,7 @@ export const common: typeof english = {
   },
   offline: {
     cached: 'Sin conexión. Se muestran los datos guardados.',
-    cachedWithAge: 'Sin conexión. Última actualización: {{age}}.',
+    cachedWithAge: 'Sin conexión. Actualizado {{age}}.',
   },
   errors: {
     offline: {
