@@ -1,7 +1,7 @@
 import data from '../../../../test-data/admission-cases.json';
 import { resolveJulianDay } from './local-time';
 import { hashVoucherCode } from './normalization';
-import { classifyScan, splitScans } from './scan';
+import { classifyScan } from './scan';
 
 const { lounge, voucher } = data.base;
 const NOW = Date.parse(data.base.now);
@@ -81,24 +81,4 @@ test.each([
   ['a lone Enter', '\r', 'empty'],
 ])('discards %s', (_, text, kind) => {
   expect(scan(text)).toEqual({ kind });
-});
-
-describe('splitScans', () => {
-  const OTHER_PASS = 'M1WEBER/JONAS MR      EP4X8LD LHRJFKA7 0412 132Y023C0071 100';
-
-  test.each([
-    ['three passes', [PASS, OTHER_PASS, PASS]],
-    ['passes with an AIM prefix', [`]L2${PASS}`, `]Q1${OTHER_PASS}`]],
-    ['passes in inverted case', [PASS.toLowerCase(), OTHER_PASS.toLowerCase()]],
-    ['a voucher code and a pass', ['9920SUMMER', PASS]],
-  ])('separates %s', (_, texts) => {
-    expect(splitScans(texts.join(''))).toEqual(texts);
-  });
-
-  test('keeps a pass whose conditional section resembles a header in one piece', () => {
-    const firstLeg = `${PASS.slice(23, -2)}17${'M1'.padEnd(23, 'X')}`;
-    const text = `M2${PASS.slice(2, 23)}${firstLeg}${OTHER_PASS.slice(23)}`;
-
-    expect(splitScans(text)).toEqual([text]);
-  });
 });

@@ -1,8 +1,9 @@
 /** Turns the text from a camera or reader into a document, without keeping the text. */
-import { type BoardingPass, type BoardingPassLeg, parseBoardingPass } from './boarding-pass';
+import type { BoardingPass, BoardingPassLeg } from './boarding-pass';
 import { normalizeDocument, PAYMENT_CARD_DIGITS_KEPT } from './documents';
 import { getLocalDate, resolveJulianDay } from './local-time';
 import { hashVoucherCode, normalizeCode } from './normalization';
+import { cleanText, isMagneticStripe, readPass } from './scan-text';
 import type {
   AccessDocument,
   DocumentDraft,
@@ -24,28 +25,7 @@ export type ScanContext = {
   findVoucher: (codeHash: string) => VoucherFacts | null | undefined;
 };
 
-/** A symbology identifier such as `]L2` (PDF417), `]Q1` (QR) or `]z0` (Aztec). */
-const AIM_PREFIX = /^\][A-Za-z][0-9A-Za-z]/;
-const PASS_START = /(\][A-Z][0-9A-Z])?M[1-9]/gi;
-const SURROUNDING_CONTROL_CHARACTERS = /^[^!-\uffff]+|[^ -\uffff]+$/g;
-/** Track 1 (`%B<number>^`) or track 2 (`;<number>=`) of ISO 7813, with or without sentinels. */
-const MAGNETIC_STRIPE = /^(%?B[\d ]{12,23}\^|[;+]?\d{12,21}=)/i;
 const CARD_NUMBER = /^[A-Z0-9]{4,32}$/;
-
-/**
- * Splits `rawText` before each boarding pass. A reader without a terminator delivers scans in
- * quick succession as one read.
- */
-export function splitScans(rawText: string): string[] {
-  const startsWithPass = readPass(rawText) !== null;
-  for (const { index } of rawText.matchAll(PASS_START)) {
-    const [head, tail] = [rawText.slice(0, index), rawText.slice(index)];
-    // Within a pass of several legs, a later leg can resemble the start of another pass.
-    const isHeadComplete = startsWithPass ? readPass(head) !== null : cleanText(head) !== '';
-    if (isHeadComplete && readPass(tail)) return [head, ...splitScans(tail)];
-  }
-  return [rawText];
-}
 
 export function classifyScan(rawText: string, context: ScanContext, now: number): Scan {
   const text = cleanText(rawText);
@@ -58,26 +38,6 @@ export function classifyScan(rawText: string, context: ScanContext, now: number)
   const code = normalizeCode(text);
   const draft = findVoucherDraft(code, context) ?? findCardDraft(code, context.partners);
   return draft ? { kind: 'incomplete', draft } : { kind: 'unrecognised' };
-}
-
-export function isMagneticStripe(text: string): boolean {
-  return MAGNETIC_STRIPE.test(text);
-}
-
-function cleanText(rawText: string): string {
-  return rawText.replace(SURROUNDING_CONTROL_CHARACTERS, '').replace(AIM_PREFIX, '');
-}
-
-function readPass(rawText: string): BoardingPass | null {
-  const text = cleanText(rawText);
-  // A keyboard wedge inverts the case of every letter while Caps Lock is on.
-  return parseBoardingPass(text.startsWith('m') ? invertCase(text) : text);
-}
-
-function invertCase(text: string): string {
-  return text.replace(/[a-z]/gi, (letter) =>
-    letter === letter.toLowerCase() ? letter.toUpperCase() : letter.toLowerCase(),
-  );
 }
 
 function classifyPass(pass: BoardingPass, context: ScanContext, today: string): Scan {

@@ -13,10 +13,9 @@ export {
   selectFlightsRefreshedAt,
 } from './flights/flight-selectors';
 export { getFlightKey } from './flights/flights-slice';
-export { refreshFlights } from './flights/refresh-flights';
 export * from './hooks';
 export { selectAssignedLounges, selectLounge } from './lounges/lounge-selectors';
-export { loungeDeselected, loungeSelected } from './lounges/lounges-slice';
+export { loungeSelected } from './lounges/lounges-slice';
 export {
   selectContracts,
   selectContractsById,
@@ -33,6 +32,7 @@ export {
   selectUnreadableWriteCount,
 } from './queue/queue-selectors';
 export type { QueuedWrite, WriteOutcome } from './queue/queued-write';
+export * from './queue/resolve-writes';
 export * from './session/roles';
 export { selectSessionEndReason, selectUser } from './session/session-slice';
 export type { SessionEndReason } from './session/session-slice';

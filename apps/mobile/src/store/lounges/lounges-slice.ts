@@ -26,9 +26,6 @@ export const loungesSlice = createSlice({
       state.selectedLoungeId = lounge.id;
       state.cachedLoungeId = lounge.id;
     },
-    loungeDeselected: (state) => {
-      state.selectedLoungeId = null;
-    },
   },
   extraReducers: (builder) => {
     builder
@@ -39,4 +36,4 @@ export const loungesSlice = createSlice({
   },
 });
 
-export const { loungeDeselected, loungeSelected } = loungesSlice.actions;
+export const { loungeSelected } = loungesSlice.actions;

@@ -9,7 +9,8 @@ import {
 } from '../testing/store-harness';
 import { buildDraft } from '../testing/visit-draft';
 import { selectVisits } from '../visits/visit-selectors';
-import { confirmWrite, discardWrite, recordVisit } from './desk-writes';
+import { recordVisit } from './desk-writes';
+import { confirmWrite, discardWrite } from './resolve-writes';
 import { selectUnconfirmedWrites } from './queue-selectors';
 import { SUBMISSION_TIMEOUT_MS } from './write-queue';
 

@@ -19,7 +19,8 @@ import {
 } from '../testing/store-harness';
 import { buildDraft } from '../testing/visit-draft';
 import { selectVisits } from '../visits/visit-selectors';
-import { confirmWrite, recordVisit } from './desk-writes';
+import { recordVisit } from './desk-writes';
+import { confirmWrite } from './resolve-writes';
 import { selectRejectedWrites } from './queue-selectors';
 
 installStoreHarness();

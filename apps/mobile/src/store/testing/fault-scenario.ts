@@ -5,13 +5,8 @@ import fc from 'fast-check';
 
 import { getNow } from '../connection/clock';
 import type { StoreDependencies } from '../dependencies';
-import {
-  addGuests,
-  checkOutVisit,
-  confirmWrite,
-  recordVisit,
-  reopenVisit,
-} from '../queue/desk-writes';
+import { addGuests, checkOutVisit, recordVisit, reopenVisit } from '../queue/desk-writes';
+import { confirmWrite } from '../queue/resolve-writes';
 import { selectUnconfirmedWrites } from '../queue/queue-selectors';
 import type { WriteOutcome } from '../queue/queued-write';
 import { selectVisits } from '../visits/visit-selectors';

@@ -6,7 +6,7 @@ import { CABIN_PRESETS, getCabinClass } from '@/domain/cabins';
 import { findContractsInForce, listTierOptions } from '@/domain/contract-rules';
 import { findPartner, isCard, isPaymentCard, PAYMENT_CARD_DIGITS_KEPT } from '@/domain/documents';
 import { normalizeCode } from '@/domain/normalization';
-import { isMagneticStripe } from '@/domain/scan';
+import { isMagneticStripe } from '@/domain/scan-text';
 import { DOC_TYPES, type DocType } from '@/domain/types';
 import { FieldRow, TextField } from '@/shared/components/form';
 import { ChipGroup, FieldFrame, Section, Select, TextInput } from '@/shared/components/ui';

@@ -14,7 +14,7 @@ export type ScanQueueAction =
 
 export const EMPTY_SCAN_QUEUE: ScanQueue = { current: null, waiting: [], nextId: 1 };
 
-export function isRecognised(scan: Scan): boolean {
+function isRecognised(scan: Scan): boolean {
   return scan.kind === 'document' || scan.kind === 'incomplete';
 }
 

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatCustomerName } from '@/domain/names';
@@ -25,6 +25,7 @@ import {
   removeReasons,
 } from './rejection';
 import { type Assessment, useAssessment } from './use-assessment';
+import { usePendingWrite } from './use-pending-write';
 
 const NO_GUESTS: Party = { guestsFree: 0, guestsPaid: 0 };
 const FAILURE_CODES = [
@@ -36,7 +37,7 @@ const FAILURE_CODES = [
 
 export type Admission = ReturnType<typeof useAdmission>;
 export type Override = Pick<VisitDraft, 'id' | 'overrideReason' | 'approval'>;
-export type Outcome = 'admit' | 'loungeFull' | 'refuse';
+type Outcome = 'admit' | 'loungeFull' | 'refuse';
 type Action = 'admit' | 'refuse' | 'override' | 'letBackIn';
 
 function getOutcome(reasons: readonly Reason[]): Outcome {
@@ -59,10 +60,10 @@ export function useAdmission(
   const [guestFeeType, setGuestFeeType] = useState<GuestFeeType>('billedToPartner');
   const [rejection, setRejection] = useState(NO_REJECTION);
   const [failure, setFailure] = useState<string | null>(null);
-  // The assessment is frozen during a write, or the new visit would make itself a duplicate.
-  const [pending, setPending] = useState<{ action: Action; assessment: Assessment } | null>(null);
-  // `pending` disables the buttons only from the next render.
-  const isWritingRef = useRef(false);
+  const { snapshot: pending, runWrite } = usePendingWrite<{
+    action: Action;
+    assessment: Assessment;
+  }>();
 
   const liveAssessment = useAssessment({ ...presentedDocument, tier }, party);
   const assessment = pending?.assessment ?? liveAssessment;
@@ -81,28 +82,26 @@ export function useAdmission(
     return code ? t(`failures.${code}`) : getErrorMessage(error);
   }
 
-  async function runWrite(action: Action, write: () => Promise<WriteOutcome>, notice?: string) {
-    if (isWritingRef.current) return;
-    isWritingRef.current = true;
-    setPending({ action, assessment });
+  async function submitDecision(
+    action: Action,
+    write: () => Promise<WriteOutcome>,
+    notice?: string,
+  ) {
     setFailure(null);
-    const result = await write();
-    if (result.status === 'stored' || result.status === 'queued') {
-      if (notice) showSnackbar({ message: notice });
-      onDecided();
-      return;
-    }
-    isWritingRef.current = false;
-    setPending(null);
+    const result = await runWrite({ action, assessment }, write);
+    if (result === null) return;
     if (result.status === 'rejected') {
       setRejection(parseRejection(result.error) ?? rejection);
       setFailure(describeFailure(result.error));
-    } else {
+    } else if (result.status === 'storageFailed') {
       setFailure(t('failures.storageFailed'));
+    } else {
+      if (notice) showSnackbar({ message: notice });
+      onDecided();
     }
   }
 
-  function record(verdict: Visit['verdict'], override?: Override) {
+  function recordVerdict(verdict: Visit['verdict'], override?: Override) {
     const guests = verdict === 'refused' ? NO_GUESTS : party;
     return store.dispatch(
       recordVisit({
@@ -128,10 +127,10 @@ export function useAdmission(
       return;
     }
     const notice = t('result.reentered', { name: customerName });
-    await runWrite('letBackIn', () => store.dispatch(reopenVisit(visitId)), notice);
+    await submitDecision('letBackIn', () => store.dispatch(reopenVisit(visitId)), notice);
   }
 
-  function adjust(applyChange: () => void) {
+  function applyAdjustment(applyChange: () => void) {
     applyChange();
     setRejection(removeReasons(rejection, ADJUSTABLE_REASONS));
     setFailure(null);
@@ -152,14 +151,20 @@ export function useAdmission(
       guestAllowance: evaluation.guestAllowance,
       contract: assessment.contract,
       isDisabled: pending !== null,
-      onChangeParty: (changes: Partial<Party>) => adjust(() => setParty({ ...party, ...changes })),
+      onChangeParty: (changes: Partial<Party>) =>
+        applyAdjustment(() => setParty({ ...party, ...changes })),
       onChangeGuestFeeType: setGuestFeeType,
     },
-    changeTier: (nextTier: string | null) => adjust(() => setTier(nextTier)),
-    admit: () => runWrite('admit', () => record('admitted')),
+    changeTier: (nextTier: string | null) => applyAdjustment(() => setTier(nextTier)),
+    admit: () => submitDecision('admit', () => recordVerdict('admitted')),
     refuse: () =>
-      runWrite('refuse', () => record('refused'), t('result.refused', { name: customerName })),
-    override: (override: Override) => runWrite('override', () => record('overridden', override)),
+      submitDecision(
+        'refuse',
+        () => recordVerdict('refused'),
+        t('result.refused', { name: customerName }),
+      ),
+    override: (override: Override) =>
+      submitDecision('override', () => recordVerdict('overridden', override)),
     letBackIn,
   };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { splitScans } from '@/domain/scan';
+import { splitScans } from '@/domain/scan-text';
 
 import { useBluetoothReader } from '../lib/reader-context';
 import { WedgeInput } from './wedge-input';

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatCustomerName } from '@/domain/names';
@@ -6,6 +6,7 @@ import { checkCapacity, checkGuestAllowance } from '@/domain/party-rules';
 import type { Party } from '@/domain/types';
 import { parseRejection } from '@/features/desk/lib/rejection';
 import type { Override } from '@/features/desk/lib/use-admission';
+import { usePendingWrite } from '@/features/desk/lib/use-pending-write';
 import type { GuestFeeType } from '@/shared/api';
 import { useSnackbar } from '@/shared/components/ui';
 import {
@@ -42,27 +43,21 @@ export function useAddGuest(visit: OpenVisit, onAdded: () => void) {
   );
   const [failure, setFailure] = useState<string | null>(null);
   const [isFullOnServer, setIsFullOnServer] = useState(false);
-  // Frozen during a write, or the live update of that write would count its guests twice.
-  const [frozenLimits, setFrozenLimits] = useState<typeof liveLimits | null>(null);
-  // `frozenLimits` disables the button only from the next render.
-  const isWritingRef = useRef(false);
+  const { snapshot: frozenLimits, runWrite } = usePendingWrite<typeof liveLimits>();
 
   const limits = frozenLimits ?? liveLimits;
   const guestCount = party.guestsFree + party.guestsPaid;
   const name = formatCustomerName(visit.customerName);
 
   async function submit(override?: Override): Promise<void> {
-    if (isWritingRef.current) return;
-    isWritingRef.current = true;
-    setFrozenLimits(liveLimits);
-    const outcome = await dispatch(
-      addGuests({
-        ...party,
-        ...override,
-        visitId: visit.id,
-        guestFeeType: party.guestsPaid > 0 ? guestFeeType : null,
-      }),
-    );
+    const draft = {
+      ...party,
+      ...override,
+      visitId: visit.id,
+      guestFeeType: party.guestsPaid > 0 ? guestFeeType : null,
+    };
+    const outcome = await runWrite(liveLimits, () => dispatch(addGuests(draft)));
+    if (outcome === null) return;
     const failureMessage = getFailureMessage(outcome);
     if (failureMessage === null) {
       showSnackbar({ message: t('addGuest.added', { count: guestCount, name }) });
@@ -73,8 +68,6 @@ export function useAddGuest(visit: OpenVisit, onAdded: () => void) {
     const isFull = rejection?.reasons.includes('loungeFull') ?? false;
     setIsFullOnServer(isFull);
     setFailure(isFull ? null : failureMessage);
-    setFrozenLimits(null);
-    isWritingRef.current = false;
   }
 
   function changeParty(changes: Partial<Party>): void {
