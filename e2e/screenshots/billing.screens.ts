@@ -43,6 +43,10 @@ describeScreen('statement', {
       url: getMonthUrl('2026-01'),
       getContent: (page) => page.getByText('Nothing to bill for January 2026'),
     },
+    'awaiting-review': {
+      url: async (server) => `/billing/${await server.findId('partners', 'Meridian Airways')}`,
+      getContent: (page) => page.getByText(/awaits? review/),
+    },
     closing: {
       act: ({ page }) => page.getByRole('button', { name: 'Close month' }).click(),
       getContent: (page) => page.getByText('Close April 2027?'),

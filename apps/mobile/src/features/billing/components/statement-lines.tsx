@@ -31,6 +31,7 @@ export function StatementLines({
   const refreshProps = usePullToRefresh(() => Promise.all([refetchHeader(), query.refetch()]));
   const lines = query.currentData?.pages.flatMap((page) => page.items) ?? [];
   const isIncomplete = lines.length < visitCount;
+  const canAdjust = statementNumber !== null;
   useRefetchOnReturn(query.refetch);
 
   function loadNextPage() {
@@ -56,16 +57,21 @@ export function StatementLines({
     <List
       data={lines}
       keyExtractor={(line) => line.visitId}
-      renderItem={({ item }) => (
-        <LineRow line={item} currency={currency} canAdjust={statementNumber !== null} />
-      )}
+      renderItem={({ item }) => <LineRow line={item} currency={currency} canAdjust={canAdjust} />}
       ListHeaderComponent={
         <View className="gap-5 pb-1">
           {header}
           {visitCount > 0 && (
-            <Text role="heading" variant="section">
-              {t('statement.lines')}
-            </Text>
+            <View className="gap-0.5">
+              <Text role="heading" variant="section">
+                {t('statement.lines')}
+              </Text>
+              {canAdjust && (
+                <Text variant="caption" color="muted">
+                  {t('statement.adjustHint')}
+                </Text>
+              )}
+            </View>
           )}
         </View>
       }

@@ -40,6 +40,7 @@ export const billing = {
     guestsAtFee_other: '{{formattedCount}} guests × {{fee}}',
     adjustments: 'Credits and debits',
     lines: 'Line items',
+    adjustHint: 'Tap ± to credit or debit a visit.',
     emptyTitle: 'Nothing to bill for {{month}}',
     emptyMessage: 'This partner’s admitted visits appear here.',
   },

@@ -1,7 +1,7 @@
 import type { audit as english } from '../en/audit';
 
 export const audit: typeof english = {
-  title: 'Registro de auditoría',
+  title: 'Auditoría',
   entity: 'Tipo de registro',
   action: 'Acción',
   user: 'Usuario',

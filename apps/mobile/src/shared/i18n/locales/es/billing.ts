@@ -42,6 +42,7 @@ export const billing: typeof english = {
     guestsAtFee_other: '{{formattedCount}} invitados × {{fee}}',
     adjustments: 'Abonos y cargos',
     lines: 'Detalle',
+    adjustHint: 'Toca ± para añadir un abono o cargo a una visita.',
     emptyTitle: 'Nada que facturar en {{month}}',
     emptyMessage: 'Aquí aparecen las visitas admitidas con los contratos de este socio.',
   },

@@ -2,7 +2,7 @@ import type { search as english } from '../en/search';
 
 export const search: typeof english = {
   title: 'Buscar',
-  fieldPlaceholder: 'Nombre, documento, vuelo o socio',
+  fieldPlaceholder: 'Nombre, documento o vuelo',
   filters: {
     lounge: 'Sala',
     verdict: 'Resultado',
