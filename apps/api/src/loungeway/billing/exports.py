@@ -9,13 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.audit.models import AuditAction, AuditEntity
 from loungeway.audit.service import record_audit_entry
-from loungeway.billing.lines import list_lines
+from loungeway.billing.lines import load_rows_json, parse_lines
 from loungeway.billing.pdf.statement import render_statement_pdf
-from loungeway.billing.schemas import Statement, StatementLine, StatementLinePage
+from loungeway.billing.schemas import Statement, StatementLine
 from loungeway.billing.statement_csv import render_statement_csv
 from loungeway.core.context import AppContext
-from loungeway.core.paging import PageQuery
-from loungeway.core.schemas import MAX_PAGE_SIZE
 
 ExportFormat = Literal["pdf", "csv"]
 
@@ -39,10 +37,10 @@ async def export_statement(
     *,
     user_id: UUID,
 ) -> ExportedFile:
-    pages = await _read_pages(session, statement)
+    rows_json = await load_rows_json(session, statement)
     # Return the connection to the pool while the file is rendered.
     await session.commit()
-    content = await context.process_pool.run_function(_render, export_format, statement, pages)
+    content = await context.process_pool.run_function(_render, export_format, statement, rows_json)
     await record_audit_entry(
         session,
         AuditEntity.BILLING_PERIOD,
@@ -57,21 +55,5 @@ async def export_statement(
     return ExportedFile(f"{stem}.{export_format}", content)
 
 
-async def _read_pages(session: AsyncSession, statement: Statement) -> list[str]:
-    """Return the lines as JSON pages.
-
-    Admissions run between two pages, and strings cost this process almost nothing to pickle.
-    """
-    pages = []
-    query = PageQuery(limit=MAX_PAGE_SIZE)
-    while True:
-        page = await list_lines(session, statement, query)
-        pages.append(page.model_dump_json())
-        if page.next_cursor is None:
-            return pages
-        query.cursor = page.next_cursor
-
-
-def _render(export_format: ExportFormat, statement: Statement, pages: Sequence[str]) -> bytes:
-    lines = [line for page in pages for line in StatementLinePage.model_validate_json(page).items]
-    return _RENDERERS[export_format](statement, lines)
+def _render(export_format: ExportFormat, statement: Statement, rows_json: str) -> bytes:
+    return _RENDERERS[export_format](statement, parse_lines(statement, rows_json))

@@ -1,51 +1,80 @@
 """A statement's visit lines, in check-in order."""
 
+import json
 from collections.abc import Sequence
-from typing import Any
+from dataclasses import dataclass, fields
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
 
-from sqlalchemy import Row, select
+from pydantic import TypeAdapter
+from sqlalchemy import Text, cast, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.billing.amounts import ContractPrice, calculate_amount, count_billed_guests
 from loungeway.billing.schemas import Statement, StatementLine, StatementLinePage
 from loungeway.billing.totals import IS_BILLED
+from loungeway.contracts.models import DocType
 from loungeway.core.paging import Keyset, PageQuery
-from loungeway.visits.models import Visit
+from loungeway.visits.models import GuestFeeType, Verdict, Visit
 
 _LINE_ORDER = Keyset(Visit.check_in_at, Visit.id)
 
-_SELECT_LINES = select(
-    Visit.id,
-    Visit.check_in_at,
-    Visit.lounge_id,
-    Visit.contract_id,
-    Visit.customer_name,
-    Visit.doc_type,
-    Visit.doc_number,
-    Visit.flight_no,
-    Visit.verdict,
-    Visit.late,
-    Visit.guests_free,
-    Visit.guests_paid,
-    Visit.guest_fee_type,
-    Visit.visit_rate,
-    Visit.guest_fee,
-).where(IS_BILLED)
+
+@dataclass(frozen=True)
+class _VisitRow:
+    """The `Visit` columns that a line is built from."""
+
+    id: UUID
+    check_in_at: datetime
+    lounge_id: UUID
+    contract_id: UUID
+    customer_name: str
+    doc_type: DocType
+    doc_number: str
+    flight_no: str | None
+    verdict: Verdict
+    late: bool
+    guests_free: int
+    guests_paid: int
+    guest_fee_type: GuestFeeType | None
+    visit_rate: Decimal
+    guest_fee: Decimal
+
+
+_VISIT_ROWS_ADAPTER = TypeAdapter(list[_VisitRow])
+_SELECT_ROWS = select(*(getattr(Visit, field.name) for field in fields(_VisitRow))).where(IS_BILLED)
 
 
 async def list_lines(
     session: AsyncSession, statement: Statement, query: PageQuery
 ) -> StatementLinePage:
     """`statement` must come from the same database snapshot, because it supplies the names."""
-    selection = _SELECT_LINES.where(Visit.billing_period_id == statement.period_id)
-    rows = (await session.execute(_LINE_ORDER.select_page(selection, query))).all()
-    page, next_cursor = _LINE_ORDER.split_page(rows, query)
+    selection = _SELECT_ROWS.where(Visit.billing_period_id == statement.period_id)
+    result = await session.execute(_LINE_ORDER.select_page(selection, query))
+    page, next_cursor = _LINE_ORDER.split_page([_VisitRow(*row) for row in result], query)
     return StatementLinePage(items=_build_lines(statement, page), next_cursor=next_cursor)
 
 
-def _build_lines(
-    statement: Statement, rows: Sequence[Row[*tuple[Any, ...]]]
-) -> list[StatementLine]:
+async def load_rows_json(session: AsyncSession, statement: Statement) -> str:
+    """Return all rows as one string for `parse_lines`, which can run in another process.
+
+    Decoding thousands of rows in the event loop would delay the admissions that share it.
+    """
+    rows = _SELECT_ROWS.where(Visit.billing_period_id == statement.period_id).subquery()
+    rows_json = func.json_agg(
+        aggregate_order_by(rows.table_valued(), rows.c.check_in_at, rows.c.id)
+    )
+    return await session.scalar(select(cast(rows_json, Text))) or "[]"
+
+
+def parse_lines(statement: Statement, rows_json: str) -> list[StatementLine]:
+    rows = _VISIT_ROWS_ADAPTER.validate_python(json.loads(rows_json, parse_float=Decimal))
+    return _build_lines(statement, rows)
+
+
+def _build_lines(statement: Statement, rows: Sequence[_VisitRow]) -> list[StatementLine]:
     subtotals = {(row.lounge_id, row.contract_id): row for row in statement.subtotals}
     lines = []
     for row in rows:
