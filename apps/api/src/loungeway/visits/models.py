@@ -88,6 +88,8 @@ class Visit(Base):
             "partner_id",
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
+            # In kB. Every search scans the pending list, and one admission pays for merging it.
+            postgresql_with={"gin_pending_list_limit": 256},
         ),
     )
 
