@@ -20,7 +20,7 @@ export const desk = {
     loadingMessage: 'Downloading contracts and vouchers. Scanning starts as soon as they are here.',
     title: 'This device has not synced yet',
     message: 'Connect it to the network once to download contracts and vouchers.',
-    failedMessage: 'Contracts and vouchers could not be downloaded. It keeps trying.',
+    failedMessage: 'Contracts and vouchers could not be downloaded. Trying again shortly.',
     action: 'View sync status',
   },
   occupancy: {
