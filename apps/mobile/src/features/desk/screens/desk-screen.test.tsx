@@ -48,12 +48,14 @@ test('lists only the last 10 admissions, latest first', async () => {
 
 test('ignores the camera’s repeated reads of a pass that is still in view', async () => {
   const { device } = await renderDesk();
-  const clock = jest.spyOn(performance, 'now').mockReturnValue(0);
+  // The preset's `now` is already a mock, which `mockRestore` would leave returning undefined.
+  const { now } = performance;
+  performance.now = () => 0;
   await scanWithCamera(device, BUSINESS_PASS);
   await pressControl('Close without a decision');
 
   await scanWithCamera(device, BUSINESS_PASS);
-  clock.mockRestore();
+  performance.now = now;
 
   expect(screen.queryByText('Isabel Ferreira')).toBeNull();
 });
