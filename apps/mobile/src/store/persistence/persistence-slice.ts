@@ -1,7 +1,8 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, prepareAutoBatched } from '@reduxjs/toolkit';
 import type { PayloadAction, UnknownAction } from '@reduxjs/toolkit';
 
 type StorageArea = 'queue' | 'cache' | 'tokens';
+type StorageResult = { area: StorageArea; hasFailed: boolean };
 
 /** For each area, whether its last storage operation failed. */
 const initialState: Record<StorageArea, boolean> = { queue: false, cache: false, tokens: false };
@@ -10,11 +11,12 @@ export const persistenceSlice = createSlice({
   name: 'persistence',
   initialState,
   reducers: {
-    storageOperationSettled: (
-      state,
-      { payload }: PayloadAction<{ area: StorageArea; hasFailed: boolean }>,
-    ) => {
-      state[payload.area] = payload.hasFailed;
+    /** Batched, because it follows every storage operation and rarely changes anything. */
+    storageOperationSettled: {
+      prepare: prepareAutoBatched<StorageResult>(),
+      reducer: (state, { payload }: PayloadAction<StorageResult>) => {
+        state[payload.area] = payload.hasFailed;
+      },
     },
   },
   selectors: {

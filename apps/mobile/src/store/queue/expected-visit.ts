@@ -28,10 +28,10 @@ const BLANK_DOCUMENT_FIELDS = {
 /** The visit that the server is expected to store for `body`. */
 export function buildExpectedVisit(body: VisitBody, evaluation: VisitEvaluation): Visit {
   return {
-    ...BLANK_DOCUMENT_FIELDS,
-    ...body.document,
     id: body.id,
     loungeId: body.loungeId,
+    ...BLANK_DOCUMENT_FIELDS,
+    ...body.document,
     partnerId: evaluation.partnerId,
     contractId: evaluation.contract?.id ?? null,
     guestAllowance: evaluation.guestAllowance,

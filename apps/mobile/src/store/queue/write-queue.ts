@@ -162,9 +162,9 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
   async function submit(newWrite: NewWrite): Promise<WriteOutcome> {
     lastSequence = Math.max(lastSequence, getState().queue.writes.at(-1)?.sequence ?? 0) + 1;
     const write: QueuedWrite = {
-      ...newWrite,
       id: newWrite.body.id,
       sequence: lastSequence,
+      ...newWrite,
       status: canWaitForServer() ? newWrite.status : 'confirmed',
       rejection: null,
     };

@@ -1,7 +1,6 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
 import type { Visit } from '@/shared/api';
 
+import { memoizePerObject } from '../lib/memoize-per-object';
 import type { QueuedWrite } from '../queue/queued-write';
 
 export type DeskVisit = Visit & {
@@ -38,15 +37,17 @@ function applyWrite(visit: Visit, write: QueuedWrite): Visit {
   }
 }
 
+/** Unlike a spread, `Object.assign` gives all copies one shape, which keeps long loops fast. */
+function copyVisit(visit: Visit, isPending: boolean): DeskVisit {
+  return Object.assign({}, visit, { isPending });
+}
+
 // Both are memoized: a change copies only the visits that it affects, and the others keep their
 // identity, so their rows do not render again.
-const toStoredVisit = weakMapMemoize((visit: Visit): DeskVisit => ({ isPending: false, ...visit }));
+const toStoredVisit = memoizePerObject((visit: Visit) => copyVisit(visit, false));
 
-const toPendingVisit = weakMapMemoize(
-  (write: QueuedWrite, visit: Visit | undefined): DeskVisit => ({
-    ...(visit ? applyWrite(visit, write) : write.visit),
-    isPending: true,
-  }),
+const toPendingVisit = memoizePerObject((write: QueuedWrite, visit: Visit | undefined) =>
+  copyVisit(visit ? applyWrite(visit, write) : write.visit, true),
 );
 
 /** The server's visits as they will be once `writes` have been stored, by id. */

@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { countOccupancy, getAutoCheckOutAt, isOccupying } from '@/domain/occupancy';
 import type { Flight, Visit } from '@/shared/api';
@@ -6,6 +6,7 @@ import type { Flight, Visit } from '@/shared/api';
 import { selectFlightsByKey } from '../flights/flight-selectors';
 import { getFlightKey } from '../flights/flights-slice';
 import { listChunkedValues } from '../lib/chunked-record';
+import { memoizePerObject } from '../lib/memoize-per-object';
 import { selectLounge } from '../lounges/lounge-selectors';
 import { selectEffectiveWrites } from '../queue/queue-selectors';
 import type { RootState } from '../types';
@@ -28,7 +29,7 @@ export function selectVisitById(state: RootState, visitId: string): DeskVisit | 
   return selectVisitsById(state).get(visitId);
 }
 
-const getCheckInMs = weakMapMemoize((visit: Visit) => Date.parse(visit.checkInAt));
+const getCheckInMs = memoizePerObject((visit: Visit) => Date.parse(visit.checkInAt));
 
 /** The lounge's visits with queued writes applied, latest check-in first. */
 export const selectVisits = createSelector([selectVisitsById], (visitsById) =>
@@ -44,7 +45,7 @@ function findFlight(flightsByKey: Record<string, Flight>, visit: Visit): Flight 
   return flight && (fromAirport ?? flight.fromAirport) === flight.fromAirport ? flight : null;
 }
 
-const toOpenVisit = weakMapMemoize((visit: DeskVisit, flight: Flight | null): OpenVisit => ({
+const toOpenVisit = memoizePerObject((visit: DeskVisit, flight: Flight | null): OpenVisit => ({
   ...visit,
   flight,
   checkOutDueAt: new Date(getAutoCheckOutAt(visit, flight)),
