@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { mergeClasses } from '@/shared/lib/merge-classes';
+import { useLayout } from '@/shared/lib/use-layout';
 
 import { Icon } from './icon';
 import type { Option } from './option';
@@ -31,6 +32,8 @@ export function SegmentedControl<Value extends string>({
   className,
 }: SegmentedControlProps<Value>) {
   const styles = VARIANT_STYLES[variant];
+  const { isTablet } = useLayout();
+  const isCompact = !isTablet && options.length > 2;
   return (
     <View
       role="radiogroup"
@@ -49,7 +52,8 @@ export function SegmentedControl<Value extends string>({
             hitSlop={{ top: 4, bottom: 4 }}
             onPress={() => onChange(option.value)}
             className={mergeClasses(
-              'min-h-10 shrink grow flex-row items-center justify-center gap-2 rounded-full px-4 active:opacity-60',
+              'min-h-10 shrink grow flex-row items-center justify-center gap-2 rounded-full active:opacity-60',
+              isCompact ? 'px-2' : 'px-4',
               isSelected ? styles.thumb : 'bg-transparent',
             )}
           >
