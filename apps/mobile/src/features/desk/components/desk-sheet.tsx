@@ -2,6 +2,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetFooter,
   type BottomSheetFooterProps,
+  type BottomSheetHandleProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import {
@@ -14,7 +15,7 @@ import {
 } from 'react';
 import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useModalRegistration } from '@/shared/components/ui';
@@ -27,10 +28,20 @@ const TOP_MARGIN = 12;
 const ANIMATION = { duration: 180 };
 
 /** The sheet takes component types. Passing the content by context avoids remounting them. */
-const SlotsContext = createContext<{ header?: ReactNode; footer?: ReactNode }>({});
+const SlotsContext = createContext<{
+  headerHeight?: number;
+  footer?: ReactNode;
+  setSheetTop?: (position: SharedValue<number>) => void;
+}>({});
 
-function SheetHeader() {
-  return useContext(SlotsContext).header;
+/**
+ * The draggable area under the header. It also exposes the sheet's position, because the value
+ * behind the sheet's `animatedPosition` prop is one frame late.
+ */
+function SheetHandle({ animatedPosition }: BottomSheetHandleProps) {
+  const { headerHeight, setSheetTop } = useContext(SlotsContext);
+  useEffect(() => setSheetTop?.(animatedPosition), [animatedPosition, setSheetTop]);
+  return <View style={{ height: headerHeight }} />;
 }
 
 function SheetFooter(props: BottomSheetFooterProps) {
@@ -58,7 +69,10 @@ type DeskSheetProps = PropsWithChildren<{
   onClose: () => void;
 }>;
 
-/** A bottom sheet above the navigation. It is open while mounted. */
+/**
+ * A bottom sheet above the navigation. It is open while mounted. The sheet needs several frames to
+ * measure itself, so `header` is drawn over it: at the bottom edge at once, then rising with it.
+ */
 export function DeskSheet({
   label,
   header,
@@ -71,6 +85,13 @@ export function DeskSheet({
   const { isTablet, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [containerHeight, setContainerHeight] = useState(0);
+  const [sheetTop, setSheetTop] = useState<SharedValue<number> | null>(null);
+  const headerStyle = useAnimatedStyle(() => {
+    const headerBottom = (sheetTop?.get() ?? containerHeight) + headerHeight;
+    return { transform: [{ translateY: Math.min(0, headerBottom - containerHeight) }] };
+  });
   const sideMargin = isTablet ? Math.max(TABLET_MARGIN, (width - MAX_WIDTH) / 2) : 0;
 
   useModalRegistration();
@@ -102,8 +123,16 @@ export function DeskSheet({
         aria-label={label}
         onAccessibilityEscape={isLocked ? undefined : onClose}
         style={StyleSheet.absoluteFill}
+        onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}
       >
-        <SlotsContext value={{ header, footer: footerBar }}>
+        <Animated.View
+          pointerEvents="box-none"
+          style={[styles.header, { left: sideMargin, right: sideMargin }, headerStyle]}
+          onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+        >
+          {header}
+        </Animated.View>
+        <SlotsContext value={{ headerHeight, footer: footerBar, setSheetTop }}>
           <BottomSheet
             accessible={false}
             accessibilityRole="none"
@@ -114,7 +143,7 @@ export function DeskSheet({
             maxDynamicContentSize={height - insets.top - TOP_MARGIN}
             backdropComponent={SheetBackdrop}
             backgroundComponent={SheetBackground}
-            handleComponent={SheetHeader}
+            handleComponent={SheetHandle}
             footerComponent={SheetFooter}
             onClose={onClose}
             style={{ marginHorizontal: sideMargin }}
@@ -132,3 +161,7 @@ export function DeskSheet({
     </Portal>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', bottom: 0, zIndex: 1 },
+});

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, Text } from '@/shared/components/ui';
 import { mergeClasses } from '@/shared/lib/merge-classes';
@@ -25,18 +25,24 @@ type VerdictBandProps = {
   onClose: () => void;
 };
 
+/** Only its button takes touches, so that a drag reaches the sheet's handle under it. */
 export function VerdictBand({ kind, icon, title, subtitle, isLocked, onClose }: VerdictBandProps) {
   const { t } = useTranslation('desk');
   const { isTablet, gutter } = useLayout();
   return (
     <View
       className={mergeClasses('rounded-t-sheet pb-5 pt-2', BACKGROUNDS[kind])}
-      style={{ paddingHorizontal: gutter }}
+      style={[styles.passThrough, { paddingHorizontal: gutter }]}
     >
-      <View className="mb-2 h-[5px] w-11 self-center rounded-full bg-white/50" />
-      <View className="flex-row items-center gap-3">
-        <Icon icon={icon} color="white" size={56} />
-        <View className="flex-1">
+      <View
+        style={styles.inert}
+        className="mb-2 h-[5px] w-11 self-center rounded-full bg-white/50"
+      />
+      <View className="flex-row items-center gap-3" style={styles.passThrough}>
+        <View style={styles.inert}>
+          <Icon icon={icon} color="white" size={56} />
+        </View>
+        <View style={styles.inert} className="flex-1">
           <Text
             role="heading"
             variant={isTablet || title.length <= SHORT_TITLE_LENGTH ? 'display' : 'figure'}
@@ -57,3 +63,8 @@ export function VerdictBand({ kind, icon, title, subtitle, isLocked, onClose }: 
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  passThrough: { pointerEvents: 'box-none' },
+  inert: { pointerEvents: 'none' },
+});
