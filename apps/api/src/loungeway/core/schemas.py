@@ -42,6 +42,8 @@ def check_year(value: date) -> date:
 
 
 def convert_to_utc(value: datetime) -> datetime:
+    """The year is checked first too, because converting year 1 or 9999 can overflow."""
+    check_year(value)
     return value.astimezone(UTC)
 
 
@@ -54,6 +56,6 @@ ReasonText = Annotated[str, limit_text(500)]
 SearchText = Annotated[str, limit_text(100, min_length=0)]
 AirportCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
 Day = Annotated[date, AfterValidator(check_year)]
-Instant = Annotated[AwareDatetime, AfterValidator(check_year), AfterValidator(convert_to_utc)]
+Instant = Annotated[AwareDatetime, AfterValidator(convert_to_utc), AfterValidator(check_year)]
 PageSize = Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)]
 Unique = AfterValidator(remove_duplicates)
