@@ -6,7 +6,7 @@ import pytest
 from loungeway.audit.models import AuditEntry
 from loungeway.users.invitations import hash_code
 from loungeway.users.models import Invitation
-from tests.access.operations import VALIDITY
+from tests.access.operations import OPERATIONS, ROUTES, VALIDITY, resolve_references
 from tests.support.billing import APRIL, APRIL_VISIT_TIME, BillingClient
 from tests.support.desk import Desk, build_pass
 from tests.support.factory import PASSWORD
@@ -106,3 +106,14 @@ async def arranged_values(
         "device_id": device["id"],
         "entry_id": (await fetch_rows(AuditEntry))[0].id,
     }
+
+
+@pytest.fixture
+def call_operation(clients, arranged_values):
+    def call(operation_id, caller):
+        method, path = ROUTES[operation_id]
+        request = resolve_references(vars(OPERATIONS[operation_id]), arranged_values)
+        url = path.format_map(arranged_values | request["path"])
+        return clients[caller].request(method, url, json=request["body"], params=request["query"])
+
+    return call

@@ -3,10 +3,19 @@
 A string such as "$lounge_id" stands for the value of that name in the `arranged_values` fixture.
 """
 
+import json
 from dataclasses import dataclass, field
+from pathlib import Path
 
 from tests.support.desk import build_pass
 from tests.support.factory import PASSWORD
+
+OPENAPI = json.loads((Path(__file__).parents[2] / "openapi.json").read_text())
+ROUTES = {
+    operation["operationId"]: (method, path)
+    for path, operations in OPENAPI["paths"].items()
+    for method, operation in operations.items()
+}
 
 # `other_*` users are assigned to another lounge only.
 ADMINS = {"admin", "other_admin"}
@@ -171,3 +180,12 @@ UNAUDITED_OPERATION_IDS = {
     "previewVoucherImport",
     "previewFlightImport",
 }
+
+
+def resolve_references(template, values):
+    if isinstance(template, dict):
+        return {key: resolve_references(value, values) for key, value in template.items()}
+    if isinstance(template, list):
+        return [resolve_references(item, values) for item in template]
+    is_reference = isinstance(template, str) and template.startswith("$")
+    return values[template[1:]] if is_reference else template

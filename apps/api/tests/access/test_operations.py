@@ -1,21 +1,18 @@
 """Walks every operation of openapi.json with every kind of caller."""
 
-import json
-from pathlib import Path
-
 import pytest
 from sqlalchemy import update
 
 from loungeway.audit.models import AuditEntry
 from loungeway.lounges.models import Lounge
-from tests.access.operations import CALLERS, LOUNGE_STAFF, OPERATIONS, UNAUDITED_OPERATION_IDS
+from tests.access.operations import (
+    CALLERS,
+    LOUNGE_STAFF,
+    OPERATIONS,
+    ROUTES,
+    UNAUDITED_OPERATION_IDS,
+)
 
-OPENAPI = json.loads((Path(__file__).parents[2] / "openapi.json").read_text())
-ROUTES = {
-    operation["operationId"]: (method, path)
-    for path, operations in OPENAPI["paths"].items()
-    for method, operation in operations.items()
-}
 AUDITED_OPERATION_IDS = [
     operation_id
     for operation_id, (method, _) in ROUTES.items()
@@ -36,29 +33,9 @@ REQUIRED_SNAPSHOTS = {
 }
 
 
-def resolve_references(template, values):
-    if isinstance(template, dict):
-        return {key: resolve_references(value, values) for key, value in template.items()}
-    if isinstance(template, list):
-        return [resolve_references(item, values) for item in template]
-    is_reference = isinstance(template, str) and template.startswith("$")
-    return values[template[1:]] if is_reference else template
-
-
 def find_least_allowed_caller(operation_id):
     allowed_callers = OPERATIONS[operation_id].allowed_callers
     return next(caller for caller in CALLERS_BY_AUTHORITY if caller in allowed_callers)
-
-
-@pytest.fixture
-def call_operation(clients, arranged_values):
-    def call(operation_id, caller):
-        method, path = ROUTES[operation_id]
-        request = resolve_references(vars(OPERATIONS[operation_id]), arranged_values)
-        url = path.format_map(arranged_values | request["path"])
-        return clients[caller].request(method, url, json=request["body"], params=request["query"])
-
-    return call
 
 
 def test_every_operation_has_an_expected_result():
