@@ -8,6 +8,7 @@ import {
   HeaderAction,
   List,
   ListDetail,
+  ListDetailSkeleton,
   ListRow,
   QueryState,
   Screen,
@@ -47,6 +48,7 @@ export function LoungesScreen() {
       <SetupChecklist onStartStep={actions.startSetupStep} />
       <QueryState
         query={query}
+        skeleton={<ListDetailSkeleton />}
         isEmpty={(lounges) => lounges.length === 0}
         empty={<EmptyState icon={Building} title={t('empty.title')} message={t('empty.message')} />}
       >

@@ -7,6 +7,7 @@ import {
   HeaderAction,
   List,
   ListDetail,
+  ListDetailSkeleton,
   QueryState,
   Screen,
   SearchField,
@@ -85,7 +86,7 @@ export function UsersScreen() {
         <HeaderAction icon={UserPlus} label={t('invite')} onPress={() => setFormTarget('new')} />
       }
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<ListDetailSkeleton />}>
         {() => (
           <ListDetail
             list={list}

@@ -11,7 +11,7 @@ export { FieldError, FieldFrame } from './field-frame';
 export { FormDialog } from './form-dialog';
 export { Icon, IconTile } from './icon';
 export { List } from './list';
-export { ListDetail } from './list-detail';
+export { ListDetail, ListDetailSkeleton } from './list-detail';
 export { Avatar, Logo, PartnerMark } from './marks';
 export { Menu, type MenuItem } from './menu';
 export { ModalBackground, ModalCountProvider, useModalRegistration } from './modal-layer';

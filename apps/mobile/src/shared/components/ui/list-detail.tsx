@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useLayout } from '@/shared/lib/use-layout';
 
 import { Dialog } from './dialog';
+import { ListSkeleton } from './skeleton';
 import { TwoPane } from './two-pane';
 
 type ListDetailProps = {
@@ -28,4 +29,13 @@ export function ListDetail({ detail, dialogTitle, onCloseDetail, ...paneProps }:
       </Dialog>
     </>
   );
+}
+
+export function ListDetailSkeleton() {
+  const detail = (
+    <View className="flex-1 p-6">
+      <ListSkeleton rowCount={5} />
+    </View>
+  );
+  return <TwoPane list={<ListSkeleton />} detail={detail} />;
 }
