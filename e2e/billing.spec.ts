@@ -55,7 +55,7 @@ test('acceptance 10: a visit in a closed month cannot be edited', async ({ page,
   await page.getByText('Isabel Ferreira').filter({ visible: true }).click();
 
   await expect(page.getByText('Locked: May 2027 is closed')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Correct', disabled: false })).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Correct visit', disabled: false })).toHaveCount(0);
   const supervisor = await server.signIn('supervisor');
   const response = await supervisor.sendRequest('POST', `/visits/${visitId}/correct`, {
     reason: 'No guest after all',

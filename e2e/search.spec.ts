@@ -43,7 +43,7 @@ test('a correction appears in the audit trail and changes the amount', async ({
   await tablet.signIn('supervisor');
   await tablet.navigateTo(`/visits/${visit.id}`);
 
-  await page.getByRole('button', { name: 'Correct' }).click();
+  await page.getByRole('button', { name: 'Correct visit' }).click();
   await page.getByRole('button', { name: 'Increase Paid guests' }).click();
   await page.getByLabel('Reason').fill('The guest was missed');
   await page.getByRole('button', { name: 'Save correction' }).click();

@@ -31,6 +31,7 @@ export const search = {
   },
   visit: {
     title: 'Visit',
+    openReview: 'Open Review',
     openUsers: 'Open Users',
     notAssigned:
       'This visit is at a lounge that you are not assigned to. An administrator can add it to your account under Users.',

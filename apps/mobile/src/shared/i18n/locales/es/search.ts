@@ -33,6 +33,7 @@ export const search: typeof english = {
   },
   visit: {
     title: 'Visita',
+    openReview: 'Ir a Revisión',
     openUsers: 'Abrir Usuarios',
     notAssigned:
       'Esta visita es de una sala que no tienes asignada. Un administrador puede añadirla a tu cuenta en Usuarios.',
