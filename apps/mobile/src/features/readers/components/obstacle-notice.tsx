@@ -1,5 +1,6 @@
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { type Action, EmptyState } from '@/shared/components/ui';
 import { usePlatform } from '@/shared/platform';
@@ -17,13 +18,16 @@ export function ObstacleNotice({ obstacle, onRequestPermission }: ObstacleNotice
   };
 
   return (
-    <EmptyState
-      icon={BluetoothOff}
-      tone="warning"
-      title={t(`obstacles.${obstacle}.title`)}
-      message={t(`obstacles.${obstacle}.message`)}
-      action={actions[obstacle]}
-      className="px-0 py-6"
-    />
+    // Without a button, the screen has nothing else that a keyboard can focus to scroll it.
+    <View tabIndex={actions[obstacle] ? undefined : 0}>
+      <EmptyState
+        icon={BluetoothOff}
+        tone="warning"
+        title={t(`obstacles.${obstacle}.title`)}
+        message={t(`obstacles.${obstacle}.message`)}
+        action={actions[obstacle]}
+        className="px-0 py-6"
+      />
+    </View>
   );
 }
