@@ -18,7 +18,7 @@ export function UserFormDialog({ user, lounges, onSaved, onClose }: UserFormDial
   const { t } = useTranslation(['users', 'common']);
   const { form, submitForm } = useUserForm(user, lounges, onSaved);
   const { control, formState } = form;
-  const role = useWatch({ control, name: 'role' });
+  const [role, loungeIds] = useWatch({ control, name: ['role', 'loungeIds'] });
 
   return (
     <FormDialog
@@ -59,7 +59,7 @@ export function UserFormDialog({ user, lounges, onSaved, onClose }: UserFormDial
           control={control}
           name="loungeIds"
           label={t('form.lounges')}
-          hint={t('form.loungesHint')}
+          hint={t(loungeIds.length > 0 ? 'form.loungesHint' : 'form.noLoungesHint')}
           options={lounges.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}

@@ -118,7 +118,7 @@ export const partners = {
     loyaltyCard: 'any loyalty card',
     membership: 'any membership',
     voucher: 'any valid voucher',
-    nobody: 'Nobody yet',
+    nobody: 'No cabin or tier chosen',
     noGuests: 'no free guests',
     guests_one: '{{count}} free guest',
     guests_other: '{{count}} free guests',

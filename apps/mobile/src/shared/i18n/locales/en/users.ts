@@ -51,6 +51,7 @@ export const users = {
     emailTaken: 'Another user has this e-mail address',
     role: 'Role',
     lounges: 'Lounges',
+    noLoungesHint: 'Without a lounge, they cannot open a front desk',
     loungesHint: 'They can work at the front desk of these lounges',
     send: 'Send invitation',
     saved: '{{name}} saved',

@@ -123,7 +123,7 @@ export const partners: typeof english = {
     loyaltyCard: 'cualquier tarjeta de fidelidad',
     membership: 'cualquier membresía',
     voucher: 'cualquier vale vigente',
-    nobody: 'Nadie todavía',
+    nobody: 'Sin cabina ni nivel elegidos',
     noGuests: 'sin invitados gratis',
     guests_one: '{{count}} invitado gratis',
     guests_other: '{{count}} invitados gratis',

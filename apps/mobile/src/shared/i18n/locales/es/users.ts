@@ -57,6 +57,7 @@ export const users: typeof english = {
     emailTaken: 'Otro usuario tiene esta dirección de correo',
     role: 'Rol',
     lounges: 'Salas',
+    noLoungesHint: 'Sin una sala no podrá abrir ningún mostrador',
     loungesHint: 'Podrá trabajar en el mostrador de estas salas',
     send: 'Enviar invitación',
     saved: 'Se ha guardado a {{name}}',
