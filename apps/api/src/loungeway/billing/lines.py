@@ -22,7 +22,7 @@ from loungeway.visits.models import GuestFeeType, Verdict, Visit
 _LINE_ORDER = Keyset(Visit.check_in_at, Visit.id)
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class _VisitRow:
     """The `Visit` columns that a line is built from."""
 
@@ -43,7 +43,7 @@ class _VisitRow:
     guest_fee: Decimal
 
 
-_VISIT_ROWS_ADAPTER = TypeAdapter(list[_VisitRow])
+_ROW_ADAPTER = TypeAdapter(_VisitRow)
 _SELECT_ROWS = select(*(getattr(Visit, field.name) for field in fields(_VisitRow))).where(IS_BILLED)
 
 
@@ -70,7 +70,7 @@ async def load_rows_json(session: AsyncSession, statement: Statement) -> str:
 
 
 def parse_lines(statement: Statement, rows_json: str) -> list[StatementLine]:
-    rows = _VISIT_ROWS_ADAPTER.validate_python(json.loads(rows_json, parse_float=Decimal))
+    rows = json.loads(rows_json, parse_float=Decimal, object_hook=_ROW_ADAPTER.validate_python)
     return _build_lines(statement, rows)
 
 

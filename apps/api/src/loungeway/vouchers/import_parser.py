@@ -46,7 +46,7 @@ _ROUNDED_NUMBER_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 _USE_COUNT_PATTERN = re.compile(r"\d{1,4}([.,]0{1,2})?|\d([.,]\d+)?[eE]\+?0*\d")
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class VoucherRecord:
     row_number: int
     code: str
