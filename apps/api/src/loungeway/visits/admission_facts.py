@@ -1,13 +1,16 @@
 """Loads the inputs of the admission rules.
 
-This is the hot path of `POST /visits`, so the statements are prebuilt and bypass the ORM.
+This is the hot path of `POST /visits`, where each statement costs more in Python than in
+PostgreSQL. So the statements are prebuilt, bypass the ORM, and load several kinds of facts each.
 """
 
+from collections.abc import Sequence
 from dataclasses import dataclass, fields, replace
-from datetime import datetime
+from datetime import date, datetime
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import Column, RowMapping, Select, any_, bindparam, join, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from loungeway.admission.documents import normalize_document
@@ -34,7 +37,11 @@ from loungeway.flights.models import FlightState, FlightStatus
 from loungeway.lounges.models import Lounge
 from loungeway.partners.models import Partner
 from loungeway.visits.models import Visit
-from loungeway.visits.occupancy import count_occupancy
+from loungeway.visits.occupancy import (
+    COUNT_CURRENT_OCCUPANCY,
+    COUNT_PAST_OCCUPANCY,
+    build_occupancy_parameters,
+)
 from loungeway.vouchers.models import Voucher
 
 
@@ -44,43 +51,61 @@ class AdmissionFacts:
     context: AdmissionContext
 
 
-def _list_columns(model: type[Base], facts_type: type[Any]) -> list[Any]:
+def _list_columns(model: type[Base], facts_type: type[Any]) -> list[Column[Any]]:
     """Return the columns of `model` that the dataclass `facts_type` has a field for."""
-    columns = model.__table__.columns
+    columns = Base.metadata.tables[model.__tablename__].columns
     return [columns[field.name] for field in fields(facts_type) if field.name in columns]
 
+
+PARTNER_COLUMNS = _list_columns(Partner, PartnerFacts)
+CONTRACT_COLUMNS = _list_columns(Contract, ContractFacts)
+FLIGHT_COLUMNS = _list_columns(FlightStatus, FlightFacts)
+PRIOR_VISIT_COLUMNS = _list_columns(Visit, PriorVisit)
 
 SELECT_VOUCHER = select(*_list_columns(Voucher, VoucherFacts)).where(
     Voucher.code == bindparam("code")
 )
-SELECT_PARTNERS = select(*_list_columns(Partner, PartnerFacts)).where(
-    (Partner.id == bindparam("partner_id"))
-    | (Partner.code == any_(bindparam("carriers", type_=Partner.carrier_aliases.type)))
-    | Partner.carrier_aliases.bool_op("&&")(bindparam("carriers"))
-)
-SELECT_CONTRACTS = (
-    select(*_list_columns(Contract, ContractFacts))
-    .join_from(Contract, ContractLounge)
+# One row per contract, or one row with NULL contract columns for a partner that has none.
+SELECT_PARTNERS_AND_CONTRACTS = (
+    select(*PARTNER_COLUMNS, *CONTRACT_COLUMNS)
+    .outerjoin_from(
+        Partner,
+        join(Contract, ContractLounge),
+        (Contract.partner_id == Partner.id)
+        & (ContractLounge.lounge_id == bindparam("lounge_id"))
+        & (Contract.valid_to >= bindparam("today")),
+    )
     .where(
-        ContractLounge.lounge_id == bindparam("lounge_id"),
-        Contract.partner_id == any_(bindparam("partner_ids")),
-        Contract.valid_to >= bindparam("today"),
+        (Partner.id == bindparam("partner_id"))
+        | (Partner.code == any_(bindparam("carriers", type_=Partner.carrier_aliases.type)))
+        | Partner.carrier_aliases.bool_op("&&")(bindparam("carriers"))
     )
 )
-SELECT_FLIGHT = select(*_list_columns(FlightStatus, FlightFacts)).where(
-    FlightStatus.flight_no == bindparam("flight_no"),
-    FlightStatus.date == bindparam("flight_date"),
-    FlightStatus.from_airport == bindparam("from_airport"),
-)
-SELECT_PRIOR_VISITS = (
-    select(*_list_columns(Visit, PriorVisit))
-    .join_from(Visit, Lounge)
-    .where(
-        Visit.doc_number == bindparam("doc_number"),
-        Visit.flight_date == bindparam("flight_date"),
-        Lounge.airport_iata == bindparam("airport"),
+
+
+def _select_activity(occupancy_statement: Select[Any]) -> Select[*tuple[Any, ...]]:
+    """Select the occupancy, the flight and the prior visits: one row per visit, at least one."""
+    occupancy = occupancy_statement.subquery()
+    return (
+        select(occupancy, *FLIGHT_COLUMNS, *PRIOR_VISIT_COLUMNS)
+        .select_from(occupancy)
+        .outerjoin(
+            FlightStatus,
+            (FlightStatus.flight_no == bindparam("flight_no"))
+            & (FlightStatus.date == bindparam("flight_date"))
+            & (FlightStatus.from_airport == bindparam("from_airport")),
+        )
+        .outerjoin(
+            join(Visit, Lounge),
+            (Visit.doc_number == bindparam("doc_number"))
+            & (Visit.flight_date == bindparam("flight_date"))
+            & (Lounge.airport_iata == bindparam("airport")),
+        )
     )
-)
+
+
+SELECT_CURRENT_ACTIVITY = _select_activity(COUNT_CURRENT_OCCUPANCY)
+SELECT_PAST_ACTIVITY = _select_activity(COUNT_PAST_OCCUPANCY)
 
 
 async def load_admission_facts(
@@ -95,23 +120,26 @@ async def load_admission_facts(
     connection = await session.connection()
     today = get_local_date(at, lounge.timezone)
     voucher = await _load_voucher(connection, document)
-    partners = await _load_partners(connection, document, voucher)
+    partners, contracts = await _load_partners_and_contracts(
+        connection, lounge.id, document, voucher, today
+    )
     document = normalize_document(document, partners, today)
     if document.flight_no and document.from_airport is None:
         document = replace(document, from_airport=lounge.airport_iata)
-    contracts = await connection.execute(
-        SELECT_CONTRACTS,
-        {"lounge_id": lounge.id, "partner_ids": [item.id for item in partners], "today": today},
-    )
-    prior_visits = await connection.execute(
-        SELECT_PRIOR_VISITS,
+    result = await connection.execute(
+        SELECT_PAST_ACTIVITY if is_past else SELECT_CURRENT_ACTIVITY,
         {
-            "doc_number": document.doc_number,
+            **build_occupancy_parameters(lounge.id, at),
+            "flight_no": document.flight_no,
             "flight_date": document.flight_date,
+            "from_airport": document.from_airport,
+            "doc_number": document.doc_number,
             "airport": lounge.airport_iata,
         },
     )
-    flight = await _load_flight(connection, document)
+    rows = result.mappings().all()
+    flights = [FlightFacts(**values) for values in _list_values(rows, FLIGHT_COLUMNS)]
+    flight = flights[0] if flights else None
     context = AdmissionContext(
         lounge=LoungeFacts(
             id=lounge.id,
@@ -120,11 +148,11 @@ async def load_admission_facts(
             capacity=lounge.capacity,
         ),
         partners=partners,
-        contracts=[ContractFacts(**row._asdict(), lounge_ids=[lounge.id]) for row in contracts],
+        contracts=contracts,
         voucher=voucher,
         flight=_rewind_flight(flight, at) if flight and is_past else flight,
-        prior_visits=[PriorVisit(**row._asdict()) for row in prior_visits],
-        occupancy=await count_occupancy(session, lounge.id, at, is_past=is_past),
+        prior_visits=[PriorVisit(**values) for values in _list_values(rows, PRIOR_VISIT_COLUMNS)],
+        occupancy=rows[0]["occupancy"],
     )
     return AdmissionFacts(document, context)
 
@@ -148,34 +176,42 @@ async def _load_voucher(
     return VoucherFacts(**row._asdict()) if row else None
 
 
-async def _load_partners(
-    connection: AsyncConnection, document: AccessDocument, voucher: VoucherFacts | None
-) -> list[PartnerFacts]:
+async def _load_partners_and_contracts(
+    connection: AsyncConnection,
+    lounge_id: UUID,
+    document: AccessDocument,
+    voucher: VoucherFacts | None,
+    today: date,
+) -> tuple[list[PartnerFacts], list[ContractFacts]]:
     flight_carrier = get_flight_carrier(normalize_flight_number(document.flight_no or "") or "")
     carriers = (document.carrier, document.frequent_flyer_carrier, flight_carrier)
-    rows = await connection.execute(
-        SELECT_PARTNERS,
+    result = await connection.execute(
+        SELECT_PARTNERS_AND_CONTRACTS,
         {
             "partner_id": voucher.partner_id if voucher else document.partner_id,
             "carriers": [carrier for carrier in carriers if carrier],
+            "lounge_id": lounge_id,
+            "today": today,
         },
     )
-    return [PartnerFacts(**row._asdict()) for row in rows]
+    rows = result.mappings().all()
+    partners = {
+        values["id"]: PartnerFacts(**values) for values in _list_values(rows, PARTNER_COLUMNS)
+    }
+    contracts = [
+        ContractFacts(**values, lounge_ids=[lounge_id])
+        for values in _list_values(rows, CONTRACT_COLUMNS)
+    ]
+    return list(partners.values()), contracts
 
 
-async def _load_flight(connection: AsyncConnection, document: AccessDocument) -> FlightFacts | None:
-    if document.flight_no is None:
-        return None
-    result = await connection.execute(
-        SELECT_FLIGHT,
-        {
-            "flight_no": document.flight_no,
-            "flight_date": document.flight_date,
-            "from_airport": document.from_airport,
-        },
-    )
-    row = result.first()
-    return FlightFacts(**row._asdict()) if row else None
+def _list_values(rows: Sequence[RowMapping], columns: list[Column[Any]]) -> list[dict[str, Any]]:
+    """Return `columns` by name for each row, except where their outer join matched nothing."""
+    return [
+        {column.name: row[column] for column in columns}
+        for row in rows
+        if any(row[column] is not None for column in columns)
+    ]
 
 
 def _rewind_flight(flight: FlightFacts, at: datetime) -> FlightFacts:

@@ -30,7 +30,7 @@ VISITS_WITH_DEPARTURES = outerjoin(
 AUTO_CHECK_OUT_AT = func.least(Visit.stay_until, _DEPARTURE_TIME + DEPARTURE_GRACE)
 
 _COUNT_PEOPLE = (
-    select(func.coalesce(func.sum(1 + Visit.guests_free + Visit.guests_paid), 0))
+    select(func.coalesce(func.sum(1 + Visit.guests_free + Visit.guests_paid), 0).label("occupancy"))
     .select_from(VISITS_WITH_DEPARTURES)
     .where(
         Visit.lounge_id == bindparam("lounge_id"),
@@ -45,14 +45,18 @@ COUNT_PAST_OCCUPANCY = _COUNT_PEOPLE.where(
 )
 
 
+def build_occupancy_parameters(lounge_id: UUID, at: datetime) -> dict[str, object]:
+    return {"lounge_id": lounge_id, "at": at, "earliest_check_in_at": at - STAY_LOOKBACK}
+
+
 async def count_occupancy(
     session: AsyncSession, lounge_id: UUID, at: datetime, *, is_past: bool = False
 ) -> int:
     """Count the people inside. With `is_past`, count those who were inside at `at`."""
     statement = COUNT_PAST_OCCUPANCY if is_past else COUNT_CURRENT_OCCUPANCY
-    parameters = {"lounge_id": lounge_id, "at": at, "earliest_check_in_at": at - STAY_LOOKBACK}
     connection = await session.connection()
-    return int((await connection.execute(statement, parameters)).scalar_one())
+    result = await connection.execute(statement, build_occupancy_parameters(lounge_id, at))
+    return int(result.scalar_one())
 
 
 async def get_auto_check_out_at(session: AsyncSession, visit_id: UUID) -> datetime:
