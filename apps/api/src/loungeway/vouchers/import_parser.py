@@ -1,6 +1,8 @@
 """Turns a partner's CSV file into voucher rows. Pure, and run in the process pool."""
 
+import io
 import re
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
@@ -63,25 +65,40 @@ class ParsedVoucherFile:
     sample_rows: list[VoucherImportRow]
     # A JSON array of `VoucherRecord` that PostgreSQL unpacks. Unpickling and binding 100,000
     # objects instead would hold the worker's GIL and delay admissions.
-    records_json: str
+    records_json: bytes
 
 
 def parse_voucher_file(
     content: str, date_order: DateOrder | None, today: date
 ) -> ParsedVoucherFile:
     table = Table(content, COLUMNS, MAX_ROW_COUNT)
-    records = []
-    for row in table.read_rows():
-        if record := _read_record(row, date_order, today):
-            table.check_unique(row, "code", record.code)
-            records.append(record)
+    sample_rows: list[VoucherImportRow] = []
+    # Records are serialized one by one: a list of them would take more memory than their JSON.
+    records_json = io.BytesIO()
+    records_json.write(b"[")
+    for index, record in enumerate(_read_records(table, date_order, today)):
+        if index < SAMPLE_ROW_COUNT:
+            sample_rows.append(VoucherImportRow.model_validate(record))
+        if index > 0:
+            records_json.write(b",")
+        records_json.write(to_json(record))
+    records_json.write(b"]")
     return ParsedVoucherFile(
         row_count=table.row_count,
         issue_log=table.issue_log,
         ignored_columns=table.ignored_titles,
-        sample_rows=[VoucherImportRow.model_validate(row) for row in records[:SAMPLE_ROW_COUNT]],
-        records_json=to_json(records).decode(),
+        sample_rows=sample_rows,
+        records_json=records_json.getvalue(),
     )
+
+
+def _read_records(
+    table: Table, date_order: DateOrder | None, today: date
+) -> Iterator[VoucherRecord]:
+    for row in table.read_rows():
+        if record := _read_record(row, date_order, today):
+            table.check_unique(row, "code", record.code)
+            yield record
 
 
 def _read_record(row: Row, date_order: DateOrder | None, today: date) -> VoucherRecord | None:

@@ -5,6 +5,7 @@ from sqlalchemy import (
     JSON,
     Date,
     Integer,
+    LargeBinary,
     TableValuedAlias,
     Text,
     case,
@@ -104,8 +105,10 @@ async def _parse_upload(
 
 
 def _unpack_records(parsed: ParsedVoucherFile) -> TableValuedAlias:
+    # The driver sends bytes as they are, whereas it would encode a copy of a string.
+    records_json = func.convert_from(literal(parsed.records_json, LargeBinary), "UTF8")
     return (
-        func.json_to_recordset(cast(literal(parsed.records_json, Text), JSON))
+        func.json_to_recordset(cast(records_json, JSON))
         .table_valued(
             column("row_number", Integer),
             column("code", Text),
