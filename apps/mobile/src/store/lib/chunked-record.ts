@@ -26,6 +26,19 @@ export function freezeChunks<Value>(record: ChunkedRecord<Value>): ChunkedRecord
   return record;
 }
 
+/** Returns a frozen copy of `record`. With 256 keys, the loop is much faster than a spread. */
+function replaceChunks<Value>(
+  record: ChunkedRecord<Value>,
+  changedChunks: ChunkedRecord<Value>,
+): ChunkedRecord<Value> {
+  const copy: ChunkedRecord<Value> = {};
+  for (const chunkKey in record) {
+    const chunk = record[chunkKey];
+    if (chunk) copy[chunkKey] = chunk;
+  }
+  return Object.freeze(Object.assign(copy, freezeChunks(changedChunks)));
+}
+
 /** Returns a copy of `record` with `changes` applied. A null value removes its key. */
 export function updateChunkedRecord<Value>(
   record: ChunkedRecord<Value>,
@@ -39,7 +52,7 @@ export function updateChunkedRecord<Value>(
     if (value === null) delete chunk[key];
     else chunk[key] = value;
   }
-  return Object.freeze({ ...record, ...freezeChunks(changedChunks) });
+  return replaceChunks(record, changedChunks);
 }
 
 /** Sets a value in place, in a record that is not yet part of the state. */
@@ -59,5 +72,5 @@ export function mergeChunkedRecords<Value>(
   const changedChunks = Object.entries(additions).map(
     ([key, chunk]) => [key, record[key] ? { ...record[key], ...chunk } : chunk] as const,
   );
-  return Object.freeze({ ...record, ...freezeChunks(Object.fromEntries(changedChunks)) });
+  return replaceChunks(record, Object.fromEntries(changedChunks));
 }

@@ -2,21 +2,32 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { selectUser } from '../session/session-slice';
 import type { RootState } from '../types';
-import type { QueuedWrite, WriteStatus } from './queued-write';
+import type { QueuedWrite } from './queued-write';
 
-function createStatusSelector(...statuses: WriteStatus[]) {
-  return createSelector(
-    [(state: RootState) => state.queue.writes],
-    (writes) => writes.filter(({ status }) => statuses.includes(status)),
-    { memoize: lruMemoize },
-  );
+type WriteGroups = Record<'effective' | 'pending' | 'rejected' | 'unconfirmed', QueuedWrite[]>;
+
+/** One pass for all groups, because it runs in every frame while a long queue drains. */
+function groupWrites(writes: QueuedWrite[]): WriteGroups {
+  const groups: WriteGroups = { effective: [], pending: [], rejected: [], unconfirmed: [] };
+  for (const write of writes) {
+    const { status } = write;
+    if (status === 'confirmed' || status === 'rejected') groups.effective.push(write);
+    if (status === 'confirmed' || status === 'interrupted') groups.pending.push(write);
+    if (status === 'rejected') groups.rejected.push(write);
+    if (status === 'unconfirmed') groups.unconfirmed.push(write);
+  }
+  return groups;
 }
 
+const selectWriteGroups = createSelector([(state: RootState) => state.queue.writes], groupWrites, {
+  memoize: lruMemoize,
+});
+
 /** The writes that happened at the desk, whether or not the server will accept them. */
-export const selectEffectiveWrites = createStatusSelector('confirmed', 'rejected');
-export const selectPendingWrites = createStatusSelector('confirmed', 'interrupted');
-export const selectRejectedWrites = createStatusSelector('rejected');
-export const selectUnconfirmedWrites = createStatusSelector('unconfirmed');
+export const selectEffectiveWrites = (state: RootState) => selectWriteGroups(state).effective;
+export const selectPendingWrites = (state: RootState) => selectWriteGroups(state).pending;
+export const selectRejectedWrites = (state: RootState) => selectWriteGroups(state).rejected;
+export const selectUnconfirmedWrites = (state: RootState) => selectWriteGroups(state).unconfirmed;
 
 export const selectUnreadableWriteCount = (state: RootState) => state.queue.unreadableIds.length;
 

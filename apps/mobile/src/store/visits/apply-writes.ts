@@ -1,5 +1,6 @@
 import type { Visit } from '@/shared/api';
 
+import type { ChunkedRecord } from '../lib/chunked-record';
 import { memoizePerObject } from '../lib/memoize-per-object';
 import type { QueuedWrite } from '../queue/queued-write';
 
@@ -42,17 +43,27 @@ function copyVisit(visit: Visit, isPending: boolean): DeskVisit {
   return Object.assign({}, visit, { isPending });
 }
 
-// Both are memoized: a change copies only the visits that it affects, and the others keep their
+// All three are memoized: a change copies only the visits that it affects, and the others keep their
 // identity, so their rows do not render again.
 const toStoredVisit = memoizePerObject((visit: Visit) => copyVisit(visit, false));
+
+const listStoredVisits = memoizePerObject((chunk: Record<string, Visit>) =>
+  Object.values(chunk).map((visit) => toStoredVisit(visit)),
+);
 
 const toPendingVisit = memoizePerObject((write: QueuedWrite, visit: Visit | undefined) =>
   copyVisit(visit ? applyWrite(visit, write) : write.visit, true),
 );
 
 /** The server's visits as they will be once `writes` have been stored, by id. */
-export function applyWrites(visits: Visit[], writes: QueuedWrite[]): Map<string, DeskVisit> {
-  const visitsById = new Map(visits.map((visit) => [visit.id, toStoredVisit(visit)]));
+export function applyWrites(
+  visits: ChunkedRecord<Visit>,
+  writes: QueuedWrite[],
+): Map<string, DeskVisit> {
+  const visitsById = new Map<string, DeskVisit>();
+  for (const chunk of Object.values(visits)) {
+    for (const visit of listStoredVisits(chunk)) visitsById.set(visit.id, visit);
+  }
   for (const write of writes) {
     visitsById.set(write.visit.id, toPendingVisit(write, visitsById.get(write.visit.id)));
   }

@@ -5,7 +5,6 @@ import type { Flight, Visit } from '@/shared/api';
 
 import { selectFlightsByKey } from '../flights/flight-selectors';
 import { getFlightKey } from '../flights/flights-slice';
-import { listChunkedValues } from '../lib/chunked-record';
 import { memoizePerObject } from '../lib/memoize-per-object';
 import { selectLounge } from '../lounges/lounge-selectors';
 import { selectEffectiveWrites } from '../queue/queue-selectors';
@@ -19,7 +18,7 @@ const selectVisitsById = createSelector(
   [(state: RootState) => state.visits.visitsById, selectEffectiveWrites, selectLounge],
   (serverVisits, writes, lounge) =>
     applyWrites(
-      listChunkedValues(serverVisits),
+      serverVisits,
       writes.filter(({ visit }) => visit.loungeId === lounge?.id),
     ),
   { memoize: lruMemoize },
