@@ -1,12 +1,17 @@
 import type { ListDeskVisitsApiResponse } from '@/shared/api';
 
 import { getNow } from '../connection/clock';
+import type { Clock } from '../dependencies';
 import { listChunkedValues } from '../lib/chunked-record';
 import type { AppThunk } from '../types';
 import { visitsDownloaded } from './visits-slice';
 
-/** From this length, parsing a list and applying it are too much work for one task. */
+/** From this length, a list is applied in a task of its own, so that a scan does not wait long. */
 export const LONG_LIST_VISIT_COUNT = 500;
+
+function yieldToEventLoop(clock: Clock): Promise<void> {
+  return new Promise((resolve) => clock.startTimer(resolve, 0));
+}
 
 /** Replaces the cached visits with the server's list. Resolves to whether it succeeded. */
 export function downloadVisits(loungeId: string, signal: AbortSignal): AppThunk<Promise<boolean>> {
@@ -18,15 +23,15 @@ export function downloadVisits(loungeId: string, signal: AbortSignal): AppThunk<
       signal,
     });
     if (!data) return false;
-    if (data.visits.length >= LONG_LIST_VISIT_COUNT) {
-      // Yields to the event loop, so that a scan or another response is handled in between.
-      await new Promise<void>((resolve) => clock.startTimer(resolve, 0));
-    }
+    const isLongList = data.visits.length >= LONG_LIST_VISIT_COUNT;
+    if (isLongList) await yieldToEventLoop(clock);
     if (signal.aborted) return false;
 
     const listedIds = new Set(data.visits.map(({ id }) => id));
     const removedIds = previousVisits.map(({ id }) => id).filter((id) => !listedIds.has(id));
     dispatch(visitsDownloaded({ ...data, removedIds, now: dispatch(getNow()).toISOString() }));
+    // Another download may follow at once, as it does when the live connection becomes ready.
+    if (isLongList) await yieldToEventLoop(clock);
     return true;
   };
 }
