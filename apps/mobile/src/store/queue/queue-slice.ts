@@ -33,7 +33,10 @@ function replaceWrite(
   const writes = original(state.writes) ?? [];
   const index = writes.findIndex(({ id }) => id === writeId);
   if (index === -1) return;
-  state.writes = freeze(writes.slice(0, index).concat(replacements, writes.slice(index + 1)));
+  // A spread copies a frozen array much faster than `slice` does.
+  const updatedWrites = [...writes];
+  updatedWrites.splice(index, 1, ...replacements);
+  state.writes = freeze(updatedWrites);
 }
 
 export const queueSlice = createSlice({

@@ -65,7 +65,8 @@ export function applyWrites(
     for (const visit of listStoredVisits(chunk)) visitsById.set(visit.id, visit);
   }
   for (const write of writes) {
-    visitsById.set(write.visit.id, toPendingVisit(write, visitsById.get(write.visit.id)));
+    const { id } = write.visit;
+    visitsById.set(id, toPendingVisit(write, visitsById.get(id)));
   }
   return visitsById;
 }
