@@ -3,6 +3,7 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { setFontScale } from './font-scale';
 import type { Tablet } from './tablet';
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIR ?? 'screenshots';
@@ -14,26 +15,30 @@ const VIEWPORTS = {
   phone: { width: 390, height: 844 },
 };
 
-const ENGLISH_VARIANTS = Object.entries(VIEWPORTS).flatMap(([viewportName, viewport]) =>
-  (['light', 'dark'] as const).map((colorScheme) => ({
-    name: `${viewportName}-${colorScheme}`,
-    viewport,
-    colorScheme,
-    locale: 'en-GB',
-  })),
-);
+type Variant = {
+  name: string;
+  viewport: keyof typeof VIEWPORTS;
+  colorScheme?: 'light' | 'dark';
+  locale?: string;
+  fontScale?: number;
+  /** Colors depend on the scheme and navigation on the size, so two scans cover all variants. */
+  hasAxeScan?: boolean;
+};
 
-/** The longest labels in the narrowest viewport. */
-const SPANISH_VARIANT = {
-  name: 'phone-spanish',
-  viewport: VIEWPORTS.phone,
-  colorScheme: 'light',
-  locale: 'es-ES',
-} as const;
+/** Each variant differs little from the previous one, because a change re-renders the app. */
+const ALL_VARIANTS: Variant[] = [
+  { name: 'landscape-light', viewport: 'landscape' },
+  { name: 'landscape-large-text', viewport: 'landscape', fontScale: 1.5 },
+  { name: 'portrait-light', viewport: 'portrait' },
+  { name: 'portrait-dark', viewport: 'portrait', colorScheme: 'dark' },
+  { name: 'landscape-dark', viewport: 'landscape', colorScheme: 'dark', hasAxeScan: true },
+  { name: 'phone-dark', viewport: 'phone', colorScheme: 'dark' },
+  { name: 'phone-light', viewport: 'phone', hasAxeScan: true },
+  { name: 'phone-large-text', viewport: 'phone', fontScale: 1.5 },
+  { name: 'phone-spanish', viewport: 'phone', locale: 'es-ES' },
+];
 
-const VARIANTS = [...ENGLISH_VARIANTS, SPANISH_VARIANT].filter(({ name }) =>
-  VARIANT_PATTERN.test(name),
-);
+const VARIANTS = ALL_VARIANTS.filter(({ name }) => VARIANT_PATTERN.test(name));
 
 /** Warnings that libraries print about their own code when it runs in a browser. */
 const LIBRARY_WARNINGS = [
@@ -45,29 +50,33 @@ const LIBRARY_WARNINGS = [
   /Disconnected from Metro/,
 ];
 
-/** Saves the current screen in every variant, then checks it. */
+/** Saves the current screen in every variant, then reports violations and warnings. */
 export async function captureVariants(tablet: Tablet, fileStem: string): Promise<void> {
   const { page } = tablet;
-  for (const { name, viewport, colorScheme, locale } of VARIANTS) {
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
-    await setDeviceLocale(page, locale);
-    await waitUntilLayoutStable(page);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileStem}-${name}.png`) });
+  const violations: string[] = [];
+  for (const variant of VARIANTS) {
+    await applyVariant(page, variant);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileStem}-${variant.name}.png`) });
+    if (variant.hasAxeScan) violations.push(...(await findSeriousViolations(page)));
   }
-
-  // Colors depend on the scheme and navigation on the size, so two scans cover the variants.
-  const violations = await findSeriousViolations(page);
-  await page.setViewportSize(VIEWPORTS.landscape);
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await waitUntilLayoutStable(page);
-  violations.push(...(await findSeriousViolations(page)));
 
   const ownWarnings = tablet.warnings.filter(
     (warning) => !LIBRARY_WARNINGS.some((pattern) => pattern.test(warning)),
   );
   expect.soft([...new Set(violations)], 'serious accessibility violations').toEqual([]);
   expect.soft(ownWarnings, 'console warnings').toEqual([]);
+}
+
+async function applyVariant(page: Page, variant: Variant): Promise<void> {
+  const { viewport, colorScheme = 'light', locale = 'en-GB', fontScale = 1 } = variant;
+  await setFontScale(page, 1);
+  await page.setViewportSize(VIEWPORTS[viewport]);
+  await page.emulateMedia({ colorScheme });
+  await setDeviceLocale(page, locale);
+  await waitUntilLayoutStable(page);
+  if (fontScale === 1) return;
+  await setFontScale(page, fontScale);
+  await waitUntilLayoutStable(page);
 }
 
 /** The app follows the device's language unless one is chosen in Settings. */
@@ -80,7 +89,10 @@ async function setDeviceLocale(page: Page, locale: string): Promise<void> {
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
