@@ -7,7 +7,6 @@ from sqlalchemy import event, select
 from loungeway.app import create_app
 from loungeway.audit.models import AuditEntry
 from loungeway.auth.models import AuthSession
-from loungeway.auth.schemas import CurrentUser
 from loungeway.auth.sessions import issue_tokens
 from loungeway.core.settings import Settings
 from loungeway.migrations import upgrade_database
@@ -96,10 +95,9 @@ def sign_in(create_client, factory, settings, clock):
     async def create_signed_in_client(user):
         values = {"user_id": user.id, "refresh_token_hash": uuid4().hex, "created_at": clock()}
         auth_session = await factory.insert_row(AuthSession, values, {})
-        current_user = CurrentUser.model_validate(user)
 
         def add_token(request):
-            tokens = issue_tokens(settings, auth_session.id, current_user, clock())
+            tokens = issue_tokens(settings, auth_session.id, user, clock())
             request.headers["authorization"] = f"Bearer {tokens.access_token}"
             return request
 

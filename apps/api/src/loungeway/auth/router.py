@@ -3,8 +3,8 @@ from fastapi import APIRouter
 from loungeway.auth import credentials, sessions
 from loungeway.auth.dependencies import Agent, ClientAddress
 from loungeway.auth.schemas import (
-    Credentials,
     CurrentUser,
+    Login,
     PasswordChange,
     RefreshTokenInput,
     SessionTokens,
@@ -18,9 +18,9 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.post("/login")
 async def log_in(
-    body: Credentials, address: ClientAddress, context: Context, session: Session, now: Now
+    body: Login, address: ClientAddress, context: Context, session: Session, now: Now
 ) -> SessionTokens:
-    user = await credentials.verify_credentials(session, body, address, now)
+    user = await credentials.verify_login(session, context.settings, body, address, now)
     return await sessions.start_session(session, context.settings, user, now)
 
 

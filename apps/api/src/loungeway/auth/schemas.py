@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from loungeway.core.schemas import ApiModel, limit_text
 from loungeway.users.models import Role
@@ -21,6 +21,12 @@ Token = Annotated[str, limit_text(1000)]
 class Credentials(ApiModel):
     email: AccountEmail
     password: Password
+
+
+class Login(Credentials):
+    device_token: Token | None = Field(
+        default=None, description="The last one received for this account. Ignored if invalid."
+    )
 
 
 class RefreshTokenInput(ApiModel):
@@ -43,4 +49,8 @@ class CurrentUser(ApiModel):
 class SessionTokens(ApiModel):
     access_token: str
     refresh_token: str
+    device_token: str = Field(
+        description="Keep it after sign-out and send it with this account's next sign-in: "
+        "other people's failed attempts then can't block this device."
+    )
     user: CurrentUser

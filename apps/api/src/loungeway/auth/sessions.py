@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.audit.models import AuditAction, AuditEntity
 from loungeway.audit.service import record_audit_entry
+from loungeway.auth.device_tokens import issue_device_token
 from loungeway.auth.errors import AccountDisabledError
 from loungeway.auth.models import AuthSession
 from loungeway.auth.schemas import CurrentUser, SessionTokens
@@ -27,9 +28,7 @@ from loungeway.core.settings import Settings
 from loungeway.users.models import User
 
 
-def issue_tokens(
-    settings: Settings, session_id: UUID, user: CurrentUser, now: datetime
-) -> SessionTokens:
+def issue_tokens(settings: Settings, session_id: UUID, user: User, now: datetime) -> SessionTokens:
     claims = {"sid": str(session_id)}
     refresh_claims = {**claims, "jti": uuid4().hex}
     return SessionTokens(
@@ -37,7 +36,8 @@ def issue_tokens(
         refresh_token=encode_token(
             settings, REFRESH_AUDIENCE, refresh_claims, now + REFRESH_TOKEN_LIFETIME
         ),
-        user=user,
+        device_token=issue_device_token(settings, user, session_id, now),
+        user=CurrentUser.model_validate(user),
     )
 
 
@@ -45,7 +45,7 @@ async def start_session(
     session: AsyncSession, settings: Settings, user: User, now: datetime
 ) -> SessionTokens:
     session_id = uuid4()
-    tokens = issue_tokens(settings, session_id, CurrentUser.model_validate(user), now)
+    tokens = issue_tokens(settings, session_id, user, now)
     token_hash = hash_secret(tokens.refresh_token)
     session.add(
         AuthSession(id=session_id, user_id=user.id, refresh_token_hash=token_hash, created_at=now)
@@ -88,7 +88,7 @@ async def rotate_tokens(
     user = await get_or_raise(session, User, auth_session.user_id)
     if not user.active:
         raise AccountDisabledError(f"User {user.id} is disabled")
-    tokens = issue_tokens(settings, auth_session.id, CurrentUser.model_validate(user), now)
+    tokens = issue_tokens(settings, auth_session.id, user, now)
     auth_session.previous_refresh_token_hash = hash_secret(refresh_token)
     auth_session.refresh_token_hash = hash_secret(tokens.refresh_token)
     auth_session.refreshed_at = now

@@ -16,7 +16,7 @@ from loungeway.audit.service import record_audit_entry
 from loungeway.auth.actor import Actor
 from loungeway.auth.credentials import set_password
 from loungeway.auth.errors import AccountDisabledError
-from loungeway.auth.throttle import begin_attempt, clear_attempts
+from loungeway.auth.throttle import AttemptSource, begin_attempt, clear_attempts
 from loungeway.auth.tokens import hash_secret
 from loungeway.core.context import AppContext
 from loungeway.core.errors import ConflictError, InvalidFieldError
@@ -108,8 +108,9 @@ async def send_invitation(
 
 
 async def accept_invitation(
-    session: AsyncSession, acceptance: schemas.InvitationAcceptance, source: str, now: datetime
+    session: AsyncSession, acceptance: schemas.InvitationAcceptance, address: str, now: datetime
 ) -> User:
+    source = AttemptSource("address", address)
     await begin_attempt(session, acceptance.email, source, now)
     # The user's row lock makes a concurrent second use wait until the code is deleted.
     user = await session.scalar(

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from loungeway.auth.actor import Actor
 from loungeway.auth.credentials import verify_credentials
 from loungeway.auth.errors import AccountDisabledError, WrongCredentialsError
+from loungeway.auth.throttle import AttemptSource
 from loungeway.auth.tokens import decode_token, encode_token
 from loungeway.core.errors import UnauthenticatedError
 from loungeway.core.settings import Settings
@@ -37,8 +38,9 @@ async def issue_approval(
     request: ApprovalRequest,
     now: datetime,
 ) -> Approval:
+    source = AttemptSource("user", str(actor.user_id))
     try:
-        approver = await verify_credentials(session, request, str(actor.user_id), now)
+        approver = await verify_credentials(session, request, source, now)
     except (WrongCredentialsError, AccountDisabledError):
         approver = None
     if approver is None or not _is_supervisor_of(approver, lounge_id):
