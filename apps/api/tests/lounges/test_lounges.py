@@ -88,3 +88,14 @@ async def test_setup_status_lists_the_completed_steps(admin_client, partner):
 
     completed_steps = [step for step, is_done in response.json().items() if is_done]
     assert completed_steps == ["hasLounge", "hasLocation", "hasPartner"]
+
+
+async def test_stale_edit_does_not_overwrite_a_colleagues_change(admin_client):
+    [lounge] = (await admin_client.get("/lounges")).json()
+    path, edit = f"/lounges/{lounge['id']}", lounge | {"expectedValues": lounge}
+    await admin_client.put(path, json=edit | {"capacity": 60})
+
+    response = await admin_client.put(path, json=edit | {"name": "Renamed"})
+
+    assert (response.status_code, response.json()["code"]) == (409, "loungeChanged")
+    assert (await admin_client.get("/lounges")).json()[0]["capacity"] == 60

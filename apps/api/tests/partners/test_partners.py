@@ -146,3 +146,14 @@ async def test_query_count_does_not_grow_with_the_partners(
     await admin_client.get("/partners")
 
     assert len(executed_statements) == baseline_count
+
+
+async def test_stale_edit_does_not_overwrite_a_colleagues_change(admin_client, partner):
+    path = f"/partners/{partner.id}"
+    edit = BODY | {"expectedVersion": (await admin_client.get(path)).json()["version"]}
+    await admin_client.put(path, json=edit | {"name": "First"})
+
+    response = await admin_client.put(path, json=edit | {"name": "Second"})
+
+    assert (response.status_code, response.json()["code"]) == (409, "partnerChanged")
+    assert (await admin_client.get(path)).json()["name"] == "First"

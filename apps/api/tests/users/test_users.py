@@ -82,3 +82,24 @@ async def test_unknown_lounge_is_rejected(admin_client, agent):
     response = await admin_client.put(f"/users/{agent.id}", json=values)
 
     assert response.json()["fieldErrors"][0]["code"] == "unknownLounge"
+
+
+async def test_stale_edit_does_not_restore_a_revoked_role(admin_client, supervisor):
+    edit = build_user_input(supervisor, expectedValues=build_user_input(supervisor))
+    await admin_client.put(f"/users/{supervisor.id}", json=edit | {"role": "agent"})
+
+    response = await admin_client.put(f"/users/{supervisor.id}", json=edit | {"name": "Renamed"})
+
+    assert (response.status_code, response.json()["code"]) == (409, "userChanged")
+
+
+async def test_order_of_the_expected_lounges_causes_no_conflict(admin_client, factory, lounge):
+    user = await factory.create_user("agent", [lounge, await factory.create_lounge()])
+    values = build_user_input(user)
+    expected_values = values | {"loungeIds": values["loungeIds"][::-1]}
+
+    response = await admin_client.put(
+        f"/users/{user.id}", json=values | {"expectedValues": expected_values}
+    )
+
+    assert response.status_code == 200

@@ -9,6 +9,7 @@ from loungeway.lounges.schemas import (
     LocationInput,
     Lounge,
     LoungeInput,
+    LoungeUpdate,
     SetupStatus,
     list_time_zone_names,
 )
@@ -30,8 +31,9 @@ async def create_lounge(body: LoungeInput, actor: Admin, session: Session, now: 
 
 @router.put("/lounges/{lounge_id}")
 async def update_lounge(
-    lounge_id: UUID, body: LoungeInput, actor: Admin, session: Session, now: Now
+    lounge_id: UUID, body: LoungeUpdate, actor: Admin, session: Session, now: Now
 ) -> Lounge:
+    """Fails with 409 `loungeChanged` when someone else saved the lounge first."""
     return await service.update_lounge(session, actor, lounge_id, body, now)
 
 

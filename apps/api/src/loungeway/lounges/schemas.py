@@ -44,6 +44,12 @@ class LoungeInput(ApiModel):
     timezone: Annotated[str, limit_text(64), AfterValidator(check_time_zone)]
 
 
+class LoungeUpdate(LoungeInput):
+    expected_values: LoungeInput | None = Field(
+        default=None, description="When set, the values that the edit started from."
+    )
+
+
 class LocationInput(ApiModel):
     lat: float = Field(ge=-90, le=90)
     lng: float = Field(ge=-180, le=180)

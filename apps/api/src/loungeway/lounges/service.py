@@ -8,7 +8,7 @@ from loungeway.audit.models import AuditAction, AuditEntity
 from loungeway.audit.service import record_audit_entry
 from loungeway.auth.actor import Actor
 from loungeway.contracts.models import Contract, ContractStatus
-from loungeway.core.errors import InvalidFieldError
+from loungeway.core.errors import ConflictError, InvalidFieldError
 from loungeway.core.events import Event, publish_event
 from loungeway.core.queries import get_or_raise
 from loungeway.flights.models import FlightStatus
@@ -17,6 +17,10 @@ from loungeway.lounges.models import LOCATION_RADIUS_M, Lounge
 from loungeway.partners.models import Partner
 from loungeway.users.models import LoungeAssignment, Role, User
 from loungeway.visits.models import Visit, VisitState
+
+
+class LoungeChangedError(ConflictError):
+    code = "loungeChanged"
 
 
 async def list_lounges(session: AsyncSession, actor: Actor) -> list[schemas.Lounge]:
@@ -78,13 +82,19 @@ async def check_airport_change(session: AsyncSession, lounge: Lounge, airport_ia
 
 
 async def update_lounge(
-    session: AsyncSession, actor: Actor, lounge_id: UUID, values: schemas.LoungeInput, now: datetime
+    session: AsyncSession,
+    actor: Actor,
+    lounge_id: UUID,
+    values: schemas.LoungeUpdate,
+    now: datetime,
 ) -> schemas.Lounge:
     lounge = await get_or_raise(session, Lounge, lounge_id, for_update=True)
+    if values.expected_values not in (None, schemas.LoungeInput.model_validate(lounge)):
+        raise LoungeChangedError(f"expectedValues differs from lounge {lounge_id}")
     await check_airport_change(session, lounge, values.airport_iata)
     before = schemas.Lounge.model_validate(lounge)
-    for field_name, value in values:
-        setattr(lounge, field_name, value)
+    for field_name in schemas.LoungeInput.model_fields:
+        setattr(lounge, field_name, getattr(values, field_name))
     return await record_lounge_change(session, actor, lounge, before, now)
 
 

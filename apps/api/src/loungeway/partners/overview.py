@@ -39,6 +39,7 @@ async def _build_overviews(
     return [
         schemas.PartnerOverview(
             **dict(schemas.Partner.model_validate(partner)),
+            version=partner.version,
             contracts=contracts[partner.id],
             month_visit_count=visit_counts.get(partner.id, 0),
         )

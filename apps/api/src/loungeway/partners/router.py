@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from loungeway.auth.dependencies import Admin
 from loungeway.core.context import Now, Session
 from loungeway.partners import overview, service
-from loungeway.partners.schemas import Partner, PartnerInput, PartnerOverview
+from loungeway.partners.schemas import Partner, PartnerInput, PartnerOverview, PartnerUpdate
 
 router = APIRouter(prefix="/partners", tags=["partners"])
 
@@ -27,8 +27,9 @@ async def get_partner(partner_id: UUID, _: Admin, session: Session, now: Now) ->
 
 @router.put("/{partner_id}")
 async def update_partner(
-    partner_id: UUID, body: PartnerInput, actor: Admin, session: Session, now: Now
+    partner_id: UUID, body: PartnerUpdate, actor: Admin, session: Session, now: Now
 ) -> Partner:
+    """Fails with 409 `partnerChanged` when someone else saved the partner first."""
     return await service.update_partner(session, actor, partner_id, body, now)
 
 

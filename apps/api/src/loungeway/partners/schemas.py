@@ -24,6 +24,12 @@ class PartnerInput(ApiModel):
     )
 
 
+class PartnerUpdate(PartnerInput):
+    expected_version: int | None = Field(
+        default=None, description="When set, the `version` that the edit started from."
+    )
+
+
 class Partner(ApiModel):
     id: UUID
     name: str
@@ -36,5 +42,6 @@ class Partner(ApiModel):
 
 
 class PartnerOverview(Partner):
+    version: int
     contracts: list[Contract]
     month_visit_count: int = Field(description="Admissions in each lounge's current month.")

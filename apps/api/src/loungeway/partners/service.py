@@ -8,12 +8,16 @@ from loungeway.audit.models import AuditAction, AuditEntity
 from loungeway.audit.service import record_audit_entry
 from loungeway.auth.actor import Actor
 from loungeway.core.change_counter import allocate_sync_version
-from loungeway.core.errors import InvalidFieldError
+from loungeway.core.errors import ConflictError, InvalidFieldError
 from loungeway.core.events import Event, publish_event
 from loungeway.core.locks import LockNamespace, acquire_lock
 from loungeway.core.queries import get_or_raise
 from loungeway.partners import schemas
 from loungeway.partners.models import Partner
+
+
+class PartnerChangedError(ConflictError):
+    code = "partnerChanged"
 
 
 async def create_partner(
@@ -27,14 +31,18 @@ async def update_partner(
     session: AsyncSession,
     actor: Actor,
     partner_id: UUID,
-    values: schemas.PartnerInput,
+    values: schemas.PartnerUpdate,
     now: datetime,
 ) -> schemas.Partner:
     await _check_codes_unused(session, values, own_id=partner_id)
     partner = await get_or_raise(session, Partner, partner_id, for_update=True)
+    if values.expected_version not in (None, partner.version):
+        raise PartnerChangedError(
+            f"expectedVersion is {values.expected_version}, but the partner is at {partner.version}"
+        )
     before = schemas.Partner.model_validate(partner)
-    for field_name, value in values:
-        setattr(partner, field_name, value)
+    for field_name in schemas.PartnerInput.model_fields:
+        setattr(partner, field_name, getattr(values, field_name))
     return await _save_partner(session, actor, partner, before, now)
 
 

@@ -7,7 +7,13 @@ from loungeway.auth.schemas import SessionTokens
 from loungeway.auth.sessions import start_session
 from loungeway.core.context import Context, Now, Session
 from loungeway.users import invitations, service
-from loungeway.users.schemas import InvitationAcceptance, User, UserActivation, UserInput
+from loungeway.users.schemas import (
+    InvitationAcceptance,
+    User,
+    UserActivation,
+    UserInput,
+    UserUpdate,
+)
 
 router = APIRouter(tags=["users"])
 
@@ -28,8 +34,9 @@ async def invite_user(
 
 @router.put("/users/{user_id}")
 async def update_user(
-    user_id: UUID, body: UserInput, actor: Admin, session: Session, now: Now
+    user_id: UUID, body: UserUpdate, actor: Admin, session: Session, now: Now
 ) -> User:
+    """Fails with 409 `userChanged` when someone else saved the user first."""
     return await service.update_user(session, actor, user_id, body, now)
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, EmailStr, Field
 
 from loungeway.auth.schemas import AccountEmail, CurrentUser, NewPassword
-from loungeway.core.schemas import ApiModel, Name, limit_text
+from loungeway.core.schemas import ApiModel, Name, Unique, limit_text
 from loungeway.users.models import Role
 
 MAX_ASSIGNED_LOUNGES = 500
@@ -23,7 +23,15 @@ class UserInput(ApiModel):
     email: NewEmail
     name: Name
     role: Role
-    lounge_ids: list[UUID] = Field(max_length=MAX_ASSIGNED_LOUNGES)
+    lounge_ids: Annotated[
+        list[UUID], Field(max_length=MAX_ASSIGNED_LOUNGES), Unique, AfterValidator(sorted)
+    ]
+
+
+class UserUpdate(UserInput):
+    expected_values: UserInput | None = Field(
+        default=None, description="When set, the values that the edit started from."
+    )
 
 
 class UserActivation(ApiModel):

@@ -22,6 +22,10 @@ class LastAdminError(ConflictError):
     code = "lastAdmin"
 
 
+class UserChangedError(ConflictError):
+    code = "userChanged"
+
+
 def describe_user(user: User, invitation: Invitation | None) -> schemas.User:
     return schemas.User(
         **dict(schemas.UserProfile.model_validate(user)),
@@ -58,7 +62,7 @@ async def build_assignments(
     session: AsyncSession, lounge_ids: list[UUID]
 ) -> list[LoungeAssignment]:
     await check_lounges_exist(session, lounge_ids)
-    return [LoungeAssignment(lounge_id=lounge_id) for lounge_id in set(lounge_ids)]
+    return [LoungeAssignment(lounge_id=lounge_id) for lounge_id in lounge_ids]
 
 
 async def record_user_change(
@@ -106,10 +110,12 @@ async def create_admin(session: AsyncSession, admin: schemas.AdminInput, now: da
 
 
 async def update_user(
-    session: AsyncSession, actor: Actor, user_id: UUID, values: schemas.UserInput, now: datetime
+    session: AsyncSession, actor: Actor, user_id: UUID, values: schemas.UserUpdate, now: datetime
 ) -> schemas.User:
     await lock_users(session)
     user = await get_or_raise(session, User, user_id, for_update=True)
+    if values.expected_values not in (None, schemas.UserInput.model_validate(user)):
+        raise UserChangedError(f"expectedValues differs from user {user_id}")
     before = schemas.UserProfile.model_validate(user)
     if values.email != user.email:
         await check_email_unused(session, values.email)

@@ -29,7 +29,7 @@ const injectedRtkApi = api
         providesTags: ['health'],
       }),
       logIn: build.mutation<LogInApiResponse, LogInApiArg>({
-        query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.credentials }),
+        query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.login }),
         invalidatesTags: ['auth'],
       }),
       refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
@@ -72,7 +72,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/lounges/${encodeURIComponent(String(queryArg.loungeId))}`,
           method: 'PUT',
-          body: queryArg.loungeInput,
+          body: queryArg.loungeUpdate,
         }),
         invalidatesTags: ['lounges'],
       }),
@@ -166,7 +166,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/users/${encodeURIComponent(String(queryArg.userId))}`,
           method: 'PUT',
-          body: queryArg.userInput,
+          body: queryArg.userUpdate,
         }),
         invalidatesTags: ['users'],
       }),
@@ -232,7 +232,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/partners/${encodeURIComponent(String(queryArg.partnerId))}`,
           method: 'PUT',
-          body: queryArg.partnerInput,
+          body: queryArg.partnerUpdate,
         }),
         invalidatesTags: ['partners'],
       }),
@@ -582,7 +582,7 @@ export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type LogInApiResponse = /** status 200 Successful Response */ SessionTokens;
 export type LogInApiArg = {
-  credentials: Credentials;
+  login: Login;
 };
 export type RefreshSessionApiResponse = /** status 200 Successful Response */ SessionTokens;
 export type RefreshSessionApiArg = {
@@ -607,7 +607,7 @@ export type CreateLoungeApiArg = {
 export type UpdateLoungeApiResponse = /** status 200 Successful Response */ Lounge;
 export type UpdateLoungeApiArg = {
   loungeId: string;
-  loungeInput: LoungeInput;
+  loungeUpdate: LoungeUpdate;
 };
 export type SetLoungeLocationApiResponse = /** status 200 Successful Response */ Lounge;
 export type SetLoungeLocationApiArg = {
@@ -671,7 +671,7 @@ export type InviteUserApiArg = {
 export type UpdateUserApiResponse = /** status 200 Successful Response */ User;
 export type UpdateUserApiArg = {
   userId: string;
-  userInput: UserInput;
+  userUpdate: UserUpdate;
 };
 export type SetUserActiveApiResponse = /** status 200 Successful Response */ User;
 export type SetUserActiveApiArg = {
@@ -713,7 +713,7 @@ export type GetPartnerApiArg = {
 export type UpdatePartnerApiResponse = /** status 200 Successful Response */ Partner;
 export type UpdatePartnerApiArg = {
   partnerId: string;
-  partnerInput: PartnerInput;
+  partnerUpdate: PartnerUpdate;
 };
 export type DeactivatePartnerApiResponse = /** status 200 Successful Response */ Partner;
 export type DeactivatePartnerApiArg = {
@@ -963,11 +963,15 @@ export type CurrentUser = {
 export type SessionTokens = {
   accessToken: string;
   refreshToken: string;
+  /** Keep it after sign-out and send it with this account's next sign-in: other people's failed attempts then can't block this device. */
+  deviceToken: string;
   user: CurrentUser;
 };
-export type Credentials = {
+export type Login = {
   email: string;
   password: string;
+  /** The last one received for this account. Ignored if invalid. */
+  deviceToken?: string | null;
 };
 export type RefreshTokenInput = {
   refreshToken: string;
@@ -993,6 +997,15 @@ export type LoungeInput = {
   terminal: string;
   capacity: number;
   timezone: string;
+};
+export type LoungeUpdate = {
+  name: string;
+  airportIata: string;
+  terminal: string;
+  capacity: number;
+  timezone: string;
+  /** When set, the values that the edit started from. */
+  expectedValues?: LoungeInput | null;
 };
 export type LocationInput = {
   lat: number;
@@ -1172,6 +1185,14 @@ export type UserInput = {
   role: Role;
   loungeIds: string[];
 };
+export type UserUpdate = {
+  email: string;
+  name: string;
+  role: Role;
+  loungeIds: string[];
+  /** When set, the values that the edit started from. */
+  expectedValues?: UserInput | null;
+};
 export type UserActivation = {
   active: boolean;
 };
@@ -1222,6 +1243,7 @@ export type PartnerOverview = {
   active: boolean;
   carrierAliases: string[];
   cardPrefixes: string[];
+  version: number;
   contracts: Contract[];
   /** Admissions in each lounge's current month. */
   monthVisitCount: number;
@@ -1243,6 +1265,16 @@ export type PartnerInput = {
   kind: PartnerKind;
   carrierAliases?: string[];
   cardPrefixes?: string[];
+};
+export type PartnerUpdate = {
+  name: string;
+  code: string;
+  colour: string;
+  kind: PartnerKind;
+  carrierAliases?: string[];
+  cardPrefixes?: string[];
+  /** When set, the `version` that the edit started from. */
+  expectedVersion?: number | null;
 };
 export type ContractCreate = {
   visitRate: string;

@@ -1,5 +1,5 @@
 import { api, unwrapApiResult } from '@/shared/api';
-import type { ApiError, Credentials, SessionTokens } from '@/shared/api';
+import type { ApiError, Login, SessionTokens } from '@/shared/api';
 
 import type { AppThunk } from '../types';
 import { sessionEnded, sessionStarted } from './session-slice';
@@ -15,7 +15,7 @@ export function startSession(session: SessionTokens): AppThunk<Promise<void>> {
 }
 
 /** Rejects with an ApiError. */
-export function signIn(credentials: Credentials): AppThunk<Promise<void>> {
+export function signIn(credentials: Login): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { apiClient }) => {
     const result = await apiClient.sendRequest<SessionTokens>({
       method: 'POST',

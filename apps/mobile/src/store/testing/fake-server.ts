@@ -54,6 +54,7 @@ function createDefaultRoutes(data: FakeServerData): Record<string, RouteHandler>
     return {
       accessToken: `access-${sessionCount}`,
       refreshToken: `refresh-${sessionCount}`,
+      deviceToken: `device-${sessionCount}`,
       user: data.user,
     };
   }

@@ -3,7 +3,7 @@ from secrets import token_urlsafe
 from fastapi import APIRouter
 
 from loungeway.auth.errors import AccountDisabledError, WrongCredentialsError
-from loungeway.auth.schemas import Credentials, CurrentUser, RefreshTokenInput, SessionTokens
+from loungeway.auth.schemas import Credentials, CurrentUser, Login, RefreshTokenInput, SessionTokens
 from loungeway.auth.tokens import ACCESS_TOKEN_LIFETIME, REFRESH_TOKEN_LIFETIME
 from loungeway.core.health_router import Health
 from loungeway.users.schemas import User
@@ -25,7 +25,12 @@ def issue_tokens(state: FakeState, user: User) -> SessionTokens:
     state.access_grants[access_token] = Grant(user.id, state.clock() + ACCESS_TOKEN_LIFETIME)
     state.refresh_grants[refresh_token] = Grant(user.id, state.clock() + REFRESH_TOKEN_LIFETIME)
     current_user = CurrentUser(**dict(user))
-    return SessionTokens(access_token=access_token, refresh_token=refresh_token, user=current_user)
+    return SessionTokens(
+        access_token=access_token,
+        refresh_token=refresh_token,
+        device_token=token_urlsafe(),
+        user=current_user,
+    )
 
 
 @router.get("/health")
@@ -34,7 +39,7 @@ async def get_health() -> Health:
 
 
 @router.post("/auth/login")
-async def log_in(body: Credentials, state: State) -> SessionTokens:
+async def log_in(body: Login, state: State) -> SessionTokens:
     user = find_user(state, body)
     if user is None:
         raise WrongCredentialsError("The e-mail address or password is wrong")

@@ -5,7 +5,13 @@ from fastapi import APIRouter
 from loungeway.audit.models import AuditAction
 from loungeway.devices.schemas import Device, DeviceInput
 from loungeway.lounges.models import LOCATION_RADIUS_M
-from loungeway.lounges.schemas import LocationInput, Lounge, LoungeInput, list_time_zone_names
+from loungeway.lounges.schemas import (
+    LocationInput,
+    Lounge,
+    LoungeInput,
+    LoungeUpdate,
+    list_time_zone_names,
+)
 from loungeway.users.models import Role
 from loungeway_dev.demo.catalog import derive_id
 from loungeway_dev.fake.dependencies import Admin, Agent, State
@@ -33,8 +39,10 @@ async def create_lounge(body: LoungeInput, actor: Admin, state: State) -> Lounge
 
 
 @router.put("/lounges/{lounge_id}")
-async def update_lounge(lounge_id: UUID, body: LoungeInput, actor: Admin, state: State) -> Lounge:
-    return state.update_record(get_record(state.lounges, lounge_id), actor.user_id, dict(body))
+async def update_lounge(lounge_id: UUID, body: LoungeUpdate, actor: Admin, state: State) -> Lounge:
+    return state.update_record(
+        get_record(state.lounges, lounge_id), actor.user_id, dict(LoungeInput(**dict(body)))
+    )
 
 
 @router.post("/lounges/{lounge_id}/location")

@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 from fastapi import APIRouter
 
 from loungeway.contracts.schemas import Contract, ContractCreate, ContractUpdate
-from loungeway.partners.schemas import Partner, PartnerInput, PartnerOverview
+from loungeway.partners.schemas import Partner, PartnerInput, PartnerOverview, PartnerUpdate
 from loungeway_dev.fake.dependencies import Admin, State
 from loungeway_dev.fake.lists import get_record
 from loungeway_dev.fake.statements import list_admissions
@@ -29,6 +29,7 @@ async def create_partner(body: PartnerInput, actor: Admin, state: State) -> Part
 async def get_partner(partner_id: UUID, _: Admin, state: State) -> PartnerOverview:
     return PartnerOverview(
         **dict(get_record(state.partners, partner_id)),
+        version=1,
         contracts=[item for item in state.contracts.values() if item.partner_id == partner_id],
         month_visit_count=len(list_admissions(state, partner_id, f"{state.clock():%Y-%m}")),
     )
@@ -36,9 +37,11 @@ async def get_partner(partner_id: UUID, _: Admin, state: State) -> PartnerOvervi
 
 @router.put("/partners/{partner_id}")
 async def update_partner(
-    partner_id: UUID, body: PartnerInput, actor: Admin, state: State
+    partner_id: UUID, body: PartnerUpdate, actor: Admin, state: State
 ) -> Partner:
-    return state.update_record(get_record(state.partners, partner_id), actor.user_id, dict(body))
+    return state.update_record(
+        get_record(state.partners, partner_id), actor.user_id, dict(PartnerInput(**dict(body)))
+    )
 
 
 @router.post("/partners/{partner_id}/deactivate")

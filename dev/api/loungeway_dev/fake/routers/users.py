@@ -12,6 +12,7 @@ from loungeway.users.schemas import (
     User,
     UserActivation,
     UserInput,
+    UserUpdate,
 )
 from loungeway_dev.fake.dependencies import Admin, State
 from loungeway_dev.fake.lists import get_record
@@ -44,8 +45,10 @@ async def invite_user(body: UserInput, actor: Admin, state: State) -> User:
 
 
 @router.put("/users/{user_id}")
-async def update_user(user_id: UUID, body: UserInput, actor: Admin, state: State) -> User:
-    return state.update_record(get_record(state.users, user_id), actor.user_id, dict(body))
+async def update_user(user_id: UUID, body: UserUpdate, actor: Admin, state: State) -> User:
+    return state.update_record(
+        get_record(state.users, user_id), actor.user_id, dict(UserInput(**dict(body)))
+    )
 
 
 @router.put("/users/{user_id}/active")

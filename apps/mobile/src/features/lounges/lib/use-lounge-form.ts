@@ -52,7 +52,7 @@ export function useLoungeForm(lounge: Lounge | null, onSaved: (lounge: Lounge) =
   const submitForm = form.handleSubmit(async (loungeInput) => {
     try {
       const request = lounge
-        ? updateLounge({ loungeId: lounge.id, loungeInput })
+        ? updateLounge({ loungeId: lounge.id, loungeUpdate: loungeInput })
         : createLounge({ loungeInput });
       const savedLounge = await request.unwrap();
       showSnackbar({ message: t('form.saved', { name: savedLounge.name }) });

@@ -31,7 +31,7 @@ export function usePartnerForm(partner: Partner | undefined) {
     try {
       const saved = await (
         partner
-          ? updatePartner({ partnerId: partner.id, partnerInput })
+          ? updatePartner({ partnerId: partner.id, partnerUpdate: partnerInput })
           : createPartner({ partnerInput })
       ).unwrap();
       allowLeaving();

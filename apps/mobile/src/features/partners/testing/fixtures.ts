@@ -14,7 +14,7 @@ export function buildStoredContract(overrides: Partial<Contract> = {}): Contract
 
 export function buildOverview(overrides: Partial<PartnerOverview> = {}): PartnerOverview {
   const contracts = [buildStoredContract()];
-  return { ...buildPartner(), contracts, monthVisitCount: 2214, ...overrides };
+  return { ...buildPartner(), version: 3, contracts, monthVisitCount: 2214, ...overrides };
 }
 
 /** A server with an admin and `partners`; the routes of one partner serve the first. */

@@ -50,7 +50,7 @@ export function useUserForm(user: User | null, lounges: Lounge[], onSaved: (user
 
   async function saveUser(userInput: UserInput): Promise<User> {
     if (user) {
-      const updatedUser = await updateUser({ userId: user.id, userInput }).unwrap();
+      const updatedUser = await updateUser({ userId: user.id, userUpdate: userInput }).unwrap();
       showSnackbar({ message: t('form.saved', { name: updatedUser.name }) });
       return updatedUser;
     }
