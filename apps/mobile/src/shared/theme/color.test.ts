@@ -1,4 +1,4 @@
-import { getContrastColor, getContrastRatio } from './color';
+import { ensureContrast, getContrastColor, getContrastRatio } from './color';
 import { palettes } from './tokens';
 
 const TEXT_ON_BACKGROUND = [
@@ -28,4 +28,16 @@ test.each([
   ['#facc15', '#000000'],
 ])('the text color on %s is %s', (background, expected) => {
   expect(getContrastColor(background)).toBe(expected);
+});
+
+test.each([
+  ['#334155', palettes.dark.control],
+  ['#000000', palettes.dark.control],
+  ['#facc15', palettes.light.control],
+])('ensureContrast gives %s a contrast of 3 or more on %s', (color, background) => {
+  expect(getContrastRatio(ensureContrast(color, background), background)).toBeGreaterThanOrEqual(3);
+});
+
+test('ensureContrast keeps a color that has enough contrast', () => {
+  expect(ensureContrast('#0e7490', palettes.light.control)).toBe('#0e7490');
 });

@@ -1,3 +1,3 @@
-export { getContrastColor, getContrastRatio } from './color';
+export { ensureContrast, getContrastColor, getContrastRatio } from './color';
 export { useColors, useTheme } from './theme-context';
 export * from './tokens';

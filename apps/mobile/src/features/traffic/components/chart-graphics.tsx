@@ -37,7 +37,7 @@ export function ChartGraphics({ hours, capacity, scale, selectedIndex }: ChartGr
     peakOccupancy === null ? [] : { x: scale.getX(index), y: scale.getY(peakOccupancy) },
   );
   const selectedPoint = peakPoints[selectedIndex];
-  const getLevel = (count: number) => ({
+  const getLineProps = (count: number) => ({
     x1: 0,
     x2: scale.width,
     y1: scale.getY(count),
@@ -49,9 +49,9 @@ export function ChartGraphics({ hours, capacity, scale, selectedIndex }: ChartGr
       <Svg width={scale.width + 2 * OVERFLOW} height={scale.height + 2 * OVERFLOW}>
         <G transform={`translate(${OVERFLOW} ${OVERFLOW})`}>
           {scale.ticks.map((tick) => (
-            <Line key={tick} {...getLevel(tick)} stroke={colors.divider} />
+            <Line key={tick} {...getLineProps(tick)} stroke={colors.divider} />
           ))}
-          <Line {...getLevel(capacity)} stroke={colors.danger} strokeDasharray="5 6" />
+          <Line {...getLineProps(capacity)} stroke={colors.danger} strokeDasharray="5 6" />
           {hours.map((hour, index) => (
             <Path
               key={hour.startsAt}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TrafficReport } from '@/shared/api';
 import { PartnerMark, Section } from '@/shared/components/ui';
-import { useColors } from '@/shared/theme';
+import { ensureContrast, useColors } from '@/shared/theme';
 
 import { ShareList } from './share-list';
 
@@ -15,7 +15,7 @@ export function PartnerShares({ report }: { report: TrafficReport }) {
     key: partner?.code ?? 'none',
     label: partner?.name ?? t('noPartner'),
     count: admissionCount,
-    color: partner?.colour ?? colors.muted,
+    color: partner ? ensureContrast(partner.colour, colors.control) : colors.muted,
     mark: <PartnerMark partner={partner} />,
   }));
   return (

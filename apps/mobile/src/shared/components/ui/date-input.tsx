@@ -4,6 +4,7 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar } from 'react-native-paper-dates';
 
 import { useFormatters } from '@/shared/i18n';
@@ -42,6 +43,12 @@ export function DatePickerDialog({
 }: DatePickerDialogProps) {
   const { t } = useTranslation('common');
   const locale = usePickerLocale();
+  const paperTheme = useTheme();
+  // The calendar draws its month title in `onSurfaceVariant` at 70% opacity.
+  const calendarTheme = {
+    ...paperTheme,
+    colors: { ...paperTheme.colors, onSurfaceVariant: paperTheme.colors.onSurface },
+  };
   return (
     <Dialog
       isVisible={isVisible}
@@ -50,19 +57,21 @@ export function DatePickerDialog({
       onClose={onClose}
     >
       <View className="-mx-3 h-[420px]">
-        <Calendar
-          mode="single"
-          locale={locale}
-          startWeekOnMonday
-          startYear={2000}
-          endYear={2100}
-          date={toLocalDate(value)}
-          validRange={{ startDate: toLocalDate(minDay), endDate: toLocalDate(maxDay) }}
-          onChange={({ date }) => {
-            if (date) onChange(lightFormat(date, 'yyyy-MM-dd'));
-            onClose();
-          }}
-        />
+        <ThemeProvider theme={calendarTheme}>
+          <Calendar
+            mode="single"
+            locale={locale}
+            startWeekOnMonday
+            startYear={2000}
+            endYear={2100}
+            date={toLocalDate(value)}
+            validRange={{ startDate: toLocalDate(minDay), endDate: toLocalDate(maxDay) }}
+            onChange={({ date }) => {
+              if (date) onChange(lightFormat(date, 'yyyy-MM-dd'));
+              onClose();
+            }}
+          />
+        </ThemeProvider>
       </View>
     </Dialog>
   );
