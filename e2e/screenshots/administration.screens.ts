@@ -19,6 +19,17 @@ describeScreen('users', {
   states: {
     detail: { act: ({ page }) => page.getByRole('button', { name: /Marcus Bell/ }).click() },
     form: { act: ({ page }) => page.getByRole('button', { name: 'Invite', exact: true }).click() },
+    empty: {
+      act: ({ page }) => page.getByPlaceholder('Name or e-mail').fill('zzzzzz'),
+      getContent: (page) => page.getByText('No one found'),
+    },
+    'form-offline': {
+      async act({ page, tablet }) {
+        await page.getByRole('button', { name: 'Invite', exact: true }).click();
+        await tablet.goOffline();
+      },
+      getContent: (page) => page.getByText('Reconnect to save'),
+    },
   },
 });
 

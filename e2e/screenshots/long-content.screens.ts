@@ -5,11 +5,15 @@ import { createVisit, describeScreen, type TestServer } from '../support';
 
 const PARTNER_NAME = 'Aurora Intercontinental Airways and Regional Affiliates';
 const CONTRACT_NAME = 'Business and premium leisure, northern winter season 2027 to 2028';
+const LOUNGE_NAME = 'Harbour Panoramic First and Business Lounge, East Concourse';
 const AGENT_NAME = 'María de los Ángeles Fernández-Villaverde Etxeberria';
 const CUSTOMER_NAME = 'FEATHERSTONEHAUGH-CHOLMONDELEY/MAXIMILIANA ALEXANDRA MRS';
 
 async function arrangeLongContent({ server }: { server: TestServer }) {
   await server.queryRows("UPDATE partners SET name = $1 WHERE code = 'A7'", [PARTNER_NAME]);
+  await server.queryRows("UPDATE lounges SET name = $1 WHERE name = 'Harbour Lounge'", [
+    LOUNGE_NAME,
+  ]);
   await server.queryRows("UPDATE users SET name = $1 WHERE name = 'Elena Rossi'", [AGENT_NAME]);
   await server.queryRows(
     `UPDATE contracts SET name = $1, currency = 'VND', visit_rate = 98765000, guest_fee = 87654000
@@ -43,6 +47,10 @@ function getPartnerUrl(pathPrefix: string) {
     `${pathPrefix}/${await server.findId('partners', PARTNER_NAME)}`;
 }
 
+async function getContractUrl(server: TestServer) {
+  return `/contracts/${await server.findId('contracts', CONTRACT_NAME)}`;
+}
+
 async function getVisitUrl(server: TestServer) {
   const sql = 'SELECT id FROM visits WHERE customer_name = $1';
   const [visit] = await server.queryRows<{ id: string }>(sql, [CUSTOMER_NAME]);
@@ -54,3 +62,9 @@ describeLongContent('statement', getPartnerUrl('/billing'), /Maximiliana/);
 describeLongContent('partner', getPartnerUrl('/partners'), /northern winter/);
 describeLongContent('visit', getVisitUrl, /Audit trail/);
 describeLongContent('traffic', '/traffic', /By agent/);
+describeLongContent('search', '/search', /Maximiliana/);
+describeLongContent('audit', '/audit', /Maximiliana/);
+describeLongContent('partners', '/partners', /northern winter/);
+describeLongContent('contract-editor', getContractUrl, /a visit$/);
+describeLongContent('users', '/users', /Etxeberria/);
+describeLongContent('lounges', '/lounges', /Panoramic/);

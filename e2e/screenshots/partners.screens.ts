@@ -2,8 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { describeScreen, getButton, pressButton, type TestServer } from '../support';
 
-const findText = (text: string | RegExp) => (page: Page) =>
-  page.getByText(text).filter({ visible: true }).first();
+const VOUCHER_CSV = 'Code;Expiry;Uses;Campaign\nSUM-0001;31/08/2027;2;A\nSUM-0002;31/08/2027;1;A';
+
+function createTextLocator(text: string | RegExp) {
+  return (page: Page) => page.getByText(text);
+}
 
 async function getPartnerUrl(server: TestServer, name: string) {
   return `/partners/${await server.findId('partners', name)}`;
@@ -11,108 +14,143 @@ async function getPartnerUrl(server: TestServer, name: string) {
 
 describeScreen('partners', {
   url: '/partners',
-  getContent: findText('Aurora Air'),
+  getContent: createTextLocator('Aurora Air'),
   requestPath: '/partners',
-  states: { empty: { scenario: 'empty', lounge: null, getContent: findText('No partners yet') } },
+  states: {
+    empty: { scenario: 'empty', lounge: null, getContent: createTextLocator('No partners yet') },
+    'no-matches': {
+      act: ({ page }) => page.getByPlaceholder('Search partners').fill('zzzzzz'),
+      getContent: createTextLocator('No partner matches'),
+    },
+  },
 });
 
 describeScreen('accepted-partners', {
   role: 'agent',
   url: '/accepted-partners',
-  getContent: findText('Any valid voucher'),
+  getContent: createTextLocator('Any valid voucher'),
   states: {
-    offline: { act: ({ tablet }) => tablet.goOffline(), getContent: findText(/Last updated/) },
+    offline: {
+      act: ({ tablet }) => tablet.goOffline(),
+      getContent: createTextLocator(/Last updated/),
+    },
+    empty: {
+      scenario: 'basic',
+      arrange: ({ server }) => server.queryRows("UPDATE contracts SET status = 'draft'"),
+      getContent: createTextLocator('No contract applies today'),
+    },
   },
 });
 
 describeScreen('partner', {
   url: (server) => getPartnerUrl(server, 'Aurora Air'),
-  getContent: findText('First and Gold'),
+  getContent: createTextLocator('First and Gold'),
   requestPath: '/partners',
   states: {
+    empty: {
+      scenario: 'basic',
+      async url(server) {
+        const admin = await server.signIn('admin');
+        const partner = { name: 'Borealis', code: 'B5', kind: 'airline', colour: '#1e3a8a' };
+        await admin.post('/partners', { ...partner, carrierAliases: [], cardPrefixes: [] });
+        return getPartnerUrl(server, partner.name);
+      },
+      getContent: createTextLocator('No contracts yet'),
+    },
     inactive: {
       scenario: 'basic',
       async arrange({ server }) {
         const admin = await server.signIn('admin');
         await admin.post(`${await getPartnerUrl(server, 'Aurora Air')}/deactivate`, {});
       },
-      getContent: findText('Reactivate'),
+      getContent: createTextLocator('Reactivate'),
     },
   },
 });
 
 describeScreen('partner-form', {
   url: async (server) => `${await getPartnerUrl(server, 'Voyager Club')}/edit`,
-  getContent: findText('Voyager Club'),
+  getContent: createTextLocator('Voyager Club'),
   requestPath: '/partners',
   states: {
     invalid: {
       url: '/partners/new',
       act: ({ page }) => pressButton(page, 'Save'),
-      getContent: findText('Enter the partner’s name'),
+      getContent: createTextLocator('Enter the partner’s name'),
     },
   },
 });
 
 describeScreen('contract-editor', {
   url: async (server) => `/contracts/${await server.findId('contracts', 'First and Gold')}`,
-  getContent: findText(/a visit$/),
+  getContent: createTextLocator(/a visit$/),
   requestPath: '/contracts',
   states: {
     invalid: {
       url: '/contracts/new',
       act: ({ page }) => pressButton(page, 'Save'),
-      getContent: findText(/marked fields/),
+      getContent: createTextLocator(/marked fields/),
     },
     repricing: {
       async act({ page }) {
         await page.getByLabel('Rate per visit').fill('52,50');
         await pressButton(page, 'Save');
       },
-      getContent: findText('Reprice and save'),
+      getContent: createTextLocator('Reprice and save'),
     },
     'price-change': {
       act: ({ page }) => pressButton(page, 'Change price'),
-      getContent: findText('Schedule price'),
+      getContent: createTextLocator('Schedule price'),
     },
   },
 });
 
 describeScreen('vouchers', {
   url: async (server) => `${await getPartnerUrl(server, 'Halo Vouchers')}/vouchers`,
-  getContent: findText(/^[\d,]+ vouchers$/),
+  getContent: createTextLocator(/^[\d,]+ vouchers$/),
   requestPath: '/partners',
   states: {
     empty: {
       url: async (server) => `${await getPartnerUrl(server, 'Solaris')}/vouchers`,
-      getContent: findText('No vouchers yet'),
+      getContent: createTextLocator('No vouchers to use'),
     },
     issue: {
       act: ({ page }) => getButton(page, 'Issue vouchers').first().click(),
-      getContent: findText('Visits per voucher'),
+      getContent: createTextLocator('Visits per voucher'),
     },
   },
 });
 
-function chooseFile(text: string, expectedText: string | RegExp) {
+function buildChosenFileState(text: string, expectedText: string | RegExp) {
   return {
     async act({ page, tablet }) {
       await tablet.setPickedFile({ name: 'Summer 2027.csv', text });
       await pressButton(page, 'Choose file');
     },
-    getContent: findText(expectedText),
+    getContent: createTextLocator(expectedText),
   } satisfies NonNullable<Parameters<typeof describeScreen>[1]['states']>[string];
 }
 
 describeScreen('voucher-import', {
   url: async (server) => `${await getPartnerUrl(server, 'Halo Vouchers')}/vouchers/import`,
-  getContent: findText('Column headings'),
+  getContent: createTextLocator('Column headings'),
   states: {
-    ready: chooseFile(
-      'Code;Expiry;Uses;Campaign\nSUM-0001;31/08/2027;2;A\nSUM-0002;31/08/2027;1;A',
-      'First rows',
-    ),
-    problems: chooseFile(
+    ready: buildChosenFileState(VOUCHER_CSV, 'First rows'),
+    loading: {
+      ...buildChosenFileState(VOUCHER_CSV, /Checking/),
+      beforeOpen: ({ server }) =>
+        server.setFaults({ pathPrefix: '/partners', method: 'POST', delayMs: 120_000 }),
+    },
+    error: {
+      ...buildChosenFileState(VOUCHER_CSV, 'Retry'),
+      beforeOpen: ({ server }) =>
+        server.setFaults({ pathPrefix: '/partners', method: 'POST', refusalStatus: 500 }),
+    },
+    offline: {
+      act: ({ tablet }) => tablet.goOffline(),
+      getContent: createTextLocator(/Reconnect/),
+    },
+    problems: buildChosenFileState(
       'code,valid to\nSUM-1,03/04/2028\nHALOMULTI,2027-12-31\n4.1E+15,46402\nSUM-2,',
       /problems found/,
     ),
@@ -122,9 +160,9 @@ describeScreen('voucher-import', {
 describeScreen('flight-import', {
   role: 'supervisor',
   url: '/flights/import',
-  getContent: findText('Column headings'),
+  getContent: createTextLocator('Column headings'),
   states: {
-    ready: chooseFile(
+    ready: buildChosenFileState(
       'Flight,Date,STD,ETD,Gate,To\nA7 412,13 May 2027,16:45,,B32,JFK\nM4 88,13 May 2027,17:10,17:55,A4,DXB',
       'First rows',
     ),

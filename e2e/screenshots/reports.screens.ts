@@ -66,6 +66,10 @@ describeScreen('traffic', {
   states: {
     empty: { scenario: 'basic', getContent: (page) => page.getByText('No visits yet today') },
     'past-day': { act: ({ page }) => getButton(page, 'Previous day').click() },
+    'day-picker': {
+      act: ({ page }) => getButton(page, /choose a day$/).click(),
+      getContent: (page) => page.getByRole('dialog'),
+    },
     breakdowns: {
       act: ({ page }) =>
         page

@@ -33,6 +33,7 @@ function createDateFormatter(locale: string, timeZone: string | undefined) {
 export function createFormatters(language: Language, t: TFunction<'common'>, timeZone?: string) {
   const locale = LOCALES[language];
   const numberFormat = new Intl.NumberFormat(locale);
+  const decimalSeparator = numberFormat.format(0.5).charAt(1);
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
   const formatInstant = createDateFormatter(locale, timeZone);
   // `YYYY-MM-DD` parses as midnight UTC, so a calendar day is formatted in UTC.
@@ -63,6 +64,8 @@ export function createFormatters(language: Language, t: TFunction<'common'>, tim
 
   return {
     formatMoney: createMoneyFormatter(locale),
+    /** Formats a decimal string for an input: the locale's separator, and no digit grouping. */
+    formatDecimal: (decimal: string) => decimal.replace('.', decimalSeparator),
     formatNumber: (value: number) => numberFormat.format(value),
     formatPercent: (ratio: number) => percentFormat.format(ratio),
     formatTime: (instant: Instant) => formatInstant(instant, 'time'),

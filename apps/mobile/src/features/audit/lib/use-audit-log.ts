@@ -1,13 +1,18 @@
 import { fromZonedTime } from 'date-fns-tz';
-import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addDays, getLocalDate } from '@/domain/local-time';
-import { type AuditAction, type AuditEntity, useListUsersQuery } from '@/shared/api';
+import { addDays } from '@/domain/local-time';
+import { useTimeZone, useToday } from '@/features/lounges/lib/use-today';
+import {
+  type AuditAction,
+  type AuditEntity,
+  type AuditEntry,
+  useListUsersQuery,
+} from '@/shared/api';
 import type { DayRange, FilterProps } from '@/shared/components/filters';
+import { useLayout } from '@/shared/lib/use-layout';
 import { useRefetchOnReturn } from '@/shared/lib/use-refresh';
-import { selectLounge, useAppSelector, useNow } from '@/store';
 
 import { useListAuditPagesInfiniteQuery } from './audit-api';
 
@@ -17,16 +22,13 @@ function toOptions(labelsByValue: Record<string, string>) {
   return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
 }
 
-/** Times and days are those of the selected lounge, or of the device while none is selected. */
-function useLogTimeZone(): string {
-  const [calendar] = useCalendars();
-  return useAppSelector(selectLounge)?.timezone ?? calendar.timeZone ?? 'UTC';
-}
-
 export function useAuditLog() {
   const { t } = useTranslation('audit');
-  const timeZone = useLogTimeZone();
+  const timeZone = useTimeZone();
+  const today = useToday();
+  const { isWide } = useLayout();
   const [filters, setFilters] = useState<AuditFilters>({});
+  const [chosenEntry, setChosenEntry] = useState<AuditEntry | null>(null);
   const { data: users = [] } = useListUsersQuery();
 
   const { fromDay, toDay, ...choices } = filters;
@@ -38,18 +40,24 @@ export function useAuditLog() {
   });
   useRefetchOnReturn(query.refetch);
 
+  function changeFilters(nextFilters: AuditFilters) {
+    setFilters(nextFilters);
+    setChosenEntry(null);
+  }
+
   const entityLabels: Record<AuditEntity, string> = t('entities', { returnObjects: true });
   const actionLabels: Record<AuditAction, string> = t('actions', { returnObjects: true });
   const userOptions = users.map(({ id, name }) => ({ value: id, label: name }));
   const filterProps: FilterProps<AuditFilters> = {
     filters,
-    today: getLocalDate(useNow().getTime(), timeZone),
-    onChange: setFilters,
+    today,
+    onChange: changeFilters,
     choices: [
       { name: 'entity', label: t('entity'), control: 'select', options: toOptions(entityLabels) },
       { name: 'action', label: t('action'), control: 'select', options: toOptions(actionLabels) },
       { name: 'userId', label: t('user'), control: 'select', options: userOptions },
     ],
   };
-  return { query, filterProps };
+  const selectedEntry = chosenEntry ?? (isWide ? query.currentData?.pages[0]?.items[0] : null);
+  return { query, filterProps, selectedEntry, setChosenEntry };
 }

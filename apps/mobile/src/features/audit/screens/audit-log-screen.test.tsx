@@ -5,11 +5,14 @@ import type { AuditEntry } from '@/shared/api';
 import { buildLounge, createFakeServer, errorResponse } from '@/store/testing';
 import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
+import { setWindowWidth, WINDOW_WIDTHS } from '@/testing/set-window-width';
 
 import { buildAuditEntry } from '../testing/builders';
 import { AuditLogScreen } from './audit-log-screen';
 
 const VOID = { at: '2027-05-13T08:00:00Z', userName: 'Nadia Karim', reason: 'Training' };
+
+beforeEach(() => setWindowWidth(WINDOW_WIDTHS.phone));
 
 async function renderLog(items: AuditEntry[] = [buildAuditEntry()], hasLounge = true) {
   const lounges = [buildLounge({ timezone: 'Asia/Kolkata' })];
@@ -65,6 +68,20 @@ test("a day filter starts and ends at the lounge's midnight", async () => {
       until: atMidnight,
     }),
   );
+});
+
+test('a filter without matches closes the selected entry on a wide screen', async () => {
+  setWindowWidth(WINDOW_WIDTHS.landscape);
+  const server = await renderLog();
+  await pressControl(/Visit corrected/);
+  server.on('GET /audit-entries', { items: [], nextCursor: null });
+
+  await pressControl('Filters');
+  await pressControl('Today', 'radio');
+  await pressControl('Apply');
+
+  await screen.findByText('No entries match these filters');
+  expect(screen.queryByText('0 → 1')).toBeNull();
 });
 
 test('a voided entry shows who voided it and why', async () => {

@@ -17,10 +17,8 @@ export function AuditLogScreen() {
   const { t } = useTranslation(['audit', 'common']);
   const router = useRouter();
   const { isWide } = useLayout();
-  const { query, filterProps } = useAuditLog();
-  const [chosenEntry, setChosenEntry] = useState<AuditEntry | null>(null);
+  const { query, filterProps, selectedEntry, setChosenEntry } = useAuditLog();
   const [entryToVoid, setEntryToVoid] = useState<AuditEntry | null>(null);
-  const selectedEntry = chosenEntry ?? (isWide ? query.currentData?.pages[0]?.items[0] : null);
 
   function openVisit(visitId: string) {
     // A dialog would stay above the next screen.
@@ -49,35 +47,26 @@ export function AuditLogScreen() {
       actions={<FilterButton {...filterProps} isInHeader />}
     >
       <ListDetail
+        toolbar={hasFilters(filterProps.filters) && <ActiveFilters {...filterProps} />}
         list={
-          <>
-            <ActiveFilters {...filterProps} />
-            <PagedList
-              query={query}
-              empty={<EmptyState icon={ScrollText} {...emptyProps} />}
-              keyExtractor={(entry) => String(entry.id)}
-              renderItem={({ item }) => (
-                <AuditEntryRow
-                  entry={item}
-                  today={filterProps.today}
-                  isSelected={item.id === selectedEntry?.id}
-                  onPress={() => setChosenEntry(item)}
-                />
-              )}
-            />
-          </>
-        }
-        detail={detail}
-        dialogTitle={t('entities.auditEntry')}
-        onCloseDetail={() => setChosenEntry(null)}
-        placeholder={
-          <EmptyState
-            icon={ScrollText}
-            tone="neutral"
-            title={t('placeholder.title')}
-            message={t('placeholder.message')}
+          <PagedList
+            query={query}
+            empty={<EmptyState icon={ScrollText} {...emptyProps} />}
+            keyExtractor={(entry) => String(entry.id)}
+            renderItem={({ item }) => (
+              <AuditEntryRow
+                entry={item}
+                today={filterProps.today}
+                isSelected={item.id === selectedEntry?.id}
+                onPress={() => setChosenEntry(item)}
+              />
+            )}
           />
         }
+        detail={detail}
+        isLoading={query.isFetching && !query.currentData}
+        dialogTitle={t('entities.auditEntry')}
+        onCloseDetail={() => setChosenEntry(null)}
       />
       {entryToVoid && (
         <VoidEntryDialog

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { formatCustomerName } from '@/domain/names';
 import type { Statement, StatementAdjustment, StatementSubtotal } from '@/shared/api';
-import { ListRow, Section, Stat } from '@/shared/components/ui';
+import { ListRow, Section, Stat, Text } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
 import { joinDetails } from '@/shared/lib/join-details';
 
@@ -25,11 +25,20 @@ function SubtotalRow({ subtotal, currency }: { subtotal: StatementSubtotal; curr
   });
 
   return (
-    <ListRow
-      title={joinDetails(subtotal.loungeName, subtotal.contractName)}
-      subtitle={guestsBilled > 0 ? `${visitCharge} + ${guestCharge}` : visitCharge}
-      trailing={<AmountText amount={subtotal.amount} currency={currency} />}
-    />
+    <View accessible className="gap-0.5 border-b border-divider py-3">
+      <View className="flex-row items-start gap-3">
+        <Text variant="label" className="flex-1">
+          {subtotal.contractName}
+        </Text>
+        <AmountText amount={subtotal.amount} currency={currency} />
+      </View>
+      <Text variant="caption" color="muted">
+        {subtotal.loungeName}
+      </Text>
+      <Text variant="caption" color="muted">
+        {guestsBilled > 0 ? `${visitCharge} + ${guestCharge}` : visitCharge}
+      </Text>
+    </View>
   );
 }
 

@@ -16,8 +16,11 @@ import { generateId, useAppDispatch } from '@/store';
 export const ADJUSTMENT_KINDS = ['credit', 'debit'] as const;
 const EXAMPLE_AMOUNT = 25;
 
-function createAdjustmentSchema(t: TFunction<['billing', 'common']>, { currency }: VisitCharge) {
-  const example = EXAMPLE_AMOUNT.toFixed(getCurrencyPrecision(currency));
+function createAdjustmentSchema(
+  t: TFunction<['billing', 'common']>,
+  currency: string,
+  example: string,
+) {
   return z.object({
     kind: z.enum(ADJUSTMENT_KINDS),
     amount: z
@@ -30,7 +33,7 @@ function createAdjustmentSchema(t: TFunction<['billing', 'common']>, { currency 
 
 export function useAdjustmentForm(visitId: string, charge: VisitCharge) {
   const { t } = useTranslation(['billing', 'common']);
-  const { formatMoney, formatMonth } = useFormatters();
+  const { formatDecimal, formatMoney, formatMonth } = useFormatters();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
@@ -38,8 +41,9 @@ export function useAdjustmentForm(visitId: string, charge: VisitCharge) {
   const [createAdjustment, { isLoading }] = useCreateBillingAdjustmentMutation();
   // One id for all attempts: a retry after a lost response must not add a second line.
   const [id] = useState(() => dispatch(generateId()));
+  const example = formatDecimal(EXAMPLE_AMOUNT.toFixed(getCurrencyPrecision(charge.currency)));
   const form = useForm({
-    resolver: zodResolver(createAdjustmentSchema(t, charge)),
+    resolver: zodResolver(createAdjustmentSchema(t, charge.currency, example)),
     defaultValues: { kind: 'credit' as const, amount: '', reason: '' },
   });
   const showServerError = useServerErrors(form);
@@ -80,7 +84,10 @@ export function useAdjustmentForm(visitId: string, charge: VisitCharge) {
     errorMessage: form.formState.errors.root?.message,
     isSaving: isLoading,
     enterFullAmount: () =>
-      form.setValue('amount', charge.netAmount, { shouldDirty: true, shouldValidate: true }),
+      form.setValue('amount', formatDecimal(charge.netAmount), {
+        shouldDirty: true,
+        shouldValidate: true,
+      }),
     submitForm,
   };
 }

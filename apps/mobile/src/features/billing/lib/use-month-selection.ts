@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { getLocalDate } from '@/domain/local-time';
-import { useToday } from '@/features/partners/lib/use-today';
+import { useToday } from '@/features/lounges/lib/use-today';
 import { useNow } from '@/store';
 
 import { isMonth } from './months';

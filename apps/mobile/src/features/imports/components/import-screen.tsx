@@ -2,7 +2,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FormError } from '@/shared/components/form';
+import { FormError, OfflineFormBanner } from '@/shared/components/form';
 import {
   Button,
   Card,
@@ -51,6 +51,7 @@ export function ImportScreen<Row>(props: ImportScreenProps<Row>) {
 
   return (
     <Screen title={t(`${subject}.title`)} subtitle={subtitle} layout="form" footer={footer}>
+      <OfflineFormBanner />
       <Card className="flex-row flex-wrap items-center gap-4">
         <IconTile icon={FileSpreadsheet} size={52} />
         <View className="min-w-44 flex-1 gap-0.5">

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { type Lounge, useListTimeZonesQuery } from '@/shared/api';
-import { FieldRow, SelectField, TextField } from '@/shared/components/form';
-import { FormDialog, QueryState, Skeleton } from '@/shared/components/ui';
+import { FieldRow, OnlineFormDialog, SelectField, TextField } from '@/shared/components/form';
+import { QueryState, Skeleton } from '@/shared/components/ui';
 
 import { describeTimeZone } from '../lib/time-zones';
 import { useLoungeForm } from '../lib/use-lounge-form';
@@ -20,12 +20,9 @@ export function LoungeFormDialog({ lounge, onSaved, onClose }: LoungeFormDialogP
   const { control, formState } = form;
 
   return (
-    <FormDialog
-      isVisible
+    <OnlineFormDialog
       title={lounge ? t('form.editTitle') : t('add')}
-      isBusy={formState.isSubmitting}
-      isDirty={formState.isDirty}
-      error={formState.errors.root?.message}
+      formState={formState}
       onSubmit={submitForm}
       onClose={onClose}
     >
@@ -73,6 +70,6 @@ export function LoungeFormDialog({ lounge, onSaved, onClose }: LoungeFormDialogP
           />
         )}
       </QueryState>
-    </FormDialog>
+    </OnlineFormDialog>
   );
 }

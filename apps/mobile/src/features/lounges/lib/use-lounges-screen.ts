@@ -19,6 +19,7 @@ export function useLoungesScreen() {
   // Separate from the selection, whose default is lost when a rotation removes the detail pane.
   const [formTarget, setFormTarget] = useState<Lounge | 'new' | null>(null);
 
+  const [isInviting, setIsInviting] = useState(false);
   const lounges = query.data ?? [];
   const selectedLounge =
     lounges.find((lounge) => lounge.id === selectedId) ?? (isWide ? lounges[0] : undefined);
@@ -49,7 +50,7 @@ export function useLoungesScreen() {
     hasLocation: () => lounges[0] && openLocationScreen(selectedLounge ?? lounges[0]),
     hasPartner: () => router.push('/partners/new'),
     hasContract: () => router.push('/contracts/new'),
-    hasStaff: () => openTab('/users'),
+    hasStaff: () => setIsInviting(true),
     hasFlights: () => (hasDeskLounge ? openTab('/flights') : router.push('/select-lounge')),
   };
 
@@ -60,6 +61,8 @@ export function useLoungesScreen() {
     formTarget,
     setFormTarget,
     finishForm,
+    isInviting,
+    closeInvitation: () => setIsInviting(false),
     openLocationScreen,
     openDesk,
     startSetupStep: (step: SetupStep) => stepActions[step](),

@@ -56,6 +56,14 @@ test('the checklist leads to the first step that is not done', async () => {
   expect(screen).toHavePathname('/partners/new');
 });
 
+test('the staff step opens the invitation form', async () => {
+  await renderLounges(4);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Invite staff' }));
+
+  expect(screen.getByRole('button', { name: 'Send invitation' })).toBeOnTheScreen();
+});
+
 test('the checklist is hidden once every step is done', async () => {
   await renderLounges();
 

@@ -2,6 +2,7 @@ import Building from 'lucide-react-native/icons/building';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
+import { UserFormDialog } from '@/features/users/components/user-form-dialog';
 import {
   Badge,
   EmptyState,
@@ -24,8 +25,15 @@ import { useLoungesScreen } from '../lib/use-lounges-screen';
 
 export function LoungesScreen() {
   const { t } = useTranslation('lounges');
-  const { query, selectedLounge, setSelectedId, formTarget, setFormTarget, ...actions } =
-    useLoungesScreen();
+  const {
+    query,
+    selectedLounge,
+    setSelectedId,
+    formTarget,
+    setFormTarget,
+    isInviting,
+    ...actions
+  } = useLoungesScreen();
   const refreshProps = usePullToRefresh(query.refetch);
   useRefetchOnReturn(query.refetch);
 
@@ -84,6 +92,14 @@ export function LoungesScreen() {
           lounge={formTarget === 'new' ? null : formTarget}
           onSaved={actions.finishForm}
           onClose={() => setFormTarget(null)}
+        />
+      )}
+      {isInviting && (
+        <UserFormDialog
+          user={null}
+          lounges={query.data ?? []}
+          onSaved={actions.closeInvitation}
+          onClose={actions.closeInvitation}
         />
       )}
     </Screen>

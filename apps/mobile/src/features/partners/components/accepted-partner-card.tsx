@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Moon from 'lucide-react-native/icons/moon';
 import Users from 'lucide-react-native/icons/users';
@@ -6,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PolicyContract } from '@/shared/api';
-import { Card, Icon, Text } from '@/shared/components/ui';
+import { Card, Text } from '@/shared/components/ui';
 
 import { trimSeconds } from '../lib/contract-dates';
 import { listAcceptedDocTypes } from '../lib/doc-types';
@@ -15,17 +14,7 @@ import type { AcceptedPartner } from '../lib/use-accepted-partners';
 import { usePolicyText } from '../lib/use-policy-text';
 import { DocumentImages } from './document-images';
 import { PartnerHeading } from './partner-heading';
-
-function TermLine({ icon, text }: { icon: LucideIcon; text: string }) {
-  return (
-    <View className="flex-row items-center gap-2">
-      <Icon icon={icon} size={14} />
-      <Text variant="caption" color="muted" className="flex-1">
-        {text}
-      </Text>
-    </View>
-  );
-}
+import { TermLine } from './term-line';
 
 type ContractTermsProps = { contract: PolicyContract; showsDocTypes: boolean };
 

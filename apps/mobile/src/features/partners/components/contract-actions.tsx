@@ -5,12 +5,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@/domain/local-time';
+import { useToday } from '@/features/lounges/lib/use-today';
 import type { Contract } from '@/shared/api';
 import { Button, Menu, useConfirmDiscard } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
 import { useLayout } from '@/shared/lib/use-layout';
 
-import { useToday } from '../lib/use-today';
 import { PriceChangeDialog } from './price-change-dialog';
 
 type ContractActionsProps = {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Contract, Lounge, Partner } from '@/shared/api';
-import { FormError } from '@/shared/components/form';
+import { FormError, OfflineFormBanner } from '@/shared/components/form';
 import { Banner, Button, Divider, PartnerMark, Screen, Text } from '@/shared/components/ui';
 import { useLayout } from '@/shared/lib/use-layout';
 
@@ -53,6 +53,7 @@ export function ContractEditor({
   lounges,
 }: ContractEditorProps) {
   const { t } = useTranslation(['partners', 'common']);
+  const { isWide } = useLayout();
   const { form, hasConflict, submitForm, leaveEditor } = useContractForm(initialValues, contract);
   const { control, formState } = form;
   const { root: requestError, ...fieldErrors } = formState.errors;
@@ -61,6 +62,7 @@ export function ContractEditor({
 
   const footer = (
     <View className="flex-1 gap-3">
+      <OfflineFormBanner />
       {hasConflict && (
         <Banner tone="warning" title={t('conflict.title')} message={t('conflict.message')} />
       )}
@@ -88,15 +90,28 @@ export function ContractEditor({
     />
   );
 
+  const columnClasses = isWide ? 'flex-1 gap-5' : 'gap-5';
+
   return (
-    <Screen title={title} layout="form" actions={actions} footer={footer}>
-      <AgreementFields control={control} partners={partners} lounges={lounges} isNew={!contract} />
-      <Divider />
-      <EligibilityFields control={control} />
-      <Divider />
-      <StayFields control={control} />
-      <Divider />
-      <PriceFields control={control} />
+    <Screen title={title} layout={isWide ? 'scroll' : 'form'} actions={actions} footer={footer}>
+      <View className={isWide ? 'flex-row gap-10' : 'gap-5'}>
+        <View className={columnClasses}>
+          <AgreementFields
+            control={control}
+            partners={partners}
+            lounges={lounges}
+            isNew={!contract}
+          />
+          <Divider />
+          <PriceFields control={control} />
+        </View>
+        {!isWide && <Divider />}
+        <View className={columnClasses}>
+          <EligibilityFields control={control} />
+          <Divider />
+          <StayFields control={control} />
+        </View>
+      </View>
     </Screen>
   );
 }

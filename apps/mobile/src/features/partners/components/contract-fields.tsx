@@ -28,7 +28,7 @@ export function AgreementFields({ control, partners, lounges, isNew }: Agreement
   const { t } = useTranslation('partners');
   const statuses = CONTRACT_STATUSES.filter((status) => !isNew || status !== 'expired');
   return (
-    <Section title={t('contract.agreement')} className="gap-4">
+    <Section title={t('contract.agreement')} className="gap-3">
       <FieldRow>
         <SelectField
           control={control}
@@ -65,7 +65,7 @@ export function AgreementFields({ control, partners, lounges, isNew }: Agreement
 export function StayFields({ control }: FieldsProps) {
   const { t } = useTranslation('partners');
   return (
-    <Section title={t('contract.stay')} className="gap-4">
+    <Section title={t('contract.stay')} className="gap-3">
       <StepperField
         control={control}
         name="guestAllowance"
@@ -97,7 +97,7 @@ export function StayFields({ control }: FieldsProps) {
 export function PriceFields({ control }: FieldsProps) {
   const { t } = useTranslation('partners');
   return (
-    <Section title={t('contract.price')} className="gap-4">
+    <Section title={t('contract.price')} className="gap-3">
       <FieldRow>
         <SelectField
           control={control}

@@ -43,7 +43,7 @@ export function EligibilityFields({ control }: { control: ContractControl }) {
   const docTypes = useWatch({ control, name: 'docTypes' });
 
   return (
-    <Section title={t('contract.eligibility')} className="gap-4">
+    <Section title={t('contract.eligibility')} className="gap-3">
       <MultiChipsField
         control={control}
         name="docTypes"

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Partner } from '@/shared/api';
-import { ChipsField, FieldRow, FormError, TextField } from '@/shared/components/form';
+import {
+  ChipsField,
+  FieldRow,
+  FormError,
+  OfflineFormBanner,
+  TextField,
+} from '@/shared/components/form';
 import { Button, Card, Screen, Section } from '@/shared/components/ui';
 import { partnerColors } from '@/shared/theme';
 
@@ -31,6 +37,7 @@ export function PartnerForm({ title, partner }: { title: string; partner?: Partn
 
   const footer = (
     <View className="flex-1 gap-3">
+      <OfflineFormBanner />
       <FormError message={formState.errors.root?.message} />
       <Button
         label={t('common:actions.save')}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { type PartnerOverview, useListVouchersQuery } from '@/shared/api';
 import { Card, DetailRow, IconTile, ListRow } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
+import { useLayout } from '@/shared/lib/use-layout';
 
 import { listActiveContracts } from '../lib/contract-dates';
 import { listAcceptedDocTypes } from '../lib/doc-types';
@@ -17,6 +18,8 @@ import { PartnerHeading } from './partner-heading';
 export function PartnerSummary({ partner, today }: { partner: PartnerOverview; today: string }) {
   const { t } = useTranslation('partners');
   const { formatNumber } = useFormatters();
+  const { isTablet, isWide } = useLayout();
+  const isFullWidthOnTablet = isTablet && !isWide;
   const router = useRouter();
   const voucherCount = useListVouchersQuery({ partnerId: partner.id, limit: 1 }).data?.totalCount;
   const docTypes = listAcceptedDocTypes(listActiveContracts(partner.contracts, today));
@@ -24,8 +27,12 @@ export function PartnerSummary({ partner, today }: { partner: PartnerOverview; t
 
   return (
     <Card className="gap-4 pb-2">
-      <PartnerHeading partner={partner} />
-      {docTypes.length > 0 && <DocumentImages docTypes={docTypes} colour={partner.colour} />}
+      <View className={isFullWidthOnTablet ? 'flex-row items-center gap-4' : 'gap-4'}>
+        <View className={isFullWidthOnTablet ? 'flex-1' : undefined}>
+          <PartnerHeading partner={partner} />
+        </View>
+        {docTypes.length > 0 && <DocumentImages docTypes={docTypes} colour={partner.colour} />}
+      </View>
       <View className="border-t border-divider">
         <DetailRow label={t('detail.codes')} value={joinList([partner.code, ...carrierAliases])} />
         {cardPrefixes.length > 0 && (

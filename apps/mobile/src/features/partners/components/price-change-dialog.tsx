@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@/domain/local-time';
 import { type Contract, useChangeContractPriceMutation } from '@/shared/api';
-import { DateField, FieldRow, TextField, useServerErrors } from '@/shared/components/form';
-import { FormDialog } from '@/shared/components/ui';
+import {
+  DateField,
+  FieldRow,
+  OnlineFormDialog,
+  TextField,
+  useServerErrors,
+} from '@/shared/components/form';
 import { useFormatters } from '@/shared/i18n';
 
 import { createPriceChangeSchema } from '../lib/contract-form';
@@ -24,12 +29,17 @@ export function PriceChangeDialog({
   onChanged,
 }: PriceChangeDialogProps) {
   const { t } = useTranslation('partners');
-  const { formatDay } = useFormatters();
+  const { formatDay, formatDecimal } = useFormatters();
   const [changePrice] = useChangeContractPriceMutation();
-  const { visitRate, guestFee, currency } = contract;
+  const { currency } = contract;
   const form = useForm({
     resolver: zodResolver(createPriceChangeSchema(t)),
-    defaultValues: { visitRate, guestFee, currency, effectiveFrom: earliestDay },
+    defaultValues: {
+      visitRate: formatDecimal(contract.visitRate),
+      guestFee: formatDecimal(contract.guestFee),
+      currency,
+      effectiveFrom: earliestDay,
+    },
   });
   const { control, formState } = form;
   const showServerError = useServerErrors(form);
@@ -45,15 +55,12 @@ export function PriceChangeDialog({
   });
 
   return (
-    <FormDialog
-      isVisible
+    <OnlineFormDialog
       title={t('priceChange.title')}
       submitLabel={t('priceChange.submit')}
       onSubmit={submitForm}
       onClose={onClose}
-      isBusy={formState.isSubmitting}
-      isDirty={formState.isDirty}
-      error={formState.errors.root?.message}
+      formState={formState}
     >
       <FieldRow>
         <TextField
@@ -77,6 +84,6 @@ export function PriceChangeDialog({
         minDay={earliestDay}
         maxDay={contract.validTo}
       />
-    </FormDialog>
+    </OnlineFormDialog>
   );
 }

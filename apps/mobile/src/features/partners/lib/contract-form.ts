@@ -1,12 +1,11 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import type { Contract, DocType, PartnerKind, PriceInput } from '@/shared/api';
+import type { PriceInput } from '@/shared/api';
 import { getCurrencyPrecision, parseAmount } from '@/shared/lib/amounts';
 
-import { trimSeconds } from './contract-dates';
 import { DOC_TYPES, usesCabins, usesTiers } from './doc-types';
-import { joinList, splitLetters, splitList } from './text-lists';
+import { splitLetters, splitList } from './text-lists';
 
 export const CONTRACT_STATUSES = ['draft', 'active', 'expired'] as const;
 export const MAX_GUEST_ALLOWANCE = 9;
@@ -14,14 +13,6 @@ const MIN_STAY_HOURS = 0.5;
 const MAX_STAY_HOURS = 24;
 const MAX_TIER_COUNT = 20;
 const MAX_TIER_LENGTH = 40;
-
-const USUAL_DOC_TYPES: Record<PartnerKind, DocType> = {
-  airline: 'boardingPass',
-  loyalty: 'loyaltyCard',
-  card: 'membership',
-  voucherIssuer: 'voucher',
-  other: 'membership',
-};
 
 const priceFields = z.object({ visitRate: z.string(), guestFee: z.string(), currency: z.string() });
 
@@ -72,9 +63,9 @@ export function isSamePrice(first: PriceInput, second: PriceInput): boolean {
 }
 
 export type ContractTerms = ReturnType<typeof toContractTerms>;
-type Problems = Partial<Record<keyof ContractFormValues, string | false>>;
+type FieldErrors = Partial<Record<keyof ContractFormValues, string | false>>;
 
-function listPriceProblems(price: PriceInput, t: TFunction<'partners'>): Problems {
+function validatePrice(price: PriceInput, t: TFunction<'partners'>): FieldErrors {
   if (!price.currency) return { currency: t('contract.errors.currency') };
   const precision = getCurrencyPrecision(price.currency);
   const message =
@@ -82,13 +73,13 @@ function listPriceProblems(price: PriceInput, t: TFunction<'partners'>): Problem
   return { visitRate: !price.visitRate && message, guestFee: !price.guestFee && message };
 }
 
-function getCabinProblem(terms: ContractTerms, t: TFunction<'partners'>): string | false {
+function validateCabins(terms: ContractTerms, t: TFunction<'partners'>): string | false {
   if (terms.cabins.some((letter) => !/[A-Z]/.test(letter))) return t('contract.errors.cabins');
   const admitsNoPass = usesCabins(terms.docTypes) && terms.cabins.length + terms.tiers.length === 0;
   return admitsNoPass && t('contract.errors.cabinOrTier');
 }
 
-function listContractProblems(terms: ContractTerms, t: TFunction<'partners'>): Problems {
+function validateContract(terms: ContractTerms, t: TFunction<'partners'>): FieldErrors {
   const { tiers, maxStayH } = terms;
   return {
     partnerId: !terms.partnerId && t('contract.errors.partner'),
@@ -96,18 +87,18 @@ function listContractProblems(terms: ContractTerms, t: TFunction<'partners'>): P
     loungeIds: terms.loungeIds.length === 0 && t('contract.errors.lounges'),
     validTo: terms.validTo < terms.validFrom && t('contract.errors.endsBeforeStart'),
     docTypes: terms.docTypes.length === 0 && t('contract.errors.docTypes'),
-    cabins: getCabinProblem(terms, t),
+    cabins: validateCabins(terms, t),
     tiers:
       (tiers.length > MAX_TIER_COUNT || tiers.some((tier) => tier.length > MAX_TIER_LENGTH)) &&
       t('contract.errors.tiers'),
     maxStayH:
       !(maxStayH >= MIN_STAY_HOURS && maxStayH <= MAX_STAY_HOURS) && t('contract.errors.maxStay'),
-    ...listPriceProblems(terms, t),
+    ...validatePrice(terms, t),
   };
 }
 
-function addIssues(context: z.RefinementCtx, problems: Problems): void {
-  for (const [field, message] of Object.entries(problems)) {
+function addIssues(context: z.RefinementCtx, errors: FieldErrors): void {
+  for (const [field, message] of Object.entries(errors)) {
     if (message) context.addIssue({ code: 'custom', path: [field], message });
   }
 }
@@ -115,37 +106,12 @@ function addIssues(context: z.RefinementCtx, problems: Problems): void {
 export function createContractSchema(t: TFunction<'partners'>) {
   return contractFields
     .transform(toContractTerms)
-    .superRefine((terms, context) => addIssues(context, listContractProblems(terms, t)));
+    .superRefine((terms, context) => addIssues(context, validateContract(terms, t)));
 }
 
 export function createPriceChangeSchema(t: TFunction<'partners'>) {
   return priceFields
     .extend({ effectiveFrom: z.string() })
     .transform((values) => ({ ...values, ...toPrice(values) }))
-    .superRefine((price, context) => addIssues(context, listPriceProblems(price, t)));
-}
-
-export function toContractFormValues({ id, version, ...contract }: Contract): ContractFormValues {
-  return {
-    ...contract,
-    cabins: contract.cabins.join(' '),
-    tiers: joinList(contract.tiers),
-    maxStayH: String(contract.maxStayH),
-    nextDayCutoffTime: trimSeconds(contract.nextDayCutoffTime),
-  };
-}
-
-export function buildBlankContract(kind: PartnerKind = 'airline') {
-  return {
-    name: '',
-    docTypes: [USUAL_DOC_TYPES[kind]],
-    cabins: '',
-    tiers: '',
-    guestAllowance: 1,
-    maxStayH: '3',
-    nextDayCutoffTime: '',
-    visitRate: '',
-    guestFee: '',
-    status: 'active',
-  } satisfies Partial<ContractFormValues>;
+    .superRefine((price, context) => addIssues(context, validatePrice(price, t)));
 }

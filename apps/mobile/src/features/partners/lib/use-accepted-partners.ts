@@ -1,7 +1,7 @@
+import { useToday } from '@/features/lounges/lib/use-today';
 import { selectContracts, selectPartners, useAppSelector, useLounge } from '@/store';
 
 import { listActiveContracts } from './contract-dates';
-import { useToday } from './use-today';
 
 /** The partners that the selected lounge admits today, from the policy that the desk uses. */
 export function useAcceptedPartners() {

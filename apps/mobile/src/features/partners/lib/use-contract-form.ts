@@ -12,20 +12,22 @@ import {
 } from '@/shared/api';
 import { useServerErrors, useUnsavedChangesGuard } from '@/shared/components/form';
 import { useSnackbar } from '@/shared/components/ui';
+import { useFormatters } from '@/shared/i18n';
 import { useGoBack } from '@/shared/lib/use-go-back';
 
+import { toContractFormValues } from './contract-defaults';
 import {
   type ContractFormValues,
   type ContractTerms,
   createContractSchema,
   isSamePrice,
-  toContractFormValues,
 } from './contract-form';
 import { useConfirmRepricing } from './use-confirm-repricing';
 
 /** Edits `contract`, or creates one from `initialValues` when it is undefined. */
 export function useContractForm(initialValues: ContractFormValues, contract?: Contract) {
   const { t } = useTranslation('partners');
+  const { formatDecimal } = useFormatters();
   const goBack = useGoBack('/partners');
   const showSnackbar = useSnackbar();
   const confirmRepricing = useConfirmRepricing();
@@ -51,7 +53,7 @@ export function useContractForm(initialValues: ContractFormValues, contract?: Co
   /** Takes the other admin's values for the fields that this admin has not changed. */
   async function mergeLatestVersion(contractId: string) {
     const latest = await fetchContract({ contractId }).unwrap();
-    form.reset(toContractFormValues(latest), { keepDirtyValues: true });
+    form.reset(toContractFormValues(latest, formatDecimal), { keepDirtyValues: true });
     setBaseContract(latest);
     setHasConflict(true);
   }

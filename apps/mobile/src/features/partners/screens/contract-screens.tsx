@@ -1,87 +1,41 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  type Contract,
-  type Lounge,
-  type PartnerOverview,
-  useGetContractQuery,
-  useListLoungesQuery,
-  useListPartnersQuery,
-} from '@/shared/api';
+import { useToday } from '@/features/lounges/lib/use-today';
+import { useFormatters } from '@/shared/i18n';
 
 import { ContractEditor } from '../components/contract-editor';
-import { FormPlaceholder } from '../components/form-placeholder';
-import { getOneYearTerm, getRenewalTerm } from '../lib/contract-dates';
+import { ContractEditorLoader } from '../components/contract-editor-loader';
 import {
-  buildBlankContract,
-  type ContractFormValues,
+  buildNewContractValues,
+  buildRenewal,
   toContractFormValues,
-} from '../lib/contract-form';
-import { useToday } from '../lib/use-today';
-
-type EditorData = { partners: PartnerOverview[]; lounges: Lounge[]; contract?: Contract };
-type EditorLoaderProps = {
-  title: string;
-  contractId: string | undefined;
-  children: (data: EditorData) => ReactNode;
-};
-
-function EditorLoader({ title, contractId, children }: EditorLoaderProps) {
-  const partnersQuery = useListPartnersQuery();
-  const loungesQuery = useListLoungesQuery();
-  const contractQuery = useGetContractQuery(contractId ? { contractId } : skipToken);
-  const partners = partnersQuery.data;
-  const lounges = loungesQuery.data;
-  const contract = contractQuery.currentData;
-
-  if (contractId && !contract) return <FormPlaceholder title={title} query={contractQuery} />;
-  if (!partners) return <FormPlaceholder title={title} query={partnersQuery} />;
-  if (!lounges) return <FormPlaceholder title={title} query={loungesQuery} />;
-  return children({ partners, lounges, contract });
-}
+} from '../lib/contract-defaults';
 
 export function EditContractScreen() {
   const { t } = useTranslation('partners');
+  const { formatDecimal } = useFormatters();
   const { contractId } = useLocalSearchParams<{ contractId: string }>();
   return (
-    <EditorLoader title={t('contract.editTitle')} contractId={contractId}>
-      {({ contract, ...choices }) =>
+    <ContractEditorLoader title={t('contract.editTitle')} contractId={contractId}>
+      {(choices, contract) =>
         contract && (
           <ContractEditor
             title={contract.name}
-            initialValues={toContractFormValues(contract)}
+            initialValues={toContractFormValues(contract, formatDecimal)}
             contract={contract}
             {...choices}
           />
         )
       }
-    </EditorLoader>
+    </ContractEditorLoader>
   );
-}
-
-/** Preselects what has an obvious answer: the only partner or lounge, and the usual currency. */
-function suggestValues(
-  { partners, lounges }: EditorData,
-  partnerId: string | undefined,
-  today: string,
-): ContractFormValues {
-  const partner = partners.length === 1 ? partners[0] : partners.find(({ id }) => id === partnerId);
-  const [similarContract] = [partner, ...partners].flatMap((item) => item?.contracts ?? []);
-  return {
-    ...buildBlankContract(partner?.kind),
-    ...getOneYearTerm(today),
-    partnerId: partner?.id ?? '',
-    loungeIds: lounges.length === 1 ? lounges.map(({ id }) => id) : [],
-    currency: similarContract?.currency ?? '',
-  };
 }
 
 /** With `renewedId`, the form starts as a copy of that contract for its next term. */
 export function NewContractScreen() {
   const { t } = useTranslation('partners');
+  const { formatDecimal } = useFormatters();
   const today = useToday();
   const { partnerId, renewedId } = useLocalSearchParams<{
     partnerId?: string;
@@ -90,22 +44,18 @@ export function NewContractScreen() {
   const title = t(renewedId ? 'contract.renewTitle' : 'contract.newTitle');
 
   return (
-    <EditorLoader title={title} contractId={renewedId}>
-      {({ contract, ...choices }) => (
+    <ContractEditorLoader title={title} contractId={renewedId}>
+      {(choices, contract) => (
         <ContractEditor
           title={title}
           initialValues={
             contract
-              ? toContractFormValues({
-                  ...contract,
-                  ...getRenewalTerm(contract, today),
-                  status: 'active',
-                })
-              : suggestValues(choices, partnerId, today)
+              ? toContractFormValues(buildRenewal(contract, today), formatDecimal)
+              : buildNewContractValues({ ...choices, partnerId, today })
           }
           {...choices}
         />
       )}
-    </EditorLoader>
+    </ContractEditorLoader>
   );
 }

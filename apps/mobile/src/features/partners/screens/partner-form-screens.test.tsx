@@ -1,4 +1,4 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { buildPartner, errorResponse, PARTNER_ID } from '@/store/testing';
 import { pressControl } from '@/testing/press-control';
@@ -62,4 +62,12 @@ test('saving offline explains why and keeps the input', async () => {
 
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('s9');
+});
+
+test('warns before saving while the device is offline', async () => {
+  const { device } = await renderScreen(<NewPartnerScreen />, { server: createAdminServer() });
+
+  await act(async () => device.setOnline(false));
+
+  expect(screen.getByText('Offline. Reconnect to save.')).toBeOnTheScreen();
 });

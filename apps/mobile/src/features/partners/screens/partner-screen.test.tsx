@@ -26,6 +26,13 @@ test('states the policy of each contract', async () => {
   expect(await screen.findByText('Class J/C: 1 free guest, 3 hours')).toBeOnTheScreen();
 });
 
+test("shows a contract's rate and guest fee", async () => {
+  await renderPartner();
+
+  expect(await screen.findByText('£40.00')).toBeOnTheScreen();
+  expect(screen.getByText('£25.00')).toBeOnTheScreen();
+});
+
 test('a confirmed deactivation shows the partner as inactive', async () => {
   const partner = buildOverview();
   const { server } = await renderPartner(partner);

@@ -5,15 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useToday } from '@/features/lounges/lib/use-today';
 import { useGetPartnerQuery } from '@/shared/api';
-import {
-  Banner,
-  HeaderAction,
-  ListSkeleton,
-  Menu,
-  QueryState,
-  Screen,
-} from '@/shared/components/ui';
+import { Banner, HeaderAction, Menu, QueryState, Screen, Skeleton } from '@/shared/components/ui';
 import { useLayout } from '@/shared/lib/use-layout';
 import { usePullToRefresh } from '@/shared/lib/use-refresh';
 
@@ -21,14 +15,25 @@ import { CardSkeleton } from '../components/card-grid';
 import { ContractList } from '../components/contract-list';
 import { PartnerSummary } from '../components/partner-summary';
 import { usePartnerActivation } from '../lib/use-partner-activation';
-import { useToday } from '../lib/use-today';
 
 function Columns({ summary, contracts }: { summary: ReactNode; contracts: ReactNode }) {
   const { isWide } = useLayout();
   return (
-    <View className={isWide ? 'flex-row items-start gap-8' : 'gap-6'}>
+    <View className={isWide ? 'flex-row gap-6' : 'gap-6'}>
       <View className={isWide ? 'w-[340px]' : undefined}>{summary}</View>
       <View className={isWide ? 'flex-1' : undefined}>{contracts}</View>
+    </View>
+  );
+}
+
+function ContractsSkeleton() {
+  const { t } = useTranslation('common');
+
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} className="gap-4">
+      <Skeleton className="my-3 h-5 w-28" />
+      <Skeleton className="h-52 rounded-card" />
+      <Skeleton className="h-52 rounded-card" />
     </View>
   );
 }
@@ -71,7 +76,7 @@ export function PartnerScreen() {
     <Screen title={loadedPartner?.name ?? t('detail.title')} actions={actions} {...refreshProps}>
       <QueryState
         query={query}
-        skeleton={<Columns summary={<CardSkeleton />} contracts={<ListSkeleton rowCount={3} />} />}
+        skeleton={<Columns summary={<CardSkeleton />} contracts={<ContractsSkeleton />} />}
       >
         {(partner) => (
           <>

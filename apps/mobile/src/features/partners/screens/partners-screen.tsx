@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '@/features/lounges/lib/use-today';
 import { useListPartnersQuery } from '@/shared/api';
 import { EmptyState, HeaderAction, QueryState } from '@/shared/components/ui';
 import { usePullToRefresh, useRefetchOnReturn } from '@/shared/lib/use-refresh';
@@ -12,7 +13,6 @@ import { CardGrid, CardGridSkeleton } from '../components/card-grid';
 import { PartnerCard } from '../components/partner-card';
 import { NoMatchingPartners, PartnerGridScreen } from '../components/partner-grid-screen';
 import { filterPartners } from '../lib/filter-partners';
-import { useToday } from '../lib/use-today';
 
 export function PartnersScreen() {
   const { t } = useTranslation('partners');

@@ -2,19 +2,29 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatCustomerName } from '@/domain/names';
-import { type ReviewItem, useAcceptVisitMutation } from '@/shared/api';
+import { type EarlierVisit, useAcceptVisitMutation, type Visit } from '@/shared/api';
 import { ReasonDialog } from '@/shared/components/form';
 import { Banner, Select, Skeleton, useSnackbar } from '@/shared/components/ui';
 
 import { isDuplicate } from '../lib/flag-reasons';
 import { toContractId, useContractOptions } from '../lib/use-contract-options';
+import { ContractsErrorBanner } from './contracts-error-banner';
 import { FlagReasonList } from './flag-reason-list';
 
-type AcceptVisitDialogProps = { item: ReviewItem; onClose: () => void };
+type AcceptVisitDialogProps = {
+  visit: Visit;
+  duplicateOf?: EarlierVisit | null;
+  timeZone?: string;
+  onClose: () => void;
+};
 
-export function AcceptVisitDialog({ item, onClose }: AcceptVisitDialogProps) {
-  const { visit, duplicateOf } = item;
-  const { t } = useTranslation(['review', 'common']);
+export function AcceptVisitDialog({
+  visit,
+  duplicateOf,
+  timeZone,
+  onClose,
+}: AcceptVisitDialogProps) {
+  const { t } = useTranslation('review');
   const showSnackbar = useSnackbar();
   const [acceptVisit] = useAcceptVisitMutation();
   const { contracts, options, query } = useContractOptions(visit.id);
@@ -41,6 +51,7 @@ export function AcceptVisitDialog({ item, onClose }: AcceptVisitDialogProps) {
       <FlagReasonList
         visit={visit}
         duplicateOf={duplicateOf}
+        timeZone={timeZone}
         className="rounded-input bg-control p-4"
       />
       {query.isLoading ? (
@@ -54,13 +65,7 @@ export function AcceptVisitDialog({ item, onClose }: AcceptVisitDialogProps) {
           onChange={setOptionValue}
         />
       )}
-      {query.isError && (
-        <Banner
-          tone="danger"
-          message={t('accept.contractsFailed')}
-          action={{ label: t('common:actions.retry'), onPress: query.refetch }}
-        />
-      )}
+      {query.isError && <ContractsErrorBanner onRetry={query.refetch} />}
       {contract && isDuplicate(visit) && (
         <Banner
           tone="warning"

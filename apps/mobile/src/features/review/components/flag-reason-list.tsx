@@ -9,11 +9,17 @@ import { mergeClasses } from '@/shared/lib/merge-classes';
 
 import { type FlagReason, getFlagReasonTitle } from '../lib/flag-reasons';
 
-type FlagReasonListProps = { visit: Visit; duplicateOf?: EarlierVisit | null; className?: string };
+type FlagReasonListProps = {
+  visit: Visit;
+  duplicateOf?: EarlierVisit | null;
+  /** Defaults to the selected lounge's. */
+  timeZone?: string;
+  className?: string;
+};
 
-export function FlagReasonList({ visit, duplicateOf, className }: FlagReasonListProps) {
+export function FlagReasonList({ visit, duplicateOf, timeZone, className }: FlagReasonListProps) {
   const { t } = useTranslation(['review', 'desk']);
-  const { formatDateTime, formatDay } = useFormatters();
+  const { formatDateTime, formatDay } = useFormatters(timeZone);
 
   function describeCause(reason: FlagReason): string {
     if (reason === 'duplicate' && duplicateOf) {

@@ -34,7 +34,6 @@ export function useReview() {
   return {
     query,
     pullToRefresh,
-    // After a failed request, QueryState shows its own banner.
     dialog,
     setDialog,
     selectedVisits,

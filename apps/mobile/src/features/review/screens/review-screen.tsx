@@ -108,7 +108,13 @@ export function ReviewScreen() {
       <QueryState query={query} isEmpty={({ items }) => items.length === 0} empty={<EmptyReview />}>
         {(list) => <FlaggedVisits list={list} review={review} />}
       </QueryState>
-      {dialog?.kind === 'accept' && <AcceptVisitDialog item={dialog.item} onClose={closeDialog} />}
+      {dialog?.kind === 'accept' && (
+        <AcceptVisitDialog
+          visit={dialog.item.visit}
+          duplicateOf={dialog.item.duplicateOf}
+          onClose={closeDialog}
+        />
+      )}
       {dialog?.kind === 'acceptSelected' && (
         <AcceptVisitsDialog visits={dialog.visits} onClose={closeDialog} />
       )}

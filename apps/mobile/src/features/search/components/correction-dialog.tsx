@@ -2,16 +2,18 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ContractsErrorBanner } from '@/features/review/components/contracts-error-banner';
 import { useContractOptions } from '@/features/review/lib/use-contract-options';
 import type { Visit } from '@/shared/api';
 import {
   ChipsField,
   MAX_REASON_LENGTH,
+  OnlineFormDialog,
   SelectField,
   StepperField,
   TextField,
 } from '@/shared/components/form';
-import { Banner, Divider, FormDialog, Skeleton } from '@/shared/components/ui';
+import { Divider, Skeleton } from '@/shared/components/ui';
 
 import { GUEST_FEE_TYPES, useCorrectionForm } from '../lib/use-correction-form';
 
@@ -21,22 +23,16 @@ const MAX_GUEST_COUNT = 99;
 type CorrectionControl = ReturnType<typeof useCorrectionForm>['form']['control'];
 
 function BillingFields({ visitId, control }: { visitId: string; control: CorrectionControl }) {
-  const { t } = useTranslation(['desk', 'review', 'common']);
+  const { t } = useTranslation('desk');
   const { contracts, options, query } = useContractOptions(visitId);
   const [contractValue, guestsPaid] = useWatch({ control, name: ['contract', 'guestsPaid'] });
   const contract = contracts.find(({ id }) => id === contractValue);
 
   return (
     <>
-      {query.isError ? (
-        <Banner
-          tone="danger"
-          message={t('review:accept.contractsFailed')}
-          action={{ label: t('common:actions.retry'), onPress: query.refetch }}
-        />
-      ) : query.isLoading ? (
-        <Skeleton className="h-24 rounded-input" />
-      ) : (
+      {query.isError && <ContractsErrorBanner onRetry={query.refetch} />}
+      {query.isLoading && <Skeleton className="h-24 rounded-input" />}
+      {query.isSuccess && (
         <SelectField
           control={control}
           name="contract"
@@ -79,13 +75,10 @@ export function CorrectionDialog({ visit, onClose }: { visit: Visit; onClose: ()
   const { control, formState } = form;
 
   return (
-    <FormDialog
-      isVisible
+    <OnlineFormDialog
       title={t('correction.title')}
       submitLabel={t('correction.submit')}
-      isBusy={formState.isSubmitting}
-      isDirty={formState.isDirty}
-      error={formState.errors.root?.message}
+      formState={formState}
       onSubmit={submitCorrection}
       onClose={onClose}
     >
@@ -105,6 +98,6 @@ export function CorrectionDialog({ visit, onClose }: { visit: Visit; onClose: ()
         hint={t('common:reason.hint')}
         maxLength={MAX_REASON_LENGTH}
       />
-    </FormDialog>
+    </OnlineFormDialog>
   );
 }

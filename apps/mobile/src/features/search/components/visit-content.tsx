@@ -1,15 +1,15 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AuditTimeline } from '@/features/audit/components/audit-timeline';
 import { toApiError, type VisitDetail } from '@/shared/api';
-import { Card, EmptyState, QueryState, Section } from '@/shared/components/ui';
+import { EmptyState, QueryState, Section } from '@/shared/components/ui';
 import { useOpenTab } from '@/shared/lib/use-open-tab';
 import { useHasRole } from '@/store';
 
 import type { useVisitDetail } from '../lib/use-visit-detail';
 import { VisitActions } from './visit-actions';
+import { VisitColumns } from './visit-columns';
 import { AdmissionFacts, BillingFacts, DocumentFacts } from './visit-facts';
 import { VisitHeader } from './visit-header';
 import { VisitNotices } from './visit-notices';
@@ -17,24 +17,21 @@ import { VisitSkeleton } from './visit-skeleton';
 
 function LoadedVisit({ detail, hasTwoColumns }: { detail: VisitDetail; hasTwoColumns: boolean }) {
   const { t } = useTranslation('search');
-  const trail = (
+  const auditTrail = (
     <Section title={t('visit.auditTrail')}>
       <AuditTimeline entries={detail.auditTrail} timeZone={detail.timezone} />
     </Section>
   );
 
   return (
-    <View className={hasTwoColumns ? 'flex-row items-start gap-8' : 'gap-5'}>
-      <View className={hasTwoColumns ? 'flex-1 gap-5' : 'gap-5'}>
-        <VisitHeader detail={detail} />
-        <VisitNotices detail={detail} />
-        <VisitActions detail={detail} />
-        <DocumentFacts detail={detail} />
-        <AdmissionFacts detail={detail} />
-        <BillingFacts detail={detail} />
-      </View>
-      {hasTwoColumns ? <Card className="w-[38%]">{trail}</Card> : trail}
-    </View>
+    <VisitColumns auditTrail={auditTrail} hasTwoColumns={hasTwoColumns}>
+      <VisitHeader detail={detail} />
+      <VisitNotices detail={detail} />
+      <VisitActions detail={detail} />
+      <DocumentFacts detail={detail} />
+      <AdmissionFacts detail={detail} />
+      <BillingFacts detail={detail} />
+    </VisitColumns>
   );
 }
 
@@ -60,7 +57,7 @@ export function VisitContent({ query, hasTwoColumns }: VisitContentProps) {
     );
   }
   return (
-    <QueryState query={query} skeleton={<VisitSkeleton />}>
+    <QueryState query={query} skeleton={<VisitSkeleton hasTwoColumns={hasTwoColumns} />}>
       {(detail) => <LoadedVisit detail={detail} hasTwoColumns={hasTwoColumns} />}
     </QueryState>
   );

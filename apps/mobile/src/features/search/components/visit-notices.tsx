@@ -5,19 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { FlagReasonList } from '@/features/review/components/flag-reason-list';
 import type { VisitDetail } from '@/shared/api';
-import { Banner, Button, Section } from '@/shared/components/ui';
+import { Banner, Section } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
-import { useOpenTab } from '@/shared/lib/use-open-tab';
-import { selectLounge, useAppSelector, useHasRole } from '@/store';
 
 /** Explains the verdict, and any state that keeps the visit from being billed or changed. */
 export function VisitNotices({ detail: { visit, billing, timezone } }: { detail: VisitDetail }) {
   const { t } = useTranslation(['search', 'desk']);
   const { formatDate, formatList, formatMonth } = useFormatters(timezone);
-  const openTab = useOpenTab();
-  // The review list shows only the selected lounge's visits.
-  const isAtSelectedLounge = useAppSelector(selectLounge)?.id === visit.loungeId;
-  const canReview = useHasRole('supervisor') && isAtSelectedLounge;
   const reasons = formatList(visit.reasons.map((reason) => t(`desk:reasons.${reason}.title`)));
 
   return (
@@ -42,14 +36,7 @@ export function VisitNotices({ detail: { visit, billing, timezone } }: { detail:
       ) : null}
       {visit.flagged && (
         <Section title={t('visit.flaggedTitle')}>
-          <FlagReasonList visit={visit} />
-          {canReview && (
-            <Button
-              label={t('visit.openReview')}
-              onPress={() => openTab('/review')}
-              className="mt-2 self-start"
-            />
-          )}
+          <FlagReasonList visit={visit} timeZone={timezone} />
         </Section>
       )}
       {billing?.closedAt ? (

@@ -1,28 +1,42 @@
 import { View } from 'react-native';
 
 import { ListSkeleton, Skeleton } from '@/shared/components/ui';
+import { useLayout } from '@/shared/lib/use-layout';
 
-const FACT_COUNT = 9;
+import { VisitColumns } from './visit-columns';
 
-export function VisitSkeleton() {
+const FACT_COUNT = 6;
+
+function FactGridSkeleton() {
+  const { isTablet } = useLayout();
+
   return (
-    <View className="gap-8">
-      <View className="flex-row items-center gap-4">
+    <View className="gap-5 border-b border-divider pb-6">
+      <Skeleton className="h-4 w-28" />
+      <View className="flex-row flex-wrap gap-y-5">
+        {Array.from({ length: FACT_COUNT }, (_, index) => (
+          <View key={index} className={isTablet ? 'w-1/3 gap-2' : 'w-1/2 gap-2'}>
+            <Skeleton className="h-3 w-1/3" />
+            <Skeleton className="h-4 w-2/3" />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function VisitSkeleton({ hasTwoColumns }: { hasTwoColumns: boolean }) {
+  return (
+    <VisitColumns hasTwoColumns={hasTwoColumns} auditTrail={<ListSkeleton rowCount={3} />}>
+      <View className="mb-3 flex-row items-center gap-4">
         <Skeleton className="h-14 w-14 rounded-input" />
         <View className="flex-1 gap-2">
           <Skeleton className="h-6 w-1/2" />
           <Skeleton className="h-4 w-1/3" />
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-y-6">
-        {Array.from({ length: FACT_COUNT }, (_, index) => (
-          <View key={index} className="w-1/3 gap-2">
-            <Skeleton className="h-3 w-1/3" />
-            <Skeleton className="h-4 w-2/3" />
-          </View>
-        ))}
-      </View>
-      <ListSkeleton rowCount={2} />
-    </View>
+      <FactGridSkeleton />
+      <FactGridSkeleton />
+    </VisitColumns>
   );
 }

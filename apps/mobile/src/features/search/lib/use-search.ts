@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLocalDate } from '@/domain/local-time';
+import { useToday } from '@/features/lounges/lib/use-today';
 import { useListSearchAgentsQuery, type Verdict } from '@/shared/api';
 import type { DayRange, FilterChoice, FilterProps } from '@/shared/components/filters';
 import { useDebouncedValue } from '@/shared/lib/use-debounced-value';
 import { useRefetchOnReturn } from '@/shared/lib/use-refresh';
-import { selectAssignedLounges, useAppSelector, useLounge, useNow } from '@/store';
+import { selectAssignedLounges, useAppSelector } from '@/store';
 
 import { useSearchPagesInfiniteQuery } from './search-api';
 
@@ -26,8 +26,11 @@ export function useSearch() {
   const params = { ...filters, query: useDebouncedValue(text.trim(), TYPING_DELAY_MS) };
   const query = useSearchPagesInfiniteQuery(params);
   useRefetchOnReturn(query.refetch);
+  // The previous search stays listed while the next one loads, but not after it fails.
+  const listedPages = (query.isError ? query.currentData : query.data)?.pages;
+  const listedResults = listedPages?.flatMap((page) => page.items);
 
-  const today = getLocalDate(useNow().getTime(), useLounge().timezone);
+  const today = useToday();
   const lounges = useAppSelector(selectAssignedLounges).filter((lounge) => lounge.lat !== null);
   const { data: agents = [] } = useListSearchAgentsQuery();
   const verdicts = VERDICTS.map((value) => ({ value, label: t(`common:verdicts.${value}`) }));
@@ -43,5 +46,5 @@ export function useSearch() {
   ];
   const filterProps: FilterProps<SearchFilters> = { filters, choices, today, onChange: setFilters };
 
-  return { text, setText, params, query, filterProps };
+  return { text, setText, params, query, listedResults, filterProps };
 }

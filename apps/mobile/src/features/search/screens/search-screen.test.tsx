@@ -5,9 +5,12 @@ import type { Role, SearchResult } from '@/shared/api';
 import { createFakeServer, errorResponse } from '@/store/testing';
 import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
+import { setWindowWidth, WINDOW_WIDTHS } from '@/testing/set-window-width';
 
-import { buildSearchResult, VISIT_ID } from '../testing/builders';
+import { buildSearchResult, buildVisitDetail, VISIT_ID } from '../testing/builders';
 import { SearchScreen } from './search-screen';
+
+beforeEach(() => setWindowWidth(WINDOW_WIDTHS.phone));
 
 function createSearchServer(items: SearchResult[] = [buildSearchResult()], role: Role = 'agent') {
   const server = createFakeServer({ role });
@@ -53,6 +56,17 @@ test("a result of another lounge has that lounge's name and time", async () => {
 
   expect(await screen.findByText('A7 412 · K7Q2ZP · Harbour Lounge')).toBeOnTheScreen();
   expect(screen.getByText('21:33')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Asia/Singapore', 1],
+  ['Europe/London', 0],
+])('a result in %s shows %i notes about local times', async (timezone, noteCount) => {
+  await renderSearch(createSearchServer([buildSearchResult({ timezone })]));
+
+  await screen.findByText('Isabel Ferreira');
+
+  expect(screen.queryAllByText('Times are local to each lounge')).toHaveLength(noteCount);
 });
 
 test.each(['=1+1', '<b>', '50%_'])('the name %s stays text', async (customerName) => {
@@ -105,6 +119,20 @@ test('a failed search does not show the previous result', async () => {
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
   expect(screen.queryByText('Isabel Ferreira')).toBeNull();
+});
+
+test('a failed search closes the visit of the previous one on a wide screen', async () => {
+  setWindowWidth(WINDOW_WIDTHS.landscape);
+  const server = createSearchServer();
+  server.on('GET /visits/:visitId/detail', buildVisitDetail());
+  await renderSearch(server);
+  await screen.findByText('Audit trail');
+  server.setOffline(true);
+
+  await userEvent.paste(screen.getByPlaceholderText(/^Name/), 'lund');
+
+  await screen.findByText('No connection');
+  expect(screen.queryByText('Audit trail')).toBeNull();
 });
 
 test('an agent cannot export', async () => {

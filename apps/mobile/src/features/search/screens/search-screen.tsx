@@ -1,17 +1,16 @@
 import { useRouter } from 'expo-router';
-import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { ActiveFilters, FilterButton, hasFilters } from '@/shared/components/filters';
-import { EmptyState, PagedList, Screen, SearchField, TwoPane } from '@/shared/components/ui';
+import { PagedList, Screen, SearchField, Text, TwoPane } from '@/shared/components/ui';
 import { useLayout } from '@/shared/lib/use-layout';
-import { useHasRole } from '@/store';
+import { useHasRole, useLounge } from '@/store';
 
 import { ExportButton } from '../components/export-button';
 import { SearchEmptyState } from '../components/search-empty-state';
 import { SearchResultRow } from '../components/search-result-row';
-import { VisitPane } from '../components/visit-pane';
+import { VisitPane, VisitPaneSkeleton } from '../components/visit-pane';
 import { useSearch } from '../lib/use-search';
 import { useVisitSelection } from '../lib/use-visit-selection';
 
@@ -21,11 +20,13 @@ export function SearchScreen() {
   const { t } = useTranslation('search');
   const router = useRouter();
   const { isWide } = useLayout();
+  const lounge = useLounge();
   const canExport = useHasRole('supervisor');
-  const { text, setText, params, query, filterProps } = useSearch();
+  const { text, setText, params, query, listedResults, filterProps } = useSearch();
   const searchKey = JSON.stringify(params);
   const firstResults = query.currentData?.pages[0]?.items;
   const { selectedId, selectVisit } = useVisitSelection(searchKey, firstResults);
+  const hasOtherTimeZone = listedResults?.some((result) => result.timezone !== lounge.timezone);
 
   function openVisit(visitId: string) {
     Keyboard.dismiss();
@@ -33,7 +34,7 @@ export function SearchScreen() {
     else router.push(`/visits/${visitId}`);
   }
 
-  const list = (
+  const toolbar = (
     <>
       <View className="flex-row items-center gap-2">
         <SearchField
@@ -46,30 +47,46 @@ export function SearchScreen() {
         <FilterButton {...filterProps} />
       </View>
       <ActiveFilters {...filterProps} />
-      <PagedList
-        // A new search starts at the top.
-        key={searchKey}
-        query={query}
-        keepsPreviousData
-        keyExtractor={(result) => result.id}
-        renderItem={({ item }) => (
-          <SearchResultRow
-            result={item}
-            today={filterProps.today}
-            isSelected={item.id === selectedId}
-            onPress={() => openVisit(item.id)}
-          />
-        )}
-        empty={
-          <SearchEmptyState
-            hasText={params.query !== ''}
-            hasFilters={hasFilters(filterProps.filters)}
-            onClearFilters={() => filterProps.onChange({})}
-          />
-        }
-      />
     </>
   );
+
+  const list = (
+    <PagedList
+      // A new search starts at the top.
+      key={searchKey}
+      query={query}
+      keepsPreviousData
+      ListHeaderComponent={
+        hasOtherTimeZone ? (
+          <Text variant="caption" color="muted" className="pb-1 text-right">
+            {t('localTimes')}
+          </Text>
+        ) : null
+      }
+      keyExtractor={(result) => result.id}
+      renderItem={({ item }) => (
+        <SearchResultRow
+          result={item}
+          today={filterProps.today}
+          isSelected={item.id === selectedId}
+          onPress={() => openVisit(item.id)}
+        />
+      )}
+      empty={
+        <SearchEmptyState
+          hasText={params.query !== ''}
+          hasFilters={hasFilters(filterProps.filters)}
+          onClearFilters={() => filterProps.onChange({})}
+        />
+      }
+    />
+  );
+
+  function renderDetail() {
+    if (!listedResults) return query.isFetching && <VisitPaneSkeleton />;
+    if (listedResults.length === 0 || !selectedId) return null;
+    return <VisitPane key={selectedId} visitId={selectedId} />;
+  }
 
   return (
     <Screen
@@ -85,18 +102,7 @@ export function SearchScreen() {
         )
       }
     >
-      <TwoPane
-        list={list}
-        detail={selectedId && <VisitPane key={selectedId} visitId={selectedId} />}
-        placeholder={
-          <EmptyState
-            icon={Ticket}
-            tone="neutral"
-            title={t('placeholder.title')}
-            message={t('placeholder.message')}
-          />
-        }
-      />
+      <TwoPane toolbar={toolbar} list={list} detail={renderDetail()} />
     </Screen>
   );
 }

@@ -42,7 +42,7 @@ function listActions() {
   );
 }
 
-test('the audit trail is in plain words', async () => {
+test('the audit trail labels each changed field', async () => {
   await renderVisit('agent');
 
   expect(screen.getByText('Paid guests 0 → 1')).toBeOnTheScreen();
@@ -60,6 +60,23 @@ test('a flagged visit is not shown as billed', async () => {
   await renderVisit('agent', buildVisitDetail({ flagged: true, flagReasons: ['duplicate'] }));
 
   expect(screen.getByText('Not billed')).toBeOnTheScreen();
+});
+
+test('a supervisor accepts a flagged visit from its detail', async () => {
+  const detail = buildVisitDetail({ flagged: true, flagReasons: ['duplicate'] });
+  const server = await renderVisit('supervisor', detail);
+  server.on('POST /visits/:visitId/accept', () => {
+    server.on(DETAIL_ROUTE, buildVisitDetail());
+    return detail.visit;
+  });
+
+  await pressControl('Accept');
+  await pressControl('Bill to');
+  await pressControl('Complimentary', 'radio');
+  await userEvent.paste(screen.getByLabelText('Reason'), 'Delayed flight');
+  await pressControl('Accept visit');
+
+  await waitFor(() => expect(screen.queryByText(/Awaiting review/)).toBeNull());
 });
 
 test('a visit in a closed month says why it is locked', async () => {
@@ -110,7 +127,7 @@ test('a correction without a change is not sent', async () => {
   expect(server.getRequests(CORRECT_ROUTE)).toEqual([]);
 });
 
-test('a correction that a close overtakes is blocked and keeps its input', async () => {
+test('a correction rejected with periodClosed keeps its input', async () => {
   const server = await renderVisit('supervisor');
   server.on(CORRECT_ROUTE, () => errorResponse(423, 'periodClosed'));
 

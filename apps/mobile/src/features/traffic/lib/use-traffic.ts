@@ -1,16 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-import { getLocalDate } from '@/domain/local-time';
+import { useToday } from '@/features/lounges/lib/use-today';
 import { useGetTrafficQuery } from '@/shared/api';
 import { usePullToRefresh, useRefetchOnReturn } from '@/shared/lib/use-refresh';
-import { useLounge, useNow } from '@/store';
+import { useLounge } from '@/store';
 
 const POLLING_INTERVAL_MS = 60_000;
 
 export function useTraffic() {
   const lounge = useLounge();
-  const today = getLocalDate(useNow().getTime(), lounge.timezone);
+  const today = useToday();
   // Null follows the current day across midnight.
   const [pastDay, setPastDay] = useState<string | null>(null);
   const day = pastDay ?? today;

@@ -2,8 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Lounge, User } from '@/shared/api';
-import { ChipsField, MultiChipsField, TextField } from '@/shared/components/form';
-import { FormDialog } from '@/shared/components/ui';
+import { ChipsField, MultiChipsField, OnlineFormDialog, TextField } from '@/shared/components/form';
 
 import { ROLES, useUserForm } from '../lib/use-user-form';
 
@@ -21,13 +20,10 @@ export function UserFormDialog({ user, lounges, onSaved, onClose }: UserFormDial
   const [role, loungeIds] = useWatch({ control, name: ['role', 'loungeIds'] });
 
   return (
-    <FormDialog
-      isVisible
+    <OnlineFormDialog
       title={t(user ? 'form.editTitle' : 'form.inviteTitle')}
       submitLabel={user ? undefined : t('form.send')}
-      isBusy={formState.isSubmitting}
-      isDirty={formState.isDirty}
-      error={formState.errors.root?.message}
+      formState={formState}
       onSubmit={submitForm}
       onClose={onClose}
     >
@@ -63,6 +59,6 @@ export function UserFormDialog({ user, lounges, onSaved, onClose }: UserFormDial
           options={lounges.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
-    </FormDialog>
+    </OnlineFormDialog>
   );
 }

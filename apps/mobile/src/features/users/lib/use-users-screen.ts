@@ -18,7 +18,7 @@ export function useUsersScreen() {
     matchesSearch(`${user.name} ${user.email}`, searchText),
   );
   const selectedUser =
-    users.find((user) => user.id === selectedId) ?? (isWide ? matchingUsers[0] : undefined);
+    matchingUsers.find((user) => user.id === selectedId) ?? (isWide ? matchingUsers[0] : undefined);
 
   function getAssignedLounges(user: User): Lounge[] {
     return lounges.filter(({ id }) => user.loungeIds.includes(id));
@@ -26,6 +26,7 @@ export function useUsersScreen() {
 
   function finishForm(savedUser: User) {
     setFormTarget(null);
+    setSearchText('');
     setSelectedId(savedUser.id);
   }
 

@@ -36,35 +36,32 @@ export function UsersScreen() {
   const refreshProps = usePullToRefresh(query.refetch);
   useRefetchOnReturn(query.refetch);
 
+  const searchField = (
+    <SearchField
+      value={state.searchText}
+      onChange={state.setSearchText}
+      placeholder={t('search')}
+    />
+  );
+
   const list = (
-    <>
-      <SearchField
-        value={state.searchText}
-        onChange={state.setSearchText}
-        placeholder={t('search')}
-      />
-      <List
-        {...refreshProps}
-        data={state.matchingUsers}
-        keyExtractor={(user) => user.id}
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title={t('noMatches.title')}
-            message={t('noMatches.message')}
-          />
-        }
-        renderItem={({ item: user }) => (
-          <UserRow
-            user={user}
-            status={getUserStatus(user, now)}
-            lounges={getAssignedLounges(user)}
-            isSelected={user.id === selectedUser?.id}
-            onPress={() => setSelectedId(user.id)}
-          />
-        )}
-      />
-    </>
+    <List
+      {...refreshProps}
+      data={state.matchingUsers}
+      keyExtractor={(user) => user.id}
+      ListEmptyComponent={
+        <EmptyState icon={SearchX} title={t('noMatches.title')} message={t('noMatches.message')} />
+      }
+      renderItem={({ item: user }) => (
+        <UserRow
+          user={user}
+          status={getUserStatus(user, now)}
+          lounges={getAssignedLounges(user)}
+          isSelected={user.id === selectedUser?.id}
+          onPress={() => setSelectedId(user.id)}
+        />
+      )}
+    />
   );
 
   const detail = selectedUser && (
@@ -89,6 +86,7 @@ export function UsersScreen() {
       <QueryState query={query} skeleton={<ListDetailSkeleton />}>
         {() => (
           <ListDetail
+            toolbar={searchField}
             list={list}
             detail={detail}
             dialogTitle={t('detail.title')}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Partner, VoucherBatch } from '@/shared/api';
-import { DateField, FieldRow, TextField } from '@/shared/components/form';
-import { FormDialog, useConfirm } from '@/shared/components/ui';
+import { DateField, FieldRow, OnlineFormDialog, TextField } from '@/shared/components/form';
+import { useConfirm } from '@/shared/components/ui';
 
 import { useIssueForm } from '../lib/use-issue-form';
 import { useVoucherActions } from '../lib/use-voucher-actions';
@@ -26,15 +26,12 @@ export function IssueDialog({ partner, onClose }: { partner: Partner; onClose: (
   }
 
   return (
-    <FormDialog
-      isVisible
+    <OnlineFormDialog
       title={t('issue.title')}
       submitLabel={t('issue.submit')}
       onSubmit={submitForm}
       onClose={onClose}
-      isBusy={formState.isSubmitting}
-      isDirty={formState.isDirty}
-      error={formState.errors.root?.message}
+      formState={formState}
     >
       <FieldRow>
         <TextField
@@ -56,6 +53,6 @@ export function IssueDialog({ partner, onClose }: { partner: Partner; onClose: (
         <DateField control={control} name="validFrom" label={t('issue.validFrom')} />
         <DateField control={control} name="validTo" label={t('issue.validTo')} />
       </FieldRow>
-    </FormDialog>
+    </OnlineFormDialog>
   );
 }

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useToday } from '@/features/lounges/lib/use-today';
 import { listActiveContracts } from '@/features/partners/lib/contract-dates';
-import { useToday } from '@/features/partners/lib/use-today';
 import type { PartnerOverview, VoucherStatus } from '@/shared/api';
 import {
   type Action,
@@ -25,7 +25,7 @@ import { useVoucherPagesInfiniteQuery } from '../lib/voucher-api';
 import { VoucherRow } from './voucher-row';
 
 const SEARCH_DELAY_MS = 250;
-const STATUS_FILTERS = ['all', 'issued', 'used', 'void'] as const;
+const STATUS_FILTERS = ['issued', 'used', 'void', 'all'] as const;
 
 type VoucherListProps = { partner: PartnerOverview; issueAction: Action };
 
@@ -36,9 +36,12 @@ export function VoucherList({ partner, issueAction }: VoucherListProps) {
   const today = useToday();
   const actions = useVoucherActions(partner);
   const [searchText, setSearchText] = useState('');
-  const [statusFilter, setStatusFilter] = useState<VoucherStatus | 'all'>('all');
+  const [chosenStatus, setChosenStatus] = useState<VoucherStatus | 'all'>();
+  const codeFragment = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  // Until a status is chosen, a search finds a code whatever its status.
+  const statusFilter = chosenStatus ?? (codeFragment ? 'all' : 'issued');
   const filters = {
-    query: useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS),
+    query: codeFragment,
     status: statusFilter === 'all' ? undefined : statusFilter,
   };
   const query = useVoucherPagesInfiniteQuery({ partnerId: partner.id, ...filters });
@@ -66,7 +69,7 @@ export function VoucherList({ partner, issueAction }: VoucherListProps) {
           label={t('list.status')}
           options={STATUS_FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
           value={statusFilter}
-          onChange={setStatusFilter}
+          onChange={setChosenStatus}
         />
       </View>
       <PagedList
@@ -80,7 +83,7 @@ export function VoucherList({ partner, issueAction }: VoucherListProps) {
           </Text>
         }
         empty={
-          filters.query || filters.status ? (
+          codeFragment || statusFilter === 'used' || statusFilter === 'void' ? (
             <EmptyState icon={SearchX} title={t('list.noMatch')} message={t('list.noMatchHint')} />
           ) : (
             <EmptyState

@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useToday } from '@/features/lounges/lib/use-today';
 import { getOneYearTerm } from '@/features/partners/lib/contract-dates';
-import { useToday } from '@/features/partners/lib/use-today';
 import { useIssueVoucherBatchMutation, type VoucherBatch } from '@/shared/api';
 import { useServerErrors } from '@/shared/components/form';
 import { generateId, useAppDispatch } from '@/store';

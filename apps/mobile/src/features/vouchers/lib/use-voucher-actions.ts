@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToday } from '@/features/partners/lib/use-today';
+import { useToday } from '@/features/lounges/lib/use-today';
 import {
   type Partner,
   useLazyGetVoucherBatchQuery,

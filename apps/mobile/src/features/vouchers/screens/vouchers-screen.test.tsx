@@ -67,6 +67,22 @@ test('searches on the server', async () => {
   await waitFor(() => expect(server.getRequests(LIST_ROUTE).at(-1)?.query.query).toBe('k7q2'));
 });
 
+test('lists the issued vouchers by default', async () => {
+  const { server } = await renderVouchers();
+
+  await screen.findByText('K7Q2-ZP4M');
+
+  expect(server.getRequests(LIST_ROUTE)[0]?.query.status).toBe('issued');
+});
+
+test('a search covers every status until one is chosen', async () => {
+  await renderVouchers();
+
+  await fillField('Search by code', 'k7q2');
+
+  expect(await screen.findByRole('radio', { name: 'All', checked: true })).toBeOnTheScreen();
+});
+
 test('voids a voucher after confirmation', async () => {
   const { server } = await renderVouchers();
   server.on('POST /vouchers/:id/void', { ...VOUCHER, status: 'void' });

@@ -1,5 +1,7 @@
 export * from './choice-fields';
 export { FieldRow, FormError } from './form-layout';
+export { OfflineFormBanner } from './offline-form-banner';
+export { OnlineFormDialog } from './online-form-dialog';
 export { MAX_REASON_LENGTH, ReasonDialog } from './reason-dialog';
 export { PasswordField, TextField } from './text-fields';
 export { useServerErrors } from './use-server-errors';

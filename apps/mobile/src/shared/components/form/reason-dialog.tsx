@@ -4,8 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormDialog, Text } from '@/shared/components/ui';
+import { Text } from '@/shared/components/ui';
 
+import { OnlineFormDialog } from './online-form-dialog';
 import { TextField } from './text-fields';
 import { useServerErrors } from './use-server-errors';
 
@@ -35,7 +36,6 @@ export function ReasonDialog({
   const schema = z.object({ reason: z.string().trim().min(1, t('reason.required')) });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { reason: '' } });
   const showServerError = useServerErrors(form);
-  const { errors, isDirty, isSubmitting } = form.formState;
 
   const submitReason = form.handleSubmit(async ({ reason }) => {
     try {
@@ -47,14 +47,7 @@ export function ReasonDialog({
   });
 
   return (
-    <FormDialog
-      {...dialogProps}
-      isVisible
-      isBusy={isSubmitting}
-      isDirty={isDirty}
-      error={errors.root?.message}
-      onSubmit={submitReason}
-    >
+    <OnlineFormDialog {...dialogProps} formState={form.formState} onSubmit={submitReason}>
       {message ? <Text color="muted">{message}</Text> : null}
       {children}
       <TextField
@@ -64,6 +57,6 @@ export function ReasonDialog({
         hint={t('reason.hint')}
         maxLength={MAX_REASON_LENGTH}
       />
-    </FormDialog>
+    </OnlineFormDialog>
   );
 }

@@ -7,23 +7,42 @@ import { Dialog } from './dialog';
 import { ListSkeleton } from './skeleton';
 import { TwoPane } from './two-pane';
 
+function DetailSkeleton() {
+  return (
+    <View className="flex-1 p-6">
+      <ListSkeleton rowCount={5} />
+    </View>
+  );
+}
+
 type ListDetailProps = {
+  toolbar?: ReactNode;
   list: ReactNode;
   detail: ReactNode;
-  placeholder?: ReactNode;
+  /** Shows a skeleton in the detail pane while there is no `detail`. */
+  isLoading?: boolean;
   dialogTitle: string;
   onCloseDetail: () => void;
 };
 
 /** Shows `detail` beside `list` on wide windows, and in a dialog on narrow ones. */
-export function ListDetail({ detail, dialogTitle, onCloseDetail, ...paneProps }: ListDetailProps) {
+export function ListDetail({
+  detail,
+  isLoading,
+  dialogTitle,
+  onCloseDetail,
+  ...paneProps
+}: ListDetailProps) {
   const { isWide } = useLayout();
+  const detailPane = detail ? (
+    <ScrollView contentContainerClassName="gap-4 p-6">{detail}</ScrollView>
+  ) : (
+    isLoading && <DetailSkeleton />
+  );
+
   return (
     <>
-      <TwoPane
-        {...paneProps}
-        detail={detail && <ScrollView contentContainerClassName="gap-4 p-6">{detail}</ScrollView>}
-      />
+      <TwoPane {...paneProps} detail={detailPane} />
       <Dialog isVisible={!isWide && Boolean(detail)} title={dialogTitle} onClose={onCloseDetail}>
         {detail}
       </Dialog>
@@ -32,10 +51,5 @@ export function ListDetail({ detail, dialogTitle, onCloseDetail, ...paneProps }:
 }
 
 export function ListDetailSkeleton() {
-  const detail = (
-    <View className="flex-1 p-6">
-      <ListSkeleton rowCount={5} />
-    </View>
-  );
-  return <TwoPane list={<ListSkeleton />} detail={detail} />;
+  return <TwoPane list={<ListSkeleton />} detail={<DetailSkeleton />} />;
 }

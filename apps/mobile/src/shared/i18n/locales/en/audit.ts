@@ -18,10 +18,6 @@ export const audit = {
     title: 'Nothing recorded yet',
     message: 'Every admission and every change appears here.',
   },
-  placeholder: {
-    title: 'Choose an entry',
-    message: 'See who changed what, and why.',
-  },
   void: {
     action: 'Void entry',
     title: 'Void this entry?',

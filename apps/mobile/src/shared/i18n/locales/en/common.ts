@@ -65,6 +65,7 @@ export const common = {
   },
   offline: {
     cached: 'Offline. Showing saved data.',
+    form: 'Offline. Reconnect to save.',
     cachedWithAge: 'Offline. Last updated {{age}}.',
   },
   errors: {

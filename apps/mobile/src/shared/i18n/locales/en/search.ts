@@ -1,6 +1,7 @@
 export const search = {
   title: 'Search',
   fieldPlaceholder: 'Name, document, flight or partner',
+  localTimes: 'Times are local to each lounge',
   filters: {
     lounge: 'Lounge',
     verdict: 'Verdict',
@@ -15,10 +16,6 @@ export const search = {
     message: 'Check the spelling, or try a surname, booking reference or flight number.',
     withFilters: 'Nothing matches with these filters.',
   },
-  placeholder: {
-    title: 'Choose a visit',
-    message: 'See its document, verdict and audit trail.',
-  },
   export: {
     action: 'Export CSV',
     tooLarge: 'That is too many visits for one file. Choose a shorter date range.',
@@ -31,7 +28,7 @@ export const search = {
   },
   visit: {
     title: 'Visit',
-    openReview: 'Open Review',
+    accept: 'Accept',
     openUsers: 'Open Users',
     notAssigned:
       'This visit is at a lounge that you are not assigned to. An administrator can add it to your account under Users.',

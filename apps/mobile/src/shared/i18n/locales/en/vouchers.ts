@@ -21,7 +21,7 @@ export const vouchers = {
     usesLeft_one: '{{count}} use left',
     usesLeft_other: '{{count}} uses left',
     menu: 'Actions for {{code}}',
-    empty: 'No vouchers yet',
+    empty: 'No vouchers to use',
     emptyHint: 'Issue random codes to print, or import the partner’s own from a CSV file.',
     noMatch: 'No voucher matches',
     noMatchHint: 'Try part of the code, or another status.',

@@ -20,10 +20,6 @@ export const audit: typeof english = {
     title: 'Aún no hay nada registrado',
     message: 'Aquí aparece cada admisión y cada cambio.',
   },
-  placeholder: {
-    title: 'Elige una entrada',
-    message: 'Consulta quién cambió qué y por qué.',
-  },
   void: {
     action: 'Anular entrada',
     title: '¿Anular esta entrada?',

@@ -71,6 +71,7 @@ export const common: typeof english = {
   },
   offline: {
     cached: 'Sin conexión. Se muestran los datos guardados.',
+    form: 'Sin conexión. Conéctate para guardar.',
     cachedWithAge: 'Sin conexión. Actualizado {{age}}.',
   },
   errors: {

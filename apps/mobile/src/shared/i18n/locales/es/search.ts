@@ -3,6 +3,7 @@ import type { search as english } from '../en/search';
 export const search: typeof english = {
   title: 'Buscar',
   fieldPlaceholder: 'Nombre, documento o vuelo',
+  localTimes: 'Hora local de cada sala',
   filters: {
     lounge: 'Sala',
     verdict: 'Resultado',
@@ -17,10 +18,6 @@ export const search: typeof english = {
     message: 'Revisa la ortografía o prueba con un apellido, un localizador o un número de vuelo.',
     withFilters: 'Nada coincide con estos filtros.',
   },
-  placeholder: {
-    title: 'Elige una visita',
-    message: 'Consulta su documento, resultado e historial.',
-  },
   export: {
     action: 'Exportar CSV',
     tooLarge: 'Son demasiadas visitas para un archivo. Elige un intervalo de fechas más corto.',
@@ -33,7 +30,7 @@ export const search: typeof english = {
   },
   visit: {
     title: 'Visita',
-    openReview: 'Ir a Revisión',
+    accept: 'Aceptar',
     openUsers: 'Abrir Usuarios',
     notAssigned:
       'Esta visita es de una sala que no tienes asignada. Un administrador puede añadirla a tu cuenta en Usuarios.',

@@ -23,7 +23,7 @@ export const vouchers: typeof english = {
     usesLeft_one: 'Queda {{count}} uso',
     usesLeft_other: 'Quedan {{count}} usos',
     menu: 'Acciones de {{code}}',
-    empty: 'Aún no hay vales',
+    empty: 'No hay vales disponibles',
     emptyHint:
       'Emite códigos aleatorios para imprimir o importa los del socio desde un archivo CSV.',
     noMatch: 'Ningún vale coincide',
