@@ -49,11 +49,17 @@ async def test_special_characters_stay_text(create_visit, agent_client, name):
     assert [item["customerName"] for item in response.json()["items"]] == [name]
 
 
-@pytest.mark.parametrize("query", ["%", "___", "％％％"])
+@pytest.mark.parametrize("query", ["isa%", "isa___", "isa％％％"])
 async def test_a_like_wildcard_matches_nothing(create_visit, search_ids, query):
-    await create_visit()
+    await create_visit(customer_name="Isabel Ferreira")
 
     assert await search_ids(query=query) == []
+
+
+async def test_text_without_a_letter_or_digit_matches_nothing(create_visit, search_ids):
+    await create_visit(customer_name="Isabel ...")
+
+    assert await search_ids(query="...") == []
 
 
 async def test_every_word_must_match(create_visit, search_ids):

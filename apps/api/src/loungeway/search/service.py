@@ -38,7 +38,7 @@ async def search_visits(session: AsyncSession, actor: Actor, query: SearchQuery)
     ids = await find_visit_ids(session, actor, query, cursor=query.cursor, limit=query.limit + 1)
     rows = await load_visit_rows(session, SELECT_RESULTS, ids)
     page_rows, next_cursor = NEWEST_FIRST.split_page(rows, query)
-    items = [SearchResult.model_validate(row) for row in page_rows]
+    items = [SearchResult.model_validate(row._asdict()) for row in page_rows]
     return SearchPage(items=items, next_cursor=next_cursor)
 
 

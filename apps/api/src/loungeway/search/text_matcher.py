@@ -1,9 +1,10 @@
 """Builds the SQL condition for search text."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, FromClause, and_, func, or_, select
+from sqlalchemy import ColumnElement, FromClause, and_, false, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.partners.models import Partner
@@ -29,15 +30,19 @@ class TextMatcher:
 
     def build_condition(self, visits: FromClause) -> ColumnElement[bool]:
         """`visits` needs the columns `search_text` and `partner_id`."""
+        # Such text has no trigram, so matching it would scan the table.
+        if not any(character.isalnum() for word in self.words for character in word):
+            return false()
         has_all_terms = and_(*(self._match_term(visits, term) for term in parse_terms(self.words)))
-        if len(self.words) == 1:
-            return has_all_terms
         # Codes and card numbers are stored without the spaces that they are printed with.
-        return or_(has_all_terms, match_text(visits, "".join(self.words)))
+        joined_words = "".join(self.words)
+        if implies_words(joined_words, self.words):
+            return has_all_terms
+        return or_(has_all_terms, match_text(visits, joined_words))
 
     def _match_term(self, visits: FromClause, term: Term) -> ColumnElement[bool]:
         has_all_words = and_(*(self._match_word(visits, word) for word in term.words))
-        if term.flight_no is None or term.words == (term.flight_no,):
+        if term.flight_no is None or implies_words(f" {term.flight_no}", term.words):
             return has_all_words
         return or_(has_all_words, match_text(visits, f" {term.flight_no}"))
 
@@ -52,13 +57,21 @@ class TextMatcher:
         return or_(match_text(visits, word), visits.c.partner_id.in_(partner_ids))
 
 
-def match_text(visits: FromClause, text: str) -> ColumnElement[bool]:
+def build_pattern(text: str) -> str:
     """Match `text` anywhere; if it is shorter than a trigram, only at the start of a word.
 
     pg_trgm pads the start of each word, so its index also serves the short case.
     """
-    pattern = text if len(text) >= TRIGRAM_LENGTH else f" {text}"
-    return visits.c.search_text.contains(pattern, autoescape=True)
+    return text if len(text) >= TRIGRAM_LENGTH else f" {text}"
+
+
+def match_text(visits: FromClause, text: str) -> ColumnElement[bool]:
+    return visits.c.search_text.contains(build_pattern(text), autoescape=True)
+
+
+def implies_words(text: str, words: Sequence[str]) -> bool:
+    """Whether every match of `text` also matches all `words`, which saves its index scan."""
+    return all(build_pattern(word) in build_pattern(text) for word in words)
 
 
 async def load_text_matcher(session: AsyncSession, text: str) -> TextMatcher | None:
