@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -56,6 +57,8 @@ def create_app(
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
         scheduler = create_scheduler(context, list_jobs(flight_feed))
         scheduler.start()
+        # A full collection would otherwise stall every request while it scans the loaded modules.
+        gc.freeze()
         async with run_listener(live_hub):
             yield
         scheduler.shutdown()

@@ -2,11 +2,12 @@
 
 from collections.abc import Container
 from datetime import date, datetime, timedelta
-from zoneinfo import ZoneInfo
+
+from loungeway.core.timezones import get_zone
 
 
 def get_local_month(instant: datetime, timezone: str) -> str:
-    local_time = instant.astimezone(ZoneInfo(timezone))
+    local_time = instant.astimezone(get_zone(timezone))
     return f"{local_time.year:04}-{local_time.month:02}"
 
 

@@ -1,10 +1,10 @@
 """The statement as CSV: one row per visit or adjustment, so `Amount` sums to the total."""
 
 from collections.abc import Sequence
-from zoneinfo import ZoneInfo
 
 from loungeway.billing.schemas import Statement, StatementAdjustment, StatementLine
 from loungeway.core.csv_export import CsvCell, encode_csv
+from loungeway.core.timezones import get_zone
 
 _HEADER = (
     "Statement",
@@ -48,7 +48,7 @@ def render_statement_csv(statement: Statement, lines: Sequence[StatementLine]) -
 
 
 def _describe_line(line: StatementLine) -> dict[str, CsvCell]:
-    local_time = line.check_in_at.astimezone(ZoneInfo(line.timezone))
+    local_time = line.check_in_at.astimezone(get_zone(line.timezone))
     return {
         "Type": "visit",
         "Visit ID": str(line.visit_id),

@@ -1,10 +1,11 @@
 from datetime import UTC, date, datetime, time, timedelta
-from zoneinfo import ZoneInfo
+
+from loungeway.core.timezones import get_zone
 
 
 def get_day_start(day: date, timezone: str) -> datetime:
     """Return the first instant of `day` in `timezone`, in UTC."""
-    return datetime.combine(day, time.min, ZoneInfo(timezone)).astimezone(UTC)
+    return datetime.combine(day, time.min, get_zone(timezone)).astimezone(UTC)
 
 
 def get_day_end(day: date, timezone: str) -> datetime:

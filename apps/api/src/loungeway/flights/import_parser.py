@@ -11,6 +11,7 @@ from loungeway.core.csv_import.dates import DateOrder, parse_date
 from loungeway.core.csv_import.header import Column, normalize_keyword
 from loungeway.core.csv_import.issues import ImportIssueCode, InvalidCellError, IssueLog
 from loungeway.core.csv_import.table import Row, Table
+from loungeway.core.timezones import get_zone
 from loungeway.flights.import_times import parse_estimated_time, parse_scheduled_time
 from loungeway.flights.models import FlightState
 
@@ -70,7 +71,7 @@ def parse_schedule(
     for row in table.read_rows():
         if row.read_optional("from", _parse_airport) not in (None, airport):
             row.add_issue(ImportIssueCode.OTHER_AIRPORT, "from")
-        elif schedule_row := _read_schedule_row(row, date_order, ZoneInfo(timezone)):
+        elif schedule_row := _read_schedule_row(row, date_order, get_zone(timezone)):
             table.check_unique(row, "flight", (schedule_row.flight_no, schedule_row.date))
             schedule_rows.append(schedule_row)
     return ParsedSchedule(table.row_count, table.issue_log, table.ignored_titles, schedule_rows)

@@ -16,6 +16,7 @@ from loungeway.auth.actor import Actor
 from loungeway.contracts.models import Contract
 from loungeway.core.csv_export import CsvCell, encode_csv
 from loungeway.core.errors import InvalidInputError
+from loungeway.core.timezones import get_zone
 from loungeway.lounges.models import Lounge
 from loungeway.partners.models import Partner
 from loungeway.search.finder import find_visit_ids, load_visit_rows
@@ -90,7 +91,7 @@ async def export_visits(
 
 
 def format_row(row: Row[*tuple[Any, ...]]) -> Sequence[CsvCell]:
-    timezone = ZoneInfo(row.timezone)
+    timezone = get_zone(row.timezone)
     return [format_value(value, timezone) for value in row]
 
 

@@ -1,5 +1,4 @@
 from datetime import date, datetime, timedelta
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -7,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from loungeway.auth.actor import AssignedLounge
 from loungeway.core.days import get_day_end, get_day_start
 from loungeway.core.queries import force_custom_plans
+from loungeway.core.timezones import get_zone
 from loungeway.traffic import breakdowns
 from loungeway.traffic.breakdowns import IS_ADMISSION
 from loungeway.traffic.hours import HOUR, Interval, calculate_peak_occupancies, split_into_hours
@@ -87,7 +87,7 @@ async def count_previous_week(
 ) -> int:
     """A day in progress is compared with the same part of the day a week earlier."""
     previous_day = get_day_interval(day - WEEK, lounge.timezone)
-    same_local_time = now.astimezone(ZoneInfo(lounge.timezone)) - WEEK
+    same_local_time = now.astimezone(get_zone(lounge.timezone)) - WEEK
     result = await session.execute(
         select(func.count()).where(
             build_visit_condition(lounge, previous_day),

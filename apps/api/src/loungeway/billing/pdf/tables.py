@@ -3,11 +3,11 @@
 from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
-from zoneinfo import ZoneInfo
 
 from loungeway.billing.amounts import sum_amounts
 from loungeway.billing.pdf.page_writer import Column, PageWriter, Row
 from loungeway.billing.schemas import Statement, StatementLine, StatementSubtotal
+from loungeway.core.timezones import get_zone
 from loungeway.visits.models import Verdict
 
 
@@ -123,7 +123,7 @@ def _create_subtotal_row(subtotal: StatementSubtotal) -> Row:
 
 
 def _create_line_row(line: StatementLine) -> Row:
-    local_time = line.check_in_at.astimezone(ZoneInfo(line.timezone))
+    local_time = line.check_in_at.astimezone(get_zone(line.timezone))
     notes = [
         (line.is_late, f"Late: {local_time:%B %Y} was already closed"),
         (line.verdict == Verdict.OVERRIDDEN, "Admitted by a supervisor"),
