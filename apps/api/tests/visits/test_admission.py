@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import text
 
 from loungeway.visits.models import Visit
 from tests.support.desk import build_pass
@@ -30,12 +31,19 @@ async def test_admission_is_audited(desk, agent, fetch_audit_entries):
     assert (entry.action, entry.entity_id, entry.user_id) == ("admit", visit["id"], agent.id)
 
 
-async def test_visit_is_not_stored_without_its_audit_entry(desk, fetch_rows, monkeypatch):
-    async def fail_to_record(*_, **__):
-        raise RuntimeError("The audit table is unavailable")
+@pytest.fixture
+async def reject_audit_entries(desk, session_factory):
+    async with session_factory.begin() as session:
+        await session.execute(
+            text("ALTER TABLE audit_entries ADD CONSTRAINT reject_all CHECK (false) NOT VALID")
+        )
+    yield
+    async with session_factory.begin() as session:
+        await session.execute(text("ALTER TABLE audit_entries DROP CONSTRAINT reject_all"))
 
-    monkeypatch.setattr("loungeway.visits.admission.record_audit_entry", fail_to_record)
 
+@pytest.mark.usefixtures("reject_audit_entries")
+async def test_visit_is_not_stored_without_its_audit_entry(desk, fetch_rows):
     response = await desk.post_visit()
 
     assert response.status_code == 500

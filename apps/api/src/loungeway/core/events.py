@@ -3,11 +3,13 @@ from typing import Literal
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import text
+from sqlalchemy import Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 EVENT_CHANNEL = "loungeway_events"
-NOTIFY = text("SELECT pg_notify(:channel, :payload)")
+# PostgreSQL delivers the notification only if its transaction commits.
+NOTIFY_CALL = func.pg_notify(EVENT_CHANNEL, bindparam("event", type_=Text))
+NOTIFY = select(NOTIFY_CALL)
 
 
 class Event(BaseModel):
@@ -21,7 +23,10 @@ class Event(BaseModel):
     user_id: UUID | None = None
 
 
+def build_event_parameters(event: Event) -> dict[str, str]:
+    """The parameters of a statement that contains `NOTIFY_CALL`."""
+    return {"event": event.model_dump_json(exclude_none=True)}
+
+
 async def publish_event(session: AsyncSession, event: Event) -> None:
-    """Queue `event`; PostgreSQL delivers it only if the session's transaction commits."""
-    payload = event.model_dump_json(exclude_none=True)
-    await session.execute(NOTIFY, {"channel": EVENT_CHANNEL, "payload": payload})
+    await session.execute(NOTIFY, build_event_parameters(event))

@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,24 +11,29 @@ from loungeway.admission.evaluation import evaluate_admission
 from loungeway.admission.occupancy import get_stay_until
 from loungeway.admission.types import AccessDocument, Evaluation, Party
 from loungeway.audit.models import AuditAction, AuditEntity
-from loungeway.audit.service import record_audit_entry
+from loungeway.audit.service import INSERT_AUDIT_ENTRY, build_audit_parameters
 from loungeway.auth.actor import Actor, AssignedLounge
-from loungeway.billing.assignment import assign_billing
+from loungeway.billing.assignment import BillingAssignment, assign_billing
+from loungeway.core.events import NOTIFY_CALL, build_event_parameters
 from loungeway.core.settings import Settings
 from loungeway.visits import schemas
 from loungeway.visits.admission_facts import AdmissionFacts, load_admission_facts, lock_voucher
 from loungeway.visits.authority import Authority, resolve_authority
-from loungeway.visits.changes import lock_airport, publish_visit
+from loungeway.visits.changes import build_visit_event, lock_airport
 from loungeway.visits.errors import AdmissionRejectedError, WriteIdReusedError
 from loungeway.visits.flag_rules import list_flag_reasons, list_unwaived_reasons
 from loungeway.visits.models import Verdict, Visit, VisitState
-from loungeway.visits.queries import load_earlier_visits
+from loungeway.visits.queries import find_visit_lounge_id, load_earlier_visits
 from loungeway.visits.schemas import VisitCreate
 from loungeway.visits.voucher_uses import change_voucher_uses, get_voucher_id
 
-# Both return one column: the driver's cost per statement grows with the number of columns.
-SELECT_VISIT_LOUNGE_ID = select(Visit.lounge_id).where(Visit.id == bindparam("id"))
-INSERT_VISIT = insert(Visit).on_conflict_do_nothing(index_elements=["id"]).returning(Visit.id)
+# The visit, its audit entry and its event in one round trip. No row is returned if the id is taken.
+INSERT_VISIT = (
+    insert(Visit)
+    .add_cte(INSERT_AUDIT_ENTRY.cte("audit_entry"))
+    .on_conflict_do_nothing(index_elements=["id"])
+    .returning(NOTIFY_CALL)
+)
 AUDIT_ACTIONS = {
     Verdict.ADMITTED: AuditAction.ADMIT,
     Verdict.REFUSED: AuditAction.REFUSE,
@@ -59,7 +63,7 @@ async def record_visit(
         session, lounge, document, check_in_at, is_past=write.captured_offline
     )
     evaluation = _evaluate_write(write, facts, check_in_at)
-    values: dict[str, Any] = {}
+    values: dict[str, Any] = vars(BillingAssignment())
     if write.verdict != Verdict.REFUSED:
         values |= await _assign_period(session, lounge, evaluation, min(check_in_at, now))
         # The voucher's row lock follows the billing lock in the lock order.
@@ -80,8 +84,7 @@ async def record_visit(
 
 
 async def _find_stored_visit(session: AsyncSession, write: VisitCreate) -> schemas.Visit | None:
-    connection = await session.connection()
-    lounge_id = await connection.scalar(SELECT_VISIT_LOUNGE_ID, {"id": write.id})
+    lounge_id = await find_visit_lounge_id(session, write.id)
     if lounge_id is None:
         return None
     if lounge_id != write.lounge_id:
@@ -169,12 +172,8 @@ def build_admission_values(
 async def _insert_visit(
     session: AsyncSession, values: dict[str, Any], uploader: Actor, now: datetime
 ) -> schemas.Visit:
-    connection = await session.connection()
-    if await connection.scalar(INSERT_VISIT, values) is None:
-        raise WriteIdReusedError(f"id {values['id']} belongs to a visit of another airport")
     visit = schemas.Visit.model_validate(values)
-    await record_audit_entry(
-        session,
+    audit_parameters = build_audit_parameters(
         AuditEntity.VISIT,
         visit.id,
         AUDIT_ACTIONS[visit.verdict],
@@ -183,5 +182,11 @@ async def _insert_visit(
         after=visit.model_dump(mode="json", exclude_none=True, exclude={"id", "revision"}),
         reason=visit.override_reason,
     )
-    await publish_visit(session, visit)
+    # NULLs are left out: psycopg caches a parsed statement only up to 50 parameters.
+    parameters = {name: value for name, value in values.items() if value is not None}
+    parameters |= audit_parameters | build_event_parameters(build_visit_event(visit))
+    connection = await session.connection()
+    result = await connection.execute(INSERT_VISIT, parameters)
+    if result.first() is None:
+        raise WriteIdReusedError(f"id {visit.id} belongs to a visit of another airport")
     return visit

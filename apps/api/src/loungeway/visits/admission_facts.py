@@ -207,11 +207,8 @@ async def _load_partners_and_contracts(
 
 def _list_values(rows: Sequence[RowMapping], columns: list[Column[Any]]) -> list[dict[str, Any]]:
     """Return `columns` by name for each row, except where their outer join matched nothing."""
-    return [
-        {column.name: row[column] for column in columns}
-        for row in rows
-        if any(row[column] is not None for column in columns)
-    ]
+    records = ({column.name: row[column] for column in columns} for row in rows)
+    return [record for record in records if any(value is not None for value in record.values())]
 
 
 def _rewind_flight(flight: FlightFacts, at: datetime) -> FlightFacts:

@@ -14,9 +14,16 @@ from loungeway.auth.actor import Actor, AssignedLounge
 from loungeway.core.events import Event, publish_event
 from loungeway.core.locks import LockNamespace, acquire_lock
 from loungeway.visits import schemas
-from loungeway.visits.errors import VisitNotOpenError, VisitVoidError, WriteIdReusedError
+from loungeway.visits.errors import (
+    VisitNotFoundError,
+    VisitNotOpenError,
+    VisitVoidError,
+    WriteIdReusedError,
+)
 from loungeway.visits.models import Visit, VisitState, WriteKind, WriteReceipt
-from loungeway.visits.queries import get_visit
+from loungeway.visits.queries import find_visit_lounge_id
+
+INSERT_RECEIPT = insert(WriteReceipt).on_conflict_do_nothing().returning(WriteReceipt.id)
 
 
 async def lock_airport(session: AsyncSession, lounge: AssignedLounge) -> None:
@@ -25,13 +32,23 @@ async def lock_airport(session: AsyncSession, lounge: AssignedLounge) -> None:
 
 
 async def load_visit_for_change(
-    session: AsyncSession, actor: Actor, visit_id: UUID
+    session: AsyncSession, actor: Actor, visit_id: UUID, *, for_update: bool = False
 ) -> tuple[Visit, AssignedLounge]:
-    """Take the airport's lock. The row lock is left to the caller: a billing lock precedes it."""
-    visit = await get_visit(session, actor, visit_id)
-    lounge = actor.require_desk_access(visit.lounge_id)
+    """Take the airport's lock, then read the visit.
+
+    `for_update` also locks its row. A caller that needs a billing lock must take that one first.
+    """
+    lounge_id = await find_visit_lounge_id(session, visit_id)
+    if lounge_id is None:
+        raise VisitNotFoundError(f"Visit {visit_id} does not exist")
+    lounge = actor.require_desk_access(lounge_id)
     await lock_airport(session, lounge)
-    await session.refresh(visit)
+    visit = await session.get_one(
+        Visit,
+        visit_id,
+        with_for_update={"key_share": True} if for_update else None,
+        populate_existing=True,
+    )
     return visit, lounge
 
 
@@ -39,13 +56,9 @@ async def register_write(
     session: AsyncSession, visit: Visit, write_id: UUID, kind: WriteKind, occurred_at: datetime
 ) -> bool:
     """Store the receipt of a desk write. Return False if the write is a replay."""
-    is_new = await session.scalar(
-        insert(WriteReceipt)
-        .values(id=write_id, visit_id=visit.id, kind=kind, occurred_at=occurred_at)
-        .on_conflict_do_nothing()
-        .returning(WriteReceipt.id)
-    )
-    if is_new:
+    values = {"id": write_id, "visit_id": visit.id, "kind": kind, "occurred_at": occurred_at}
+    connection = await session.connection()
+    if await connection.scalar(INSERT_RECEIPT, values):
         return True
     receipt = await session.get_one(WriteReceipt, write_id)
     if (receipt.visit_id, receipt.kind) != (visit.id, kind):
@@ -101,8 +114,8 @@ async def audit_change(
         after=after,
         reason=reason,
     )
-    await publish_visit(session, visit)
+    await publish_event(session, build_visit_event(visit))
 
 
-async def publish_visit(session: AsyncSession, visit: Visit | schemas.Visit) -> None:
-    await publish_event(session, Event(type="visit", lounge_id=visit.lounge_id, visit_id=visit.id))
+def build_visit_event(visit: Visit | schemas.Visit) -> Event:
+    return Event(type="visit", lounge_id=visit.lounge_id, visit_id=visit.id)

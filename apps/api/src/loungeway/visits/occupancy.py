@@ -28,6 +28,11 @@ VISITS_WITH_DEPARTURES = outerjoin(
 )
 # LEAST ignores the NULL of a visit whose flight has not departed.
 AUTO_CHECK_OUT_AT = func.least(Visit.stay_until, _DEPARTURE_TIME + DEPARTURE_GRACE)
+_SELECT_AUTO_CHECK_OUT_AT = (
+    select(AUTO_CHECK_OUT_AT)
+    .select_from(VISITS_WITH_DEPARTURES)
+    .where(Visit.id == bindparam("visit_id"))
+)
 
 _COUNT_PEOPLE = (
     select(func.coalesce(func.sum(1 + Visit.guests_free + Visit.guests_paid), 0).label("occupancy"))
@@ -60,8 +65,6 @@ async def count_occupancy(
 
 
 async def get_auto_check_out_at(session: AsyncSession, visit_id: UUID) -> datetime:
-    statement = (
-        select(AUTO_CHECK_OUT_AT).select_from(VISITS_WITH_DEPARTURES).where(Visit.id == visit_id)
-    )
-    due_at: datetime = (await session.execute(statement)).scalar_one()
+    result = await session.execute(_SELECT_AUTO_CHECK_OUT_AT, {"visit_id": visit_id})
+    due_at: datetime = result.scalar_one()
     return due_at

@@ -28,8 +28,7 @@ from loungeway.visits.schemas import DeskWrite
 async def check_out_visit(
     session: AsyncSession, actor: Actor, visit_id: UUID, write: DeskWrite, now: datetime
 ) -> Visit:
-    visit, _ = await load_visit_for_change(session, actor, visit_id)
-    await session.refresh(visit, with_for_update={"key_share": True})
+    visit, _ = await load_visit_for_change(session, actor, visit_id, for_update=True)
     require_not_refused(visit)
     occurred_at = min(write.occurred_at, now)
     if not await register_write(session, visit, write.id, WriteKind.CHECK_OUT, occurred_at):
@@ -49,8 +48,7 @@ async def check_out_visit(
 async def reopen_visit(
     session: AsyncSession, actor: Actor, visit_id: UUID, write: DeskWrite, now: datetime
 ) -> Visit:
-    visit, lounge = await load_visit_for_change(session, actor, visit_id)
-    await session.refresh(visit, with_for_update={"key_share": True})
+    visit, lounge = await load_visit_for_change(session, actor, visit_id, for_update=True)
     occurred_at = min(write.occurred_at, now)
     if not await register_write(session, visit, write.id, WriteKind.REOPEN, occurred_at):
         return visit

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, union
+from sqlalchemy import bindparam, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.admission.local_time import get_local_date
@@ -16,6 +16,13 @@ from loungeway.visits.models import Visit, WriteReceipt
 from loungeway.visits.occupancy import IS_OPEN, STAY_LOOKBACK
 
 VISIT_COLUMNS = [Visit.__table__.c[name] for name in schemas.Visit.model_fields]
+SELECT_VISIT_LOUNGE_ID = select(Visit.lounge_id).where(Visit.id == bindparam("id"))
+
+
+async def find_visit_lounge_id(session: AsyncSession, visit_id: UUID) -> UUID | None:
+    """Cheaper than loading the visit: the driver's cost grows with the number of columns."""
+    connection = await session.connection()
+    return await connection.scalar(SELECT_VISIT_LOUNGE_ID, {"id": visit_id})
 
 
 async def get_visit(session: AsyncSession, actor: Actor, visit_id: UUID) -> Visit:
