@@ -37,9 +37,9 @@ async def close_month(
     """Freeze the month's statements. With `confirmed_totals`, only at exactly those amounts."""
     await lock_billing_exclusively(session, partner_id)
     partner_month = await get_partner_month(session, partner_id, month, operator, now)
-    _check_closable(partner_month)
+    check_closable(partner_month)
     if confirmed_totals is not None:
-        _check_totals(partner_month.statements, confirmed_totals)
+        check_totals(partner_month.statements, confirmed_totals)
 
     statements = {statement.period_id: statement for statement in partner_month.statements}
     for period in await list_periods(session, partner_id, month):
@@ -56,7 +56,7 @@ async def close_month(
     return await get_partner_month(session, partner_id, month, operator, now)
 
 
-def _check_closable(partner_month: PartnerMonth) -> None:
+def check_closable(partner_month: PartnerMonth) -> None:
     subject = f"Month {partner_month.month} of partner {partner_month.partner.id}"
     if partner_month.state == PeriodState.CLOSED:
         raise MonthAlreadyClosedError(f"{subject} is already closed")
@@ -68,7 +68,7 @@ def _check_closable(partner_month: PartnerMonth) -> None:
         raise NothingToBillError(f"{subject} has no lines")
 
 
-def _check_totals(statements: Sequence[Statement], confirmed: Sequence[ConfirmedTotal]) -> None:
+def check_totals(statements: Sequence[Statement], confirmed: Sequence[ConfirmedTotal]) -> None:
     actual_totals = sorted((statement.currency, statement.amount) for statement in statements)
     if actual_totals != sorted((total.currency, total.amount) for total in confirmed):
         description = ", ".join(f"{currency} {amount}" for currency, amount in actual_totals)
@@ -81,7 +81,11 @@ async def _allocate_statement_number(session: AsyncSession, month: str) -> str:
     result = await session.execute(
         select(func.count(BillingPeriod.statement_number)).where(BillingPeriod.month == month)
     )
-    return f"ST-{month.replace('-', '')}-{result.scalar_one() + 1:04}"
+    return format_statement_number(month, result.scalar_one() + 1)
+
+
+def format_statement_number(month: str, sequence_number: int) -> str:
+    return f"ST-{month.replace('-', '')}-{sequence_number:04}"
 
 
 def _freeze_statement(period: BillingPeriod, statement: Statement) -> None:

@@ -23,7 +23,7 @@ _LINE_ORDER = Keyset(Visit.check_in_at, Visit.id)
 
 
 @dataclass(frozen=True, slots=True)
-class _VisitRow:
+class VisitRow:
     """The `Visit` columns that a line is built from."""
 
     id: UUID
@@ -43,8 +43,8 @@ class _VisitRow:
     guest_fee: Decimal
 
 
-_ROW_ADAPTER = TypeAdapter(_VisitRow)
-_SELECT_ROWS = select(*(getattr(Visit, field.name) for field in fields(_VisitRow))).where(IS_BILLED)
+_ROW_ADAPTER = TypeAdapter(VisitRow)
+_SELECT_ROWS = select(*(getattr(Visit, field.name) for field in fields(VisitRow))).where(IS_BILLED)
 
 
 async def list_lines(
@@ -53,8 +53,8 @@ async def list_lines(
     """`statement` must come from the same database snapshot, because it supplies the names."""
     selection = _SELECT_ROWS.where(Visit.billing_period_id == statement.period_id)
     result = await session.execute(_LINE_ORDER.select_page(selection, query))
-    page, next_cursor = _LINE_ORDER.split_page([_VisitRow(*row) for row in result], query)
-    return StatementLinePage(items=_build_lines(statement, page), next_cursor=next_cursor)
+    page, next_cursor = _LINE_ORDER.split_page([VisitRow(*row) for row in result], query)
+    return StatementLinePage(items=build_lines(statement, page), next_cursor=next_cursor)
 
 
 async def load_rows_json(session: AsyncSession, statement: Statement) -> str:
@@ -71,10 +71,10 @@ async def load_rows_json(session: AsyncSession, statement: Statement) -> str:
 
 def parse_lines(statement: Statement, rows_json: str) -> list[StatementLine]:
     rows = json.loads(rows_json, parse_float=Decimal, object_hook=_ROW_ADAPTER.validate_python)
-    return _build_lines(statement, rows)
+    return build_lines(statement, rows)
 
 
-def _build_lines(statement: Statement, rows: Sequence[_VisitRow]) -> list[StatementLine]:
+def build_lines(statement: Statement, rows: Sequence[VisitRow]) -> list[StatementLine]:
     subtotals = {(row.lounge_id, row.contract_id): row for row in statement.subtotals}
     lines = []
     for row in rows:

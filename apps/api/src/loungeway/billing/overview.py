@@ -34,14 +34,14 @@ async def get_overview(session: AsyncSession, month: str) -> BillingOverview:
             partner=BillingPartner.model_validate(partner),
             state=PeriodState.CLOSED if partner.id in closed_ids else PeriodState.OPEN,
             flagged_count=flagged_counts.get(partner.id, 0),
-            totals=_sum_by_currency(partial_totals.get(partner.id, [])),
+            totals=sum_by_currency(partial_totals.get(partner.id, [])),
         )
         for partner in partners
         if partner.active or partner.id in partial_totals or partner.id in flagged_counts
     ]
     return BillingOverview(
         month=month,
-        totals=_sum_by_currency([total for item in items for total in item.totals]),
+        totals=sum_by_currency([total for item in items for total in item.totals]),
         items=sorted(items, key=lambda item: not item.totals and not item.flagged_count),
         earlier_open_month=await _find_earlier_open_month(session, month),
     )
@@ -85,7 +85,7 @@ async def _list_partial_totals(
     return totals
 
 
-def _sum_by_currency(totals: Sequence[BillingTotal]) -> list[BillingTotal]:
+def sum_by_currency(totals: Sequence[BillingTotal]) -> list[BillingTotal]:
     totals_by_currency = defaultdict(list)
     for total in totals:
         totals_by_currency[total.currency].append(total)

@@ -1,21 +1,26 @@
-"""Builds statements: from the visits while a period is open, from its frozen copy afterwards."""
+"""Loads statements: from the visits while a period is open, from its frozen copy afterwards."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.admission.local_time import get_local_date
-from loungeway.billing.amounts import calculate_amount, sum_amounts
 from loungeway.billing.models import BillingAdjustment, BillingPeriod, PeriodState
 from loungeway.billing.periods import list_periods
-from loungeway.billing.schemas import Operator, Statement, StatementAdjustment, StatementSubtotal
-from loungeway.billing.totals import VisitGroup, list_visit_groups
+from loungeway.billing.schemas import (
+    BillingPartner,
+    Operator,
+    Statement,
+    StatementAdjustment,
+)
+from loungeway.billing.statement_builder import build_statement
+from loungeway.billing.totals import list_visit_groups
 from loungeway.contracts.models import Contract
 from loungeway.core.errors import NotFoundError
 from loungeway.core.money import quantize_amount
 from loungeway.core.queries import get_or_raise
+from loungeway.lounges import schemas as lounge_schemas
 from loungeway.lounges.models import Lounge
 from loungeway.partners.models import Partner
 from loungeway.visits.models import Visit
@@ -45,66 +50,22 @@ async def load_statement(
     adjustments = await _list_adjustments(session, period)
     if not groups and not adjustments:
         return None
-    currency = period.currency
-    visit_amounts = [calculate_amount(group.price, group.visit_count, 0) for group in groups]
-    guest_amounts = [calculate_amount(group.price, 0, group.guests_billed) for group in groups]
-    adjustment_amounts = [adjustment.amount for adjustment in adjustments]
-    return Statement(
-        period_id=period.id,
-        month=period.month,
-        currency=currency,
-        operator=operator,
-        partner_name=partner.name,
-        partner_code=partner.code,
-        statement_number=None,
-        closed_at=None,
-        visit_count=sum(group.visit_count for group in groups),
-        guests_free=sum(group.guests_free for group in groups),
-        guests_billed=sum(group.guests_billed for group in groups),
-        guests_paid_at_desk=sum(group.guests_paid_at_desk for group in groups),
-        visit_amount=sum_amounts(visit_amounts, currency),
-        guest_amount=sum_amounts(guest_amounts, currency),
-        adjustment_amount=sum_amounts(adjustment_amounts, currency),
-        amount=sum_amounts([*visit_amounts, *guest_amounts, *adjustment_amounts], currency),
-        subtotals=await _build_subtotals(session, groups),
-        adjustments=adjustments,
-    )
-
-
-async def _build_subtotals(
-    session: AsyncSession, groups: Sequence[VisitGroup]
-) -> list[StatementSubtotal]:
-    lounge_rows = await session.scalars(
+    lounges = await session.scalars(
         select(Lounge).where(Lounge.id.in_({group.lounge_id for group in groups}))
     )
-    contract_rows = await session.execute(
+    contracts = await session.execute(
         select(Contract.id, Contract.name).where(
             Contract.id.in_({group.contract_id for group in groups})
         )
     )
-    lounges = {lounge.id: lounge for lounge in lounge_rows}
-    contract_names = {row.id: row.name for row in contract_rows}
-    subtotals = [
-        StatementSubtotal(
-            lounge_id=group.lounge_id,
-            lounge_name=lounges[group.lounge_id].name,
-            airport_iata=lounges[group.lounge_id].airport_iata,
-            timezone=lounges[group.lounge_id].timezone,
-            contract_id=group.contract_id,
-            contract_name=contract_names[group.contract_id],
-            visit_rate=quantize_amount(group.price.visit_rate, group.price.currency),
-            guest_fee=quantize_amount(group.price.guest_fee, group.price.currency),
-            visit_count=group.visit_count,
-            guests_free=group.guests_free,
-            guests_billed=group.guests_billed,
-            guests_paid_at_desk=group.guests_paid_at_desk,
-            amount=group.amount,
-        )
-        for group in groups
-    ]
-    return sorted(
-        subtotals,
-        key=lambda row: (row.lounge_name, row.lounge_id, row.contract_name, row.visit_rate),
+    return build_statement(
+        period,
+        operator=operator,
+        partner=BillingPartner.model_validate(partner),
+        groups=groups,
+        adjustments=adjustments,
+        lounges={lounge.id: lounge_schemas.Lounge.model_validate(lounge) for lounge in lounges},
+        contract_names={contract.id: contract.name for contract in contracts},
     )
 
 

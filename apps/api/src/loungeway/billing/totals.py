@@ -20,7 +20,6 @@ AWAITS_REVIEW = Visit.flagged & Visit.voided_at.is_(None)
 class VisitGroup:
     """The billed visits of one period that share a lounge, a contract and a price."""
 
-    period_id: UUID
     lounge_id: UUID
     contract_id: UUID
     price: ContractPrice
@@ -59,7 +58,6 @@ async def list_visit_groups(
     )
     return [
         VisitGroup(
-            period_id=row.billing_period_id,
             lounge_id=row.lounge_id,
             contract_id=row.contract_id,
             price=ContractPrice(row.visit_rate, row.guest_fee, currencies[row.billing_period_id]),

@@ -1,1 +1,0 @@
-"""Each endpoint has the path and schemas of its namesake in the real server."""
