@@ -14,9 +14,10 @@ from loungeway.admission.types import (
     Party,
 )
 from loungeway_dev.demo.catalog import AURORA, MERIDIAN, SKYLINE, SOLARIS
-from loungeway_dev.demo.contracts import NEXT_DAY_CUTOFF_TIME, build_contracts
+from loungeway_dev.demo.contracts import build_contracts
 from loungeway_dev.demo.sample_documents import build_sample_documents
 from loungeway_dev.demo.timetable import list_flight_statuses
+from loungeway_dev.fake.records import convert_record
 
 START = datetime(2027, 5, 12, 0, 1, tzinfo=UTC)
 TIMES = [START + timedelta(minutes=minute) for minute in range(0, 24 * 60, 29)]
@@ -26,21 +27,7 @@ PARTNERS = [
     for airline in (AURORA, MERIDIAN, SOLARIS)
 ]
 CONTRACTS = [
-    ContractFacts(
-        id=contract.id,
-        partner_id=contract.partner.id,
-        lounge_ids=[contract.lounge.id],
-        status="active",
-        valid_from=contract.valid_from,
-        valid_to=contract.valid_to,
-        doc_types=contract.doc_types,
-        cabins=contract.cabins,
-        tiers=contract.tiers,
-        guest_allowance=contract.guest_allowance,
-        visit_rate=contract.visit_rate,
-        max_stay_h=contract.max_stay_h,
-        next_day_cutoff_time=NEXT_DAY_CUTOFF_TIME,
-    )
+    convert_record(contract.build_schema(), ContractFacts)
     for contract in build_contracts(START.date())
 ]
 

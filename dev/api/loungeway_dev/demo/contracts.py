@@ -6,7 +6,8 @@ from decimal import Decimal
 from functools import partial
 from uuid import UUID
 
-from loungeway.contracts.models import DocType
+from loungeway.contracts.models import ContractStatus, DocType
+from loungeway.contracts.schemas import Contract
 from loungeway.lounges.schemas import Lounge
 from loungeway.vouchers.models import VoucherStatus
 from loungeway_dev.demo.catalog import (
@@ -48,6 +49,17 @@ class DemoContract:
     @property
     def id(self) -> UUID:
         return derive_id(f"{self.partner.code}/{self.name}")
+
+    def build_schema(self) -> Contract:
+        return Contract(
+            **vars(self),
+            id=self.id,
+            partner_id=self.partner.id,
+            lounge_ids=[self.lounge.id],
+            next_day_cutoff_time=NEXT_DAY_CUTOFF_TIME,
+            status=ContractStatus.ACTIVE,
+            version=1,
+        )
 
 
 @dataclass(frozen=True)

@@ -12,8 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from loungeway.audit.models import AuditAction, AuditEntity
 from loungeway.audit.service import Snapshot, record_audit_entry
 from loungeway.auth.passwords import password_context
-from loungeway.contracts import schemas as contract_schemas
-from loungeway.contracts.models import Contract, ContractLounge, ContractStatus
+from loungeway.contracts.models import Contract, ContractLounge
 from loungeway.core.change_counter import allocate_sync_version
 from loungeway.lounges import schemas as lounge_schemas
 from loungeway.lounges.models import Lounge
@@ -23,7 +22,7 @@ from loungeway.users.models import LoungeAssignment, User
 from loungeway.users.schemas import UserProfile
 from loungeway.vouchers.models import Voucher
 from loungeway_dev.demo.catalog import ADMIN, PARTNERS, PASSWORD, DemoUser
-from loungeway_dev.demo.contracts import NEXT_DAY_CUTOFF_TIME, DemoContract, DemoVoucher
+from loungeway_dev.demo.contracts import DemoContract, DemoVoucher
 
 
 async def insert_staff_and_lounges(
@@ -69,28 +68,13 @@ async def insert_contracts(
 ) -> None:
     version = await allocate_sync_version(session)
     for contract in contracts:
+        snapshot = contract.build_schema()
+        values = snapshot.model_dump(by_alias=False, exclude={"lounge_ids", "version"})
         row = Contract(
-            id=contract.id,
-            partner_id=contract.partner.id,
-            name=contract.name,
-            lounges=[ContractLounge(lounge_id=contract.lounge.id)],
-            valid_from=contract.valid_from,
-            valid_to=contract.valid_to,
-            doc_types=contract.doc_types,
-            cabins=contract.cabins,
-            tiers=contract.tiers,
-            guest_allowance=contract.guest_allowance,
-            guest_fee=contract.guest_fee,
-            visit_rate=contract.visit_rate,
-            currency=contract.currency,
-            max_stay_h=contract.max_stay_h,
-            next_day_cutoff_time=NEXT_DAY_CUTOFF_TIME,
-            status=ContractStatus.ACTIVE,
-            version=version,
+            **values, lounges=[ContractLounge(lounge_id=contract.lounge.id)], version=version
         )
         session.add(row)
         await session.flush()
-        snapshot = contract_schemas.Contract.model_validate(row)
         await _record_creation(session, AuditEntity.CONTRACT, row.id, snapshot, at)
 
 
