@@ -2,7 +2,7 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import delete, update
+from sqlalchemy import delete, text, update
 
 from loungeway.admission.normalization import hash_voucher_code
 from loungeway.contracts.models import Contract, ContractLounge
@@ -118,6 +118,29 @@ async def test_cursor_of_a_lost_change_resets_the_cache_after_the_counter_has_pa
     page = await fetch_page(since=f"{voucher.version - 1}-{uuid4().hex}")
 
     assert (page["isReset"], list_ids(page["partners"])) == (True, [str(partner.id)])
+
+
+async def test_cursor_from_before_a_restore_resets_the_cache_although_its_row_exists(
+    fetch_page, partner, session_factory
+):
+    cursor = (await fetch_page())["cursor"]
+    async with session_factory.begin() as session:
+        # As `pg_restore` does, recreate the table with the same rows.
+        await session.execute(
+            text(
+                "ALTER TABLE change_counter RENAME TO dumped;"
+                "CREATE TABLE change_counter (LIKE dumped INCLUDING ALL);"
+                "INSERT INTO change_counter TABLE dumped; DROP TABLE dumped"
+            )
+        )
+
+    page = await fetch_page(since=cursor)
+
+    assert (page["isReset"], list_ids(page["partners"])) == (True, [str(partner.id)])
+
+
+async def test_cursor_without_a_database_id_keeps_the_cache(fetch_page, partner):
+    assert (await fetch_page(since=f"{partner.version}-{partner.id.hex}"))["isReset"] is False
 
 
 async def test_cursor_of_a_row_that_changed_again_keeps_the_cache(

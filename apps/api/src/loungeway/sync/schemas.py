@@ -11,11 +11,13 @@ from loungeway.vouchers.models import VoucherStatus
 
 DEFAULT_PAGE_SIZE = 2000
 MAX_PAGE_SIZE = 5000
+# Version, row id and database id. Tablets may still hold a cursor without the last.
+CURSOR_PATTERN = r"^[0-9]{1,18}-[0-9a-f]{32}(-[0-9a-f]{32})?$"
 
 
 class SyncQuery(ApiModel):
     lounge_id: UUID
-    since: Annotated[str, Field(pattern=r"^[0-9]{1,18}-[0-9a-f]{32}$")] | None = None
+    since: Annotated[str, Field(pattern=CURSOR_PATTERN)] | None = None
     limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 
 

@@ -3,7 +3,7 @@
 from typing import NamedTuple, TypeVar
 from uuid import UUID
 
-from sqlalchemy import BigInteger, exists, literal, or_, select, tuple_
+from sqlalchemy import BigInteger, exists, literal, or_, select, text, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.admission.normalization import hash_voucher_code
@@ -23,13 +23,23 @@ class Position(NamedTuple):
 
 START = Position(0, UUID(int=0))
 
+# A restore changes at least one of these: `pg_restore` recreates the table, and recovery from the
+# write-ahead log or the promotion of a replica starts a new timeline.
+SELECT_DATABASE_ID = text(
+    "SELECT md5(concat_ws('-', 'change_counter'::regclass::oid, system_identifier, timeline_id))"
+    " FROM pg_control_system(), pg_control_checkpoint()"
+)
+
 
 async def list_changes(session: AsyncSession, query: SyncQuery) -> SyncPage:
     # Each statement has its own snapshot. Without this upper bound, a voucher read by the last
     # one could move the cursor past a partner that was committed after the first.
     max_version = await session.scalar(select(ChangeCounter.version)) or 0
-    since = _parse_cursor(query.since) if query.since else START
-    is_reset = since != START and not await _has_change(session, since)
+    database_id = await session.scalar(SELECT_DATABASE_ID)
+    since, cursor_database_id = _parse_cursor(query.since) if query.since else (START, None)
+    is_reset = cursor_database_id not in (None, database_id) or (
+        since != START and not await _has_change(session, since)
+    )
     if is_reset:
         since = START
     row_limit = query.limit + 1
@@ -50,21 +60,21 @@ async def list_changes(session: AsyncSession, query: SyncQuery) -> SyncPage:
         ],
         removed_contract_ids=[row.id for row in contracts if query.lounge_id not in row.lounge_ids],
         vouchers=[_build_voucher(row) for row in rows if isinstance(row, Voucher)],
-        cursor=f"{position.version}-{position.id.hex}",
+        cursor=f"{position.version}-{position.id.hex}-{database_id}",
         has_more=len(changes) > query.limit,
         is_reset=is_reset,
     )
 
 
-def _parse_cursor(cursor: str) -> Position:
-    version, row_id = cursor.split("-")
-    return Position(int(version), UUID(row_id))
+def _parse_cursor(cursor: str) -> tuple[Position, str | None]:
+    version, row_id, *database_id = cursor.split("-")
+    return Position(int(version), UUID(row_id)), next(iter(database_id), None)
 
 
 async def _has_change(session: AsyncSession, position: Position) -> bool:
     """Rows are never deleted and versions only rise, so only a restore can lose a change.
 
-    Comparing with the counter is not enough: it may pass the cursor before the tablet reconnects.
+    This finds the restores that keep the database id, such as that of a disk snapshot.
     """
     row_checks = [
         exists().where(model.id == position.id, model.version >= position.version)
