@@ -174,6 +174,19 @@ async def test_bulk_acceptance_with_a_duplicate_accepts_nothing(
     assert len(await fetch_rows(Visit, Visit.flagged)) == 2
 
 
+async def test_bulk_acceptance_does_not_bill_a_guest_who_paid_at_the_desk(
+    desk, accept_visits, clock
+):
+    visit = await desk.create_visit(guestsPaid=1, guestFeeType="billedToPartner")
+    await desk.post_change(
+        visit, "guests", guestsPaid=1, guestFeeType="paidAtDesk", offline_at=clock()
+    )
+
+    response = await accept_visits([visit])
+
+    assert (response.status_code, response.json()["code"]) == (409, "guestFeeTypeMismatch")
+
+
 @pytest.mark.parametrize(("is_complimentary", "expected_status"), [(False, 409), (True, 200)])
 async def test_bulk_acceptance_without_a_contract_must_be_complimentary(
     create_flagged_visit, accept_visits, is_complimentary, expected_status

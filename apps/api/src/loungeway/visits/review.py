@@ -17,6 +17,7 @@ from loungeway.visits.contract_options import get_contract_option, set_contract
 from loungeway.visits.errors import (
     ContractMissingError,
     DuplicateInBulkError,
+    GuestFeeTypeMismatchError,
     VisitNotFlaggedError,
     VisitNotFoundError,
 )
@@ -81,6 +82,8 @@ async def accept_visits(
     for visit in visits:
         if "duplicate" in visit.flag_reasons:
             raise DuplicateInBulkError(f"Visit {visit.id} is a duplicate; accept it on its own")
+        if "guestFeeTypeMismatch" in visit.flag_reasons and not bulk.is_complimentary:
+            raise GuestFeeTypeMismatchError(f"Correct visit {visit.id}, then accept it on its own")
         if visit.contract_id is None and not bulk.is_complimentary:
             raise ContractMissingError(f"Visit {visit.id} has no contract to bill")
         contract_id = None if bulk.is_complimentary else visit.contract_id
