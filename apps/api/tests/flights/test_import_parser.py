@@ -82,3 +82,15 @@ def test_a_flight_may_repeat_only_on_another_day():
 
     [issue] = parsed.issue_log.issues
     assert (issue.code, issue.row_number, issue.other_row_number) == ("duplicateRow", 4, 2)
+
+
+def test_later_row_settles_the_date_order():
+    parsed = parse_rows("A7412,5/6/2027,20:05\nA7412,5/13/2027,20:05")
+
+    assert [row.date.day for row in parsed.rows] == [6, 13]
+
+
+def test_reads_an_airport_code_after_the_citys_name():
+    [row] = parse_rows("A7412,2027-05-12,20:05,,,,,New York (JFK)").rows
+
+    assert row.to_airport == "JFK"

@@ -66,3 +66,17 @@ def test_duplicate_code_names_the_earlier_row():
     [issue] = parse_voucher_file(content, None, TODAY).issue_log.issues
 
     assert (issue.code, issue.row_number, issue.other_row_number) == ("duplicateRow", 4, 2)
+
+
+def test_reads_a_use_count_with_a_space_between_thousands():
+    assert parse_first_row(f"{HEADER}HALO1;2027-01-01;2027-12-31;1\u202f000").uses_left == 1000
+
+
+def test_another_date_column_settles_the_date_order():
+    assert parse_first_row(f"{HEADER}HALO1;03/04/2027;31/12/2027;1").valid_from == date(2027, 4, 3)
+
+
+def test_date_in_an_ignored_column_does_not_settle_the_date_order():
+    content = "code,expiry,exported\nHALO1,03/04/2027,12/31/2026"
+
+    assert list_issues(content) == [("ambiguousDate", 2, "validTo")]

@@ -7,7 +7,7 @@ from functools import partial
 from zoneinfo import ZoneInfo
 
 from loungeway.admission.normalization import normalize_flight_number
-from loungeway.core.csv_import.dates import DateOrder, parse_date
+from loungeway.core.csv_import.dates import DateOrder, infer_date_order, parse_date
 from loungeway.core.csv_import.header import Column, normalize_keyword
 from loungeway.core.csv_import.issues import ImportIssueCode, InvalidCellError, IssueLog
 from loungeway.core.csv_import.table import Row, Table
@@ -38,7 +38,8 @@ _STATUS_KEYWORDS = {
     FlightState.DEPARTED: ("despegado",),
     FlightState.CANCELLED: ("canceled", "cancelado"),
 }
-_AIRPORT_PATTERN = re.compile(r"[A-Z]{3}")
+# "JFK" or "NEW YORK (JFK)".
+_AIRPORT_PATTERN = re.compile(r"([A-Z]{3})|[^()]+\(([A-Z]{3})\)")
 _GATE_PATTERN = re.compile(r"[A-Z0-9][A-Z0-9 /-]{0,9}")
 
 
@@ -67,6 +68,7 @@ def parse_schedule(
     content: str, date_order: DateOrder | None, airport: str, timezone: str
 ) -> ParsedSchedule:
     table = Table(content, COLUMNS, MAX_ROW_COUNT)
+    date_order = date_order or infer_date_order(table.collect_cells("date"))
     schedule_rows = []
     for row in table.read_rows():
         if row.read_optional("from", _parse_airport) not in (None, airport):
@@ -107,9 +109,10 @@ def _parse_flight_no(text: str) -> str:
 
 
 def _parse_airport(text: str) -> str:
-    if not _AIRPORT_PATTERN.fullmatch(text.upper()):
+    match = _AIRPORT_PATTERN.fullmatch(text.upper())
+    if match is None:
         raise InvalidCellError(ImportIssueCode.INVALID_AIRPORT)
-    return text.upper()
+    return match[1] or match[2]
 
 
 def _parse_gate(text: str) -> str:

@@ -11,7 +11,7 @@ from functools import partial
 from pydantic_core import to_json
 
 from loungeway.admission.normalization import normalize_code
-from loungeway.core.csv_import.dates import DateOrder, parse_date
+from loungeway.core.csv_import.dates import DateOrder, infer_date_order, parse_date
 from loungeway.core.csv_import.header import Column
 from loungeway.core.csv_import.issues import ImportIssueCode, InvalidCellError, IssueLog
 from loungeway.core.csv_import.schemas import SAMPLE_ROW_COUNT
@@ -45,7 +45,7 @@ _CODE_PATTERN = re.compile(r"[A-Z0-9]{4,40}")
 # What a spreadsheet leaves of a long numeric code, such as 4.12346E+15.
 _ROUNDED_NUMBER_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 # "1.000" and "1,000" don't match: either could mean one or a thousand.
-_USE_COUNT_PATTERN = re.compile(r"\d{1,4}([.,]0{1,2})?|\d([.,]\d+)?[eE]\+?0*\d")
+_USE_COUNT_PATTERN = re.compile(r"(\d{1,4}|\d \d{3})([.,]0{1,2})?|\d([.,]\d+)?[eE]\+?0*\d")
 
 
 @dataclass(frozen=True, slots=True)
@@ -72,6 +72,7 @@ def parse_voucher_file(
     content: str, date_order: DateOrder | None, today: date
 ) -> ParsedVoucherFile:
     table = Table(content, COLUMNS, MAX_ROW_COUNT)
+    date_order = date_order or infer_date_order(table.collect_cells("validFrom", "validTo"))
     sample_rows: list[VoucherImportRow] = []
     # Records are serialized one by one: a list of them would take more memory than their JSON.
     records_json = io.BytesIO()
@@ -132,7 +133,7 @@ def _parse_code(text: str) -> str:
 
 def _parse_use_count(text: str) -> int:
     if _USE_COUNT_PATTERN.fullmatch(text):
-        use_count = Decimal(text.replace(",", "."))
+        use_count = Decimal(text.replace(",", ".").replace(" ", ""))
         if use_count <= MAX_USE_COUNT and use_count == int(use_count):
             return int(use_count)
     raise InvalidCellError(ImportIssueCode.INVALID_USE_COUNT)

@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from loungeway.core.csv_import.dates import DateOrder, parse_date
+from loungeway.core.csv_import.dates import DateOrder, infer_date_order, parse_date
 from loungeway.core.csv_import.issues import InvalidCellError
 
 
@@ -66,3 +66,23 @@ def test_rejects_a_spreadsheet_serial_number():
 )
 def test_rejects_text_that_names_no_single_day(text):
     assert get_issue_code(text) == "invalidDate"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("25/03/2027", DateOrder.DAY_FIRST), ("3/25/2027 12:00 AM", DateOrder.MONTH_FIRST)],
+)
+def test_one_unambiguous_date_proves_the_order(text, expected):
+    assert infer_date_order(["03/04/2027", "2027-01-15", "", text]) == expected
+
+
+@pytest.mark.parametrize(
+    "texts",
+    [
+        pytest.param(["03/04/2027", "2027-01-15"], id="no evidence"),
+        pytest.param(["25/03/2027", "03/25/2027"], id="contradiction"),
+        pytest.param(["27/03/15"], id="the year may come first"),
+    ],
+)
+def test_order_stays_unknown_without_proof(texts):
+    assert infer_date_order(texts) is None

@@ -32,6 +32,7 @@ def list_issues(content, max_row_count=1000):
         pytest.param("Código,valid to\nA,1\nB,2\n", id="alias"),
         pytest.param("code,validTo\n\nA,1\n  \nB,2\n,\n,\n", id="blank rows"),
         pytest.param("Vouchers, May\nCode:;HV\n\ncode;validTo\nA;1\nB;2\n", id="title lines"),
+        pytest.param("code,validTo,uses\nA,1,\nB,2,\nTotal:,,5\n", id="total row"),
         pytest.param("sep=;\ncode;validTo\nA;1\nB;2\n", id="separator hint"),
         pytest.param('note,validTo,code,\n"x\ny",1,A,\n,2,B,\n', id="other columns and order"),
     ],
@@ -88,3 +89,9 @@ def test_counts_issues_beyond_those_reported():
 
     assert table.issue_log.issue_count == 500
     assert len(table.issue_log.issues) == MAX_REPORTED_ISSUE_COUNT
+
+
+def test_complete_row_with_the_code_total_is_data():
+    _, values = read_table("code,validTo\nTOTAL,1\n")
+
+    assert values == [("TOTAL", "1")]

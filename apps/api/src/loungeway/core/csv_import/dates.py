@@ -1,4 +1,5 @@
 import re
+from collections.abc import Iterable
 from datetime import date
 from enum import StrEnum
 from functools import lru_cache
@@ -49,7 +50,7 @@ class DateOrder(StrEnum):
 @lru_cache(maxsize=4096)
 def parse_date(text: str, date_order: DateOrder | None) -> date:
     """Parse a date cell. Without `date_order`, `03/04/2027` is rejected as ambiguous."""
-    text = _LOCAL_TIME_SUFFIX.sub("", text.lower())
+    text = _remove_time(text)
     readings = _list_readings(text, date_order)
     if len(readings) > 1:
         raise InvalidCellError(ImportIssueCode.AMBIGUOUS_DATE)
@@ -59,6 +60,21 @@ def parse_date(text: str, date_order: DateOrder | None) -> date:
         # A serial number counts from 1900 or from 1904, depending on the workbook.
         raise InvalidCellError(ImportIssueCode.SERIAL_DATE)
     raise InvalidCellError(ImportIssueCode.INVALID_DATE)
+
+
+def infer_date_order(texts: Iterable[str]) -> DateOrder | None:
+    """Return the order that a cell such as `25/03/2027` proves, unless another contradicts it."""
+    proven_orders = set()
+    for text in texts:
+        date_text = _remove_time(text)
+        possible_orders = [order for order in DateOrder if _list_readings(date_text, order)]
+        if len(possible_orders) == 1 and len(_list_readings(date_text, None)) == 1:
+            proven_orders.add(possible_orders[0])
+    return proven_orders.pop() if len(proven_orders) == 1 else None
+
+
+def _remove_time(text: str) -> str:
+    return _LOCAL_TIME_SUFFIX.sub("", text.lower())
 
 
 def _list_readings(text: str, date_order: DateOrder | None) -> set[date]:

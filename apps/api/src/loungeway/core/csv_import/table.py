@@ -2,12 +2,15 @@ import csv
 import io
 import unicodedata
 from collections.abc import Callable, Hashable, Iterator, Sequence
+from contextlib import suppress
 from typing import TypeVar
 
 from loungeway.core.csv_import.header import Column, Header, find_header
 from loungeway.core.csv_import.issues import ImportIssueCode, InvalidCellError, IssueLog
 
 Value = TypeVar("Value")
+
+TOTAL_LABELS = ("total", "totals", "grand total", "totales", "total general")
 
 
 class Row:
@@ -65,7 +68,7 @@ class Table:
         return self._header.ignored_titles if self._header else []
 
     def read_rows(self) -> Iterator[Row]:
-        """Yield each non-blank row. Problems with the file's structure go to `issue_log`."""
+        """Yield each row but blank and total rows. Problems of structure go to `issue_log`."""
         self._validate_header()
         if self._header is None or self.issue_log.issue_count:
             return
@@ -81,6 +84,16 @@ class Table:
                 yield Row(row_number, _map_cells(self._header, cells), self.issue_log)
         if self.row_count == 0 and self.issue_log.issue_count == 0:
             self.issue_log.add_issue(ImportIssueCode.NO_ROWS)
+
+    def collect_cells(self, *column_names: str) -> set[str]:
+        """Return the distinct cells of these columns. `read_rows` reports a malformed row."""
+        cells: set[str] = set()
+        if header := self._header:
+            indexes = [i for i, name in enumerate(header.column_names) if name in column_names]
+            with suppress(csv.Error):
+                for record in self._create_reader(header):
+                    cells.update(record[index] for index in indexes if index < len(record))
+        return set(map(_normalize_cell, cells))
 
     def check_unique(self, row: Row, column: str, key: Hashable) -> None:
         """Log an issue on `column` if an earlier row had the same `key`."""
@@ -100,23 +113,37 @@ class Table:
             elif occurrence_count > 1:
                 self.issue_log.add_issue(ImportIssueCode.DUPLICATE_COLUMN, column=column.name)
 
-    def _read_records(self, header: Header) -> Iterator[tuple[int, list[str]]]:
+    def _create_reader(self, header: Header) -> Iterator[list[str]]:
         # Without `strict`, an unclosed quote would merge all later rows into one cell.
-        reader = csv.reader(
+        return csv.reader(
             self._lines[header.line_index + 1 :],
             delimiter=header.delimiter,
             skipinitialspace=True,
             strict=True,
         )
+
+    def _read_records(self, header: Header) -> Iterator[tuple[int, list[str]]]:
         row_number = header.line_index + 1
         try:
-            for record in reader:
+            for record in self._create_reader(header):
                 row_number += 1
-                cells = [unicodedata.normalize("NFKC", cell).strip() for cell in record]
-                if any(cells):
+                cells = [_normalize_cell(cell) for cell in record]
+                if any(cells) and not self._is_total_row(header, cells):
                     yield row_number, cells
         except csv.Error:
             self.issue_log.add_issue(ImportIssueCode.MALFORMED_ROW, row_number=row_number + 1)
+
+    def _is_total_row(self, header: Header, cells: list[str]) -> bool:
+        """A voucher may have the code TOTAL, so the row must also lack a required value."""
+        label = next(cell for cell in cells if cell)
+        if label.lower().removesuffix(":") not in TOTAL_LABELS:
+            return False
+        values = _map_cells(header, cells)
+        return any(column.is_required and not values[column.name] for column in self._columns)
+
+
+def _normalize_cell(cell: str) -> str:
+    return unicodedata.normalize("NFKC", cell).strip()
 
 
 def _map_cells(header: Header, cells: list[str]) -> dict[str, str]:
