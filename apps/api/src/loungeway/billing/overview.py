@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from loungeway.billing.amounts import ContractPrice, calculate_amount, sum_amounts
+from loungeway.billing.amounts import sum_amounts
 from loungeway.billing.models import BillingAdjustment, BillingPeriod, PeriodState
 from loungeway.billing.schemas import (
     BillingOverview,
@@ -18,6 +18,21 @@ from loungeway.billing.schemas import (
 from loungeway.billing.totals import AWAITS_REVIEW, IS_BILLED
 from loungeway.partners.models import Partner
 from loungeway.visits.models import GuestFeeType, Visit
+
+# `calculate_amount` in SQL. Grouping a month's visits by price, to call it, takes three times
+# as long. The sums are exact, because a stored price has no more decimals than its currency.
+_GUEST_AMOUNT = func.sum(Visit.guests_paid * Visit.guest_fee).filter(
+    Visit.guest_fee_type == GuestFeeType.BILLED_TO_PARTNER
+)
+SELECT_VISIT_SUMS = (
+    select(
+        Visit.billing_period_id,
+        func.sum(Visit.visit_rate) + func.coalesce(_GUEST_AMOUNT, 0),
+        func.count(),
+    )
+    .where(IS_BILLED)
+    .group_by(Visit.billing_period_id)
+)
 
 
 async def get_overview(session: AsyncSession, month: str) -> BillingOverview:
@@ -52,17 +67,8 @@ async def _list_partial_totals(
 ) -> dict[UUID, list[BillingTotal]]:
     """By partner id: the totals of closed periods, and the visits and adjustments of open ones."""
     open_periods = {period.id: period for period in periods if period.state == PeriodState.OPEN}
-    # Fewer keys and aggregates than `list_visit_groups`: this one reads every visit of the month.
-    keys = (Visit.billing_period_id, Visit.visit_rate, Visit.guest_fee)
-    is_billed_to_partner = Visit.guest_fee_type == GuestFeeType.BILLED_TO_PARTNER
-    groups = await session.execute(
-        select(
-            *keys,
-            func.count().label("visit_count"),
-            func.sum(Visit.guests_paid).filter(is_billed_to_partner).label("guests_billed"),
-        )
-        .where(Visit.billing_period_id.in_(open_periods), IS_BILLED)
-        .group_by(*keys)
+    visit_sums = await session.execute(
+        SELECT_VISIT_SUMS.where(Visit.billing_period_id.in_(open_periods))
     )
     adjustments = await session.execute(
         select(BillingAdjustment.billing_period_id, func.sum(BillingAdjustment.amount))
@@ -71,11 +77,7 @@ async def _list_partial_totals(
     )
     parts = [(period, period.amount, period.visits or 0) for period in periods]
     parts += [(open_periods[period_id], amount, 0) for period_id, amount in adjustments]
-    for row in groups:
-        period = open_periods[row.billing_period_id]
-        price = ContractPrice(row.visit_rate, row.guest_fee, period.currency)
-        group_amount = calculate_amount(price, row.visit_count, row.guests_billed or 0)
-        parts.append((period, group_amount, row.visit_count))
+    parts += [(open_periods[period_id], amount, count) for period_id, amount, count in visit_sums]
 
     totals = defaultdict(list)
     for period, amount, visit_count in parts:
