@@ -21,17 +21,36 @@ const gestureHandlerDirectory = path.dirname(
   require.resolve('react-native-gesture-handler/package.json'),
 );
 
-function createProject(platform) {
+/** These layers use nothing of React Native, so their tests run once, without its set-up. */
+const PLATFORM_INDEPENDENT_DIRECTORIES = [
+  '<rootDir>/config',
+  '<rootDir>/src/domain',
+  '<rootDir>/src/store',
+];
+
+const SOURCE_ALIAS = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+const nodeProject = {
+  displayName: 'node',
+  roots: PLATFORM_INDEPENDENT_DIRECTORIES,
+  moduleNameMapper: SOURCE_ALIAS,
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+  },
+};
+
+function createPlatformProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/src', '<rootDir>/config'],
+    roots: ['<rootDir>/src'],
+    testPathIgnorePatterns: PLATFORM_INDEPENDENT_DIRECTORIES,
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: {
-      '^@/(.*)$': '<rootDir>/src/$1',
+      ...SOURCE_ALIAS,
       // Metro bundles this source too. The CommonJS build breaks the capture of worklet closures.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^react-native-gesture-handler/ReanimatedSwipeable$': `${gestureHandlerDirectory}/src/components/ReanimatedSwipeable`,
@@ -41,7 +60,7 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
   // The first test of a run includes transforming React Native on a cold cache.
   testTimeout: 120_000,
 };
