@@ -13,7 +13,14 @@ import { checkAirport, checkDeparture } from './flight-rules';
 import { getLocalDate } from './local-time';
 import { getStayUntil } from './occupancy';
 import { checkCapacity, checkGuestAllowance, getPartySize } from './party-rules';
-import type { AccessDocument, AdmissionContext, Evaluation, Party, Reason } from './types';
+import type {
+  AccessDocument,
+  AdmissionContext,
+  Evaluation,
+  LoungeTime,
+  Party,
+  Reason,
+} from './types';
 import { checkVoucher } from './voucher-rules';
 
 /** Returns the verdict for `document`, which `normalizeDocument` has processed. */
@@ -27,14 +34,14 @@ export function evaluateAdmission(
   const today = getLocalDate(now, lounge.timezone);
   const issuer = findIssuer(document, context.partners, context.voucher);
   const candidates = findCandidates(document, issuer, context, today);
-  const bestCandidates = findBestCandidates(document, candidates, context, now);
+  const bestCandidates = findBestCandidates(document, candidates, context, { now, today });
   const candidate = chooseCandidate(bestCandidates, party.guestsFree);
   const contract = candidate?.contract ?? null;
   const guestAllowance = getLargestAllowance(bestCandidates);
   const duplicate = findDuplicate(document, issuer, context, now);
 
   const results: (Reason | null)[] = [
-    ...checkCandidate(document, candidate, context, now),
+    ...checkCandidate(document, candidate, context, { now, today }),
     duplicate ? 'duplicate' : null,
     ...checkVoucher(document, context.voucher, today),
     checkGuestAllowance(party.guestsFree, guestAllowance),
@@ -62,13 +69,13 @@ function checkCandidate(
   document: AccessDocument,
   candidate: Candidate | null,
   context: AdmissionContext,
-  now: number,
+  time: LoungeTime,
 ): Reason[] {
   const results: (Reason | null)[] = [
     candidate ? checkDocType(document, candidate.contract) : 'noContract',
     candidate ? checkCabinOrTier(document, candidate) : null,
     checkAirport(document, context.lounge),
-    checkDeparture(document, context, candidate?.contract.nextDayCutoffTime ?? null, now),
+    checkDeparture(document, context, candidate?.contract.nextDayCutoffTime ?? null, time),
   ];
   return results.filter((reason) => reason !== null);
 }
@@ -78,9 +85,9 @@ function findBestCandidates(
   document: AccessDocument,
   candidates: readonly Candidate[],
   context: AdmissionContext,
-  now: number,
+  time: LoungeTime,
 ): Candidate[] {
-  const counts = candidates.map((item) => checkCandidate(document, item, context, now).length);
+  const counts = candidates.map((item) => checkCandidate(document, item, context, time).length);
   const fewest = Math.min(...counts);
   const best = candidates.filter((_, index) => counts[index] === fewest);
   return fewest === 0 ? best : best.slice(0, 1);

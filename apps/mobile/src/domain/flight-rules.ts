@@ -2,7 +2,14 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { countDaysBetween, getLocalDate, getLocalTime } from './local-time';
-import type { AccessDocument, AdmissionContext, FlightFacts, LoungeFacts, Reason } from './types';
+import type {
+  AccessDocument,
+  AdmissionContext,
+  FlightFacts,
+  LoungeFacts,
+  LoungeTime,
+  Reason,
+} from './types';
 
 export const MIN_MINUTES_TO_DEPARTURE = 30;
 /** A status that the tablet has not refreshed for this long counts as unknown. */
@@ -21,11 +28,10 @@ export function checkDeparture(
   document: AccessDocument,
   context: AdmissionContext,
   nextDayCutoffTime: string | null,
-  now: number,
+  { now, today }: LoungeTime,
 ): Reason | null {
   if (document.flightNo === null) return null;
   const { flight, lounge } = context;
-  const today = getLocalDate(now, lounge.timezone);
   const isDatedToday = document.flightDate === today;
   if (flight === null || flight.status === 'cancelled') {
     return isDatedToday ? null : 'flightNotToday';

@@ -3,9 +3,12 @@ import { countOccupancy, getAutoCheckOutAt, getOccupancyLevel } from './occupanc
 
 test.each(data.cases)('$title', ({ stay: overrides, expected }) => {
   const stay = Object.assign({}, data.base, overrides);
+  const checkOutDueAt = new Date(getAutoCheckOutAt(stay, stay.flight));
 
-  expect(countOccupancy([stay], () => stay.flight, Date.parse(data.now))).toBe(expected.occupancy);
-  expect(getAutoCheckOutAt(stay, stay.flight)).toBe(Date.parse(expected.autoCheckOutAt));
+  expect(checkOutDueAt).toEqual(new Date(expected.autoCheckOutAt));
+  expect(countOccupancy([{ ...stay, checkOutDueAt }], Date.parse(data.now))).toBe(
+    expected.occupancy,
+  );
 });
 
 test.each([

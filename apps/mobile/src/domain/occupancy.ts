@@ -4,9 +4,12 @@ import { getDepartureTime } from './flight-rules';
 import { getPartySize } from './party-rules';
 import type { FlightFacts, Stay } from './types';
 
-export const DEFAULT_STAY_HOURS = 3;
+const DEFAULT_STAY_HOURS = 3;
 export const DEPARTURE_GRACE_MS = 15 * millisecondsInMinute;
 const BUSY_PERCENT = 80;
+
+/** A stay with the result of `getAutoCheckOutAt`. */
+type TimedStay = Stay & { checkOutDueAt: Date };
 
 export type OccupancyLevel = 'normal' | 'busy' | 'full';
 
@@ -30,17 +33,17 @@ export function getAutoCheckOutAt(
   return Math.min(stayUntil, departureTime + DEPARTURE_GRACE_MS);
 }
 
-export function isOccupying(stay: Stay, flight: FlightFacts | null, now: number): boolean {
-  return stay.state === 'open' && stay.voidedAt === null && now < getAutoCheckOutAt(stay, flight);
+export function isOpen(stay: Pick<Stay, 'state' | 'voidedAt'>): boolean {
+  return stay.state === 'open' && stay.voidedAt === null;
 }
 
-export function countOccupancy<Visit extends Stay>(
-  stays: readonly Visit[],
-  getFlight: (stay: Visit) => FlightFacts | null,
-  now: number,
-): number {
+export function isOccupying(stay: TimedStay, now: number): boolean {
+  return isOpen(stay) && now < stay.checkOutDueAt.getTime();
+}
+
+export function countOccupancy(stays: readonly TimedStay[], now: number): number {
   return stays
-    .filter((stay) => stay.state === 'open' && isOccupying(stay, getFlight(stay), now))
+    .filter((stay) => isOccupying(stay, now))
     .reduce((total, stay) => total + getPartySize(stay), 0);
 }
 

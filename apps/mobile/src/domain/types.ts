@@ -56,6 +56,9 @@ export type LoungeFacts = {
   capacity: number;
 };
 
+/** An instant and its date in the lounge, which is slow to compute. */
+export type LoungeTime = { now: number; today: string };
+
 export type PartnerFacts = {
   id: string;
   code: string;

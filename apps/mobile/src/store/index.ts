@@ -1,3 +1,4 @@
+export { selectAdmissionFacts } from './admission-facts';
 export { getNow } from './connection/clock';
 export {
   selectClockOffsetMs,

@@ -39,20 +39,23 @@ function applyWrite(visit: Visit, write: QueuedWrite): Visit {
 }
 
 /** Unlike a spread, `Object.assign` gives all copies one shape, which keeps long loops fast. */
-function copyVisit(visit: Visit, isPending: boolean): DeskVisit {
-  return Object.assign({}, visit, { isPending });
+export function extendVisit<Base extends Visit, Fields>(
+  visit: Base,
+  fields: Fields,
+): Base & Fields {
+  return Object.assign({}, visit, fields);
 }
 
 // All three are memoized: a change copies only the visits that it affects, and the others keep their
 // identity, so their rows do not render again.
-const toStoredVisit = memoizePerObject((visit: Visit) => copyVisit(visit, false));
+const toStoredVisit = memoizePerObject((visit: Visit) => extendVisit(visit, { isPending: false }));
 
 const listStoredVisits = memoizePerObject((chunk: Record<string, Visit>) =>
   Object.values(chunk).map((visit) => toStoredVisit(visit)),
 );
 
 const toPendingVisit = memoizePerObject((write: QueuedWrite, visit: Visit | undefined) =>
-  copyVisit(visit ? applyWrite(visit, write) : write.visit, true),
+  extendVisit(visit ? applyWrite(visit, write) : write.visit, { isPending: true }),
 );
 
 /** The server's visits as they will be once `writes` have been stored, by id. */

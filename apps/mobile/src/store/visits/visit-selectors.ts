@@ -1,15 +1,14 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
-import { countOccupancy, getAutoCheckOutAt, isOccupying } from '@/domain/occupancy';
+import { countOccupancy, getAutoCheckOutAt, isOccupying, isOpen } from '@/domain/occupancy';
 import type { Flight, Visit } from '@/shared/api';
 
-import { selectFlightsByKey } from '../flights/flight-selectors';
-import { getFlightKey } from '../flights/flights-slice';
+import { findFlight, selectFlightsByKey } from '../flights/flight-selectors';
 import { memoizePerObject } from '../lib/memoize-per-object';
 import { selectLounge } from '../lounges/lounge-selectors';
 import { selectEffectiveWrites } from '../queue/queue-selectors';
 import type { RootState } from '../types';
-import { applyWrites } from './apply-writes';
+import { applyWrites, extendVisit } from './apply-writes';
 import type { DeskVisit } from './apply-writes';
 
 export type OpenVisit = DeskVisit & { checkOutDueAt: Date; flight: Flight | null };
@@ -38,34 +37,24 @@ export const selectVisits = createSelector([selectVisitsById], (visitsById) =>
     .map(({ visit }) => visit),
 );
 
-function findFlight(flightsByKey: Record<string, Flight>, visit: Visit): Flight | null {
-  const { flightNo, flightDate: date, fromAirport } = visit;
-  const flight = flightNo === null ? undefined : flightsByKey[getFlightKey({ flightNo, date })];
-  return flight && (fromAirport ?? flight.fromAirport) === flight.fromAirport ? flight : null;
-}
-
-const toOpenVisit = memoizePerObject((visit: DeskVisit, flight: Flight | null): OpenVisit => ({
-  ...visit,
-  flight,
-  checkOutDueAt: new Date(getAutoCheckOutAt(visit, flight)),
-}));
+const toOpenVisit = memoizePerObject((visit: DeskVisit, flight: Flight | null): OpenVisit =>
+  extendVisit(visit, { flight, checkOutDueAt: new Date(getAutoCheckOutAt(visit, flight)) }),
+);
 
 /** Visits that nobody has checked out, including those past their automatic check-out. */
 export const selectUnclosedVisits = createSelector(
   [selectVisits, selectFlightsByKey],
   (visits, flightsByKey): OpenVisit[] =>
-    visits
-      .filter(({ state, voidedAt }) => state === 'open' && voidedAt === null)
-      .map((visit) => toOpenVisit(visit, findFlight(flightsByKey, visit))),
+    visits.filter(isOpen).map((visit) => toOpenVisit(visit, findFlight(flightsByKey, visit))),
 );
 
 /** The visits that occupy a seat at `now`. */
 export const selectOpenVisits = createSelector(
   [selectUnclosedVisits, (_state: RootState, now: Date) => now],
-  (visits, now) => visits.filter((visit) => isOccupying(visit, visit.flight, now.getTime())),
+  (visits, now) => visits.filter((visit) => isOccupying(visit, now.getTime())),
 );
 
 export const selectOccupancy = createSelector(
   [selectUnclosedVisits, (_state: RootState, now: Date) => now],
-  (visits, now) => countOccupancy(visits, ({ flight }) => flight, now.getTime()),
+  (visits, now) => countOccupancy(visits, now.getTime()),
 );

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { ReaderIndicator } from '@/features/readers/components/reader-indicator';
 import { SyncIndicator } from '@/features/sync';
 import { Text } from '@/shared/components/ui';
@@ -16,7 +18,7 @@ function LoungeClock() {
   );
 }
 
-export function DeskHeaderActions() {
+export const DeskHeaderActions = memo(function DeskHeaderActions() {
   const { isTablet } = useLayout();
   return (
     <>
@@ -25,4 +27,4 @@ export function DeskHeaderActions() {
       {isTablet && <LoungeClock />}
     </>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import Armchair from 'lucide-react-native/icons/armchair';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCabinClass } from '@/domain/cabins';
@@ -33,7 +34,7 @@ import { useAdmissionsToday } from '../lib/use-admissions-today';
 
 const ROW_COUNT = 10;
 
-export function LastAdmissions({ className }: { className?: string }) {
+export const LastAdmissions = memo(function LastAdmissions({ className }: { className?: string }) {
   const { t } = useTranslation(['desk', 'common']);
   const openTab = useOpenTab();
   const visits = useAdmissionsToday().slice(0, ROW_COUNT);
@@ -58,7 +59,7 @@ export function LastAdmissions({ className }: { className?: string }) {
       {visits.length === 0 && <NoAdmissions />}
     </Section>
   );
-}
+});
 
 function NoAdmissions() {
   const { t } = useTranslation('desk');

@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +17,7 @@ import { OccupancyGauge } from './occupancy-gauge';
 export const LEVEL_TONES = { normal: 'success', busy: 'warning', full: 'danger' } as const;
 const LEAVING_SOON_MINUTES = 30;
 
-export function OccupancySummary() {
+export const OccupancySummary = memo(function OccupancySummary() {
   const { t } = useTranslation('desk');
   const { isTablet } = useLayout();
   const { occupied, capacity } = useOccupancy();
@@ -61,7 +62,7 @@ export function OccupancySummary() {
       </View>
     </Card>
   );
-}
+});
 
 function DailyFigures() {
   const { t } = useTranslation('desk');

@@ -18,6 +18,7 @@ import { UnrecognisedSheet } from '../components/unrecognised-sheet';
 import { Viewfinder } from '../components/viewfinder';
 import { useFrontDesk } from '../lib/use-front-desk';
 
+/** Each scan renders this screen before its verdict, so the parts that ignore scans are memoized. */
 export function DeskScreen() {
   const { t } = useTranslation('desk');
   const { isTablet, isWide } = useLayout();
