@@ -78,6 +78,7 @@ const voucherSchema = createApiSchema<PolicyVoucher>({
 export const partnersSchema = z.record(z.string(), partnerSchema);
 export const contractsSchema = z.record(z.string(), contractSchema);
 export const voucherChunkSchema = z.record(z.string(), voucherSchema);
+export const maxUsesLeftSchema = z.record(z.string(), z.number());
 
 export const policyCheckpointSchema = z.object({
   cursor: z.string().nullable(),

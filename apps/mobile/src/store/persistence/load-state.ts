@@ -14,6 +14,7 @@ import {
   flightsStateSchema,
   instantSchema,
   loungesStateSchema,
+  maxUsesLeftSchema,
   partnersSchema,
   policyCheckpointSchema,
   userSchema,
@@ -83,7 +84,8 @@ async function restorePolicy(
   const vouchersByHash = await reader.readChunks(keys.voucherChunkPrefix, voucherChunkSchema);
   const hasAllChunks = checkpoint?.voucherChunkKeys.every((key) => key in vouchersByHash);
   if (!partnersById || !contractsById || !checkpoint || !hasAllChunks) return undefined;
-  return { partnersById, contractsById, vouchersByHash, checkpoint };
+  const maxUsesLeftByHash = (await reader.readValue(keys.maxUsesLeft, maxUsesLeftSchema)) ?? {};
+  return { partnersById, contractsById, vouchersByHash, maxUsesLeftByHash, checkpoint };
 }
 
 /** The valid chunks are kept, because every download lists all visits again. */

@@ -157,14 +157,16 @@ it('writes an entry that failed to be saved with the next change', async () => {
   expect(tablet.select(selectSettings).theme).toBe('dark');
 });
 
-it('writes the same amount for one admission whatever the size of the voucher cache', async () => {
+it("writes the same amount for a voucher's admission whatever the size of the cache", async () => {
   async function measureWrittenLength(voucherCount: number) {
     const vouchers = Array.from({ length: voucherCount }, (_, index) =>
       buildVoucher({ code: `HALO${index}` }),
     );
     const { tablet, storage } = await setUpTablet(createFakeServer({ vouchers }));
+    // The batched actions of the start are persisted with the next frame.
+    await advanceTime(100);
     const multiSet = jest.spyOn(storage, 'multiSet');
-    await tablet.dispatch(recordVisit(buildDraft()));
+    await tablet.dispatch(recordVisit(buildDraft({ docType: 'voucher', docNumber: 'HALO0' })));
     await advanceTime();
     return JSON.stringify(multiSet.mock.calls).length;
   }

@@ -22,6 +22,7 @@ export function getCacheKeys(loungeId: string) {
     partners: `${prefix}partners`,
     contracts: `${prefix}contracts`,
     voucherChunkPrefix: `${prefix}vouchers/`,
+    maxUsesLeft: `${prefix}maxUsesLeft`,
     policyCheckpoint: `${prefix}policyCheckpoint`,
     flights: `${prefix}flights`,
     visitChunkPrefix: `${prefix}visits/`,
@@ -43,6 +44,7 @@ function listCacheEntries(state: RootState, loungeId: string): [string, unknown]
     [keys.partners, policy.partnersById],
     [keys.contracts, policy.contractsById],
     ...listChunkEntries(keys.voucherChunkPrefix, policy.vouchersByHash),
+    [keys.maxUsesLeft, policy.maxUsesLeftByHash],
     // Last, so that the stored cursor is never ahead of the stored policy.
     [keys.policyCheckpoint, policy.checkpoint],
   ];

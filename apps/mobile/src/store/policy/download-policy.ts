@@ -7,13 +7,15 @@ import {
   policyDiscarded,
   type PolicyDownload,
   policyPagesReceived,
+  voucherUsesDownloaded,
 } from './policy-slice';
 
 /** Downloads the changes since the cached cursor. Resolves to whether it reached the last page. */
 export function downloadPolicy(loungeId: string, signal: AbortSignal): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { apiClient }) => {
+    const { checkpoint, maxUsesLeftByHash } = getState().policy;
     let download: PolicyDownload = { pages: [], vouchersByHash: {} };
-    let since = getState().policy.checkpoint.cursor ?? undefined;
+    let since = checkpoint.cursor ?? undefined;
     let hasMore = true;
 
     while (hasMore) {
@@ -34,6 +36,7 @@ export function downloadPolicy(loungeId: string, signal: AbortSignal): AppThunk<
     if (download.pages.length > 0 && !signal.aborted) {
       if (download.pages[0]?.isReset) dispatch(policyDiscarded());
       dispatch(policyPagesReceived({ ...download, now: dispatch(getNow()).toISOString() }));
+      if (!hasMore) dispatch(voucherUsesDownloaded(maxUsesLeftByHash));
     }
     return !hasMore;
   };

@@ -18,19 +18,25 @@ export const selectContracts = createSelector([selectContractsById], (contractsB
   Object.values(contractsById),
 );
 
-/** The voucher as the server last reported it. */
-export function selectCachedVoucher(state: RootState, codeHash: string): PolicyVoucher | undefined {
+function selectCachedVoucher(state: RootState, codeHash: string): PolicyVoucher | undefined {
   return getChunkedValue(state.policy.vouchersByHash, codeHash);
 }
 
-function selectQueuedUseCount(state: RootState, codeHash: string): number {
-  return selectEffectiveWrites(state).filter((write) => write.voucherUse?.codeHash === codeHash)
-    .length;
+function selectUsesLeft(state: RootState, codeHash: string): number {
+  const downloadedUsesLeft = selectCachedVoucher(state, codeHash)?.usesLeft ?? 0;
+  const queuedBounds = selectEffectiveWrites(state).flatMap(({ voucherUse }) =>
+    voucherUse?.codeHash === codeHash ? [voucherUse.maxUsesLeft] : [],
+  );
+  const usesLeft = Math.min(
+    downloadedUsesLeft - queuedBounds.length,
+    state.policy.maxUsesLeftByHash[codeHash] ?? Infinity,
+    ...queuedBounds,
+  );
+  return Math.max(0, usesLeft);
 }
 
-/** The voucher with the uses of this tablet's queued admissions subtracted. */
+/** The downloaded voucher, less the uses of this tablet's queued and newly stored admissions. */
 export const selectVoucherByHash = createSelector(
-  [selectCachedVoucher, selectQueuedUseCount],
-  (voucher, queuedUseCount): PolicyVoucher | undefined =>
-    voucher && { ...voucher, usesLeft: Math.max(0, voucher.usesLeft - queuedUseCount) },
+  [selectCachedVoucher, selectUsesLeft],
+  (voucher, usesLeft): PolicyVoucher | undefined => voucher && { ...voucher, usesLeft },
 );

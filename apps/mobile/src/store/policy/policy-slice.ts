@@ -3,7 +3,7 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 
 import type { PolicyContract, PolicyPartner, PolicyVoucher, SyncPage } from '@/shared/api';
 
-import { getChunkedValue, mergeChunkedRecords, setChunkedValue } from '../lib/chunked-record';
+import { mergeChunkedRecords, setChunkedValue } from '../lib/chunked-record';
 import type { ChunkedRecord } from '../lib/chunked-record';
 
 export interface PolicyCheckpoint {
@@ -18,12 +18,14 @@ export interface PolicyState {
   partnersById: Record<string, PolicyPartner>;
   contractsById: Record<string, PolicyContract>;
   vouchersByHash: ChunkedRecord<PolicyVoucher>;
+  /** The `maxUsesLeft` of stored admissions that `vouchersByHash` may not reflect yet. */
+  maxUsesLeftByHash: Record<string, number>;
   checkpoint: PolicyCheckpoint;
 }
 
 export interface VoucherUse {
   codeHash: string;
-  /** The cached `usesLeft` minus one, at the time of the admission. */
+  /** The uses that the tablet expected to be left after the admission. */
   maxUsesLeft: number;
 }
 
@@ -35,14 +37,16 @@ export interface PolicyDownload {
 
 export function addSyncPage(download: PolicyDownload, { vouchers, ...page }: SyncPage): void {
   download.pages.push(page);
-  for (const voucher of vouchers)
+  for (const voucher of vouchers) {
     setChunkedValue(download.vouchersByHash, voucher.codeHash, voucher);
+  }
 }
 
 const initialState: PolicyState = {
   partnersById: {},
   contractsById: {},
   vouchersByHash: {},
+  maxUsesLeftByHash: {},
   checkpoint: { cursor: null, syncedAt: null, voucherChunkKeys: [] },
 };
 
@@ -66,12 +70,19 @@ export const policySlice = createSlice({
       state.checkpoint.voucherChunkKeys = Object.keys(state.vouchersByHash);
     },
     policyDiscarded: () => initialState,
-    /** Covers the time until the next download. An upper bound can't count a use twice. */
+    /** An upper bound, unlike a decrement, can't count a use again that a download has counted. */
     voucherUseStored: (state, { payload: use }: PayloadAction<VoucherUse>) => {
-      const voucher = getChunkedValue(state.vouchersByHash, use.codeHash);
-      if (voucher) voucher.usesLeft = Math.min(voucher.usesLeft, use.maxUsesLeft);
+      const previousBound = state.maxUsesLeftByHash[use.codeHash] ?? Infinity;
+      state.maxUsesLeftByHash[use.codeHash] = Math.min(previousBound, use.maxUsesLeft);
+    },
+    /** The payload is `maxUsesLeftByHash` at the start of a download that is now complete. */
+    voucherUsesDownloaded: (state, { payload }: PayloadAction<Record<string, number>>) => {
+      for (const [codeHash, bound] of Object.entries(payload)) {
+        if (state.maxUsesLeftByHash[codeHash] === bound) delete state.maxUsesLeftByHash[codeHash];
+      }
     },
   },
 });
 
-export const { policyDiscarded, policyPagesReceived, voucherUseStored } = policySlice.actions;
+export const { policyDiscarded, policyPagesReceived, voucherUsesDownloaded, voucherUseStored } =
+  policySlice.actions;

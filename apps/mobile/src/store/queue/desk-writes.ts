@@ -4,7 +4,7 @@ import type { DeskWrite, GuestAddition, Visit } from '@/shared/api';
 
 import { getNow } from '../connection/clock';
 import { selectLounge } from '../lounges/lounge-selectors';
-import { selectCachedVoucher } from '../policy/policy-selectors';
+import { selectVoucherByHash } from '../policy/policy-selectors';
 import type { VoucherUse } from '../policy/policy-slice';
 import { selectUser } from '../session/session-slice';
 import type { AppThunk, RootState } from '../types';
@@ -49,7 +49,7 @@ function createWriteIdentity(id: string | undefined, visit?: Visit): AppThunk<Wr
 
 function getVoucherUse(state: RootState, { document, verdict }: VisitDraft): VoucherUse | null {
   if (document.docType !== 'voucher' || verdict === 'refused') return null;
-  const voucher = selectCachedVoucher(state, hashVoucherCode(document.docNumber));
+  const voucher = selectVoucherByHash(state, hashVoucherCode(document.docNumber));
   if (!voucher) return null;
   return { codeHash: voucher.codeHash, maxUsesLeft: Math.max(0, voucher.usesLeft - 1) };
 }

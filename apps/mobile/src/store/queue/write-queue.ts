@@ -88,7 +88,7 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
   function completeWrite({ id: writeId, voucherUse }: QueuedWrite, visit: Visit): void {
     const state = getState();
     const isCached = selectUser(state) !== null && visit.loungeId === state.lounges.cachedLoungeId;
-    if (voucherUse && !visit.flagged) dispatch(voucherUseStored(voucherUse));
+    if (voucherUse && visit.voidedAt === null) dispatch(voucherUseStored(voucherUse));
     dispatch(writeStored({ writeId, visit, isCached }));
     reportOutcome(writeId, { status: 'stored', visit });
     // The cache is written first, so that a restart finds the visit in at least one of the two.
