@@ -82,3 +82,15 @@ test.each([
 ])('discards %s', (_, text, kind) => {
   expect(scan(text)).toEqual({ kind });
 });
+
+test('gives a card to the active one of two partners that share its prefix', () => {
+  const partner = { ...data.base.partners[0]!, cardPrefixes: ['9920'] };
+  const partners = [
+    { ...partner, id: 'former', active: false },
+    { ...partner, id: 'current', active: true },
+  ];
+
+  const result = classifyScan('992004417', { lounge, partners, findVoucher: () => null }, NOW);
+
+  expect(result).toMatchObject({ draft: { partnerId: 'current' } });
+});

@@ -88,13 +88,17 @@ function findVoucherDraft(code: string, context: ScanContext): DocumentDraft | n
   return voucher ? { docType: 'voucher', partnerId: voucher.partnerId, docNumber: code } : null;
 }
 
-/** The longest matching prefix decides between partners. */
+/** The longest matching prefix decides between partners, and then an active partner. */
 function findCardDraft(code: string, partners: readonly PartnerFacts[]): DocumentDraft | null {
   if (!CARD_NUMBER.test(code)) return null;
   const [match] = partners
     .flatMap((partner) => partner.cardPrefixes.map((prefix) => ({ partner, prefix })))
     .filter(({ prefix }) => code.startsWith(normalizeCode(prefix)))
-    .sort((first, second) => second.prefix.length - first.prefix.length);
+    .sort(
+      (first, second) =>
+        second.prefix.length - first.prefix.length ||
+        Number(second.partner.active) - Number(first.partner.active),
+    );
   if (!match) return null;
   const { id, kind } = match.partner;
   return kind === 'card'
