@@ -1,21 +1,13 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { ConnectivityAdapter, SecureStorageAdapter } from '@/shared/platform/types';
+
 /** The subset of AsyncStorage that the store uses. */
 export interface KeyValueStorage {
   getAllKeys: () => Promise<readonly string[]>;
   multiGet: (keys: string[]) => Promise<readonly (readonly [string, string | null])[]>;
   multiSet: (entries: [string, string][]) => Promise<void>;
   multiRemove: (keys: string[]) => Promise<void>;
-}
-
-export interface SecureStorage {
-  getItem: (key: string) => Promise<string | null>;
-  setItem: (key: string, value: string) => Promise<void>;
-  removeItem: (key: string) => Promise<void>;
-}
-
-export interface Connectivity {
-  subscribe: (listener: (isConnected: boolean) => void) => () => void;
 }
 
 export interface Clock {
@@ -39,8 +31,8 @@ export interface Socket {
 export interface StoreDependencies {
   apiUrl: string;
   storage: KeyValueStorage;
-  secureStorage: SecureStorage;
-  connectivity: Connectivity;
+  secureStorage: SecureStorageAdapter;
+  connectivity: ConnectivityAdapter;
   clock: Clock;
   createSocket: (url: string, handlers: SocketHandlers) => Socket;
   generateId: () => string;

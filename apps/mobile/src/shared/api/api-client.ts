@@ -1,7 +1,7 @@
 import { create, isAxiosError, isCancel } from 'axios';
 import type { AxiosAdapter, AxiosRequestConfig, AxiosResponse } from 'axios';
 
-import { isAuthorizationError, toApiError } from './api-error';
+import { createApiError, isAuthorizationError, toApiError } from './api-error';
 import type { ApiError, ApiResult } from './api-error';
 import type { SessionTokens } from './generated';
 
@@ -45,6 +45,16 @@ function isTokenRejection(error: ApiError | undefined): boolean {
   return error?.status === 401 && error.code !== 'wrongCredentials';
 }
 
+/** Axios leaves a body that is not JSON, such as a Wi-Fi portal's page, as a string. */
+function isForeignResponse({ data }: AxiosResponse): boolean {
+  return typeof data === 'string' && data !== '';
+}
+
+/** A 401 or 403 without an error body came from a proxy, and says nothing about the session. */
+function isSessionRejection(error: ApiError): boolean {
+  return isAuthorizationError(error) && error.code !== 'unexpectedResponse';
+}
+
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const http = create({
     baseURL: options.baseUrl,
@@ -67,6 +77,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       options.onResponse({ sentAtMs, serverTimeMs: getServerTimeMs(response) });
     try {
       const response = await http.request<T>(config);
+      if (isForeignResponse(response)) {
+        options.onNoResponse();
+        return { error: createApiError(null, 'networkError', 'The response body is not JSON.') };
+      }
       reportResponse(response);
       return { data: response.data };
     } catch (error) {
@@ -87,7 +101,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     // The user signed out, or another user signed in, while the request was in flight.
     if (options.getRefreshToken() !== refreshToken) return undefined;
     if (!result.error) await options.onSessionRefreshed(result.data);
-    else if (isAuthorizationError(result.error)) options.onSessionRejected(result.error);
+    else if (isSessionRejection(result.error)) options.onSessionRejected(result.error);
     return result.error;
   }
 

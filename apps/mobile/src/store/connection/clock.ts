@@ -14,7 +14,7 @@ export function getNow(): AppThunk<Date> {
 
 export function recordServerResponse({ sentAtMs, serverTimeMs }: ResponseTiming): AppThunk<void> {
   return (dispatch, getState, { clock }) => {
-    const { clockOffsetMs, isServerReachable } = getState().connection;
+    const { clockOffsetMs, serverStatus } = getState().connection;
     if (serverTimeMs !== null) {
       // The server read its clock at some point during the request, which bounds the offset. An
       // offset within the bounds is kept, so a slow response can't distort it.
@@ -23,6 +23,6 @@ export function recordServerResponse({ sentAtMs, serverTimeMs }: ResponseTiming)
       const errorMs = Math.max(minOffsetMs - clockOffsetMs, clockOffsetMs - maxOffsetMs);
       if (errorMs > OFFSET_TOLERANCE_MS) dispatch(clockOffsetMeasured(minOffsetMs));
     }
-    if (!isServerReachable) dispatch(requestAnswered());
+    if (serverStatus !== 'reachable') dispatch(requestAnswered());
   };
 }

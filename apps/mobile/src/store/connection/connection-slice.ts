@@ -6,7 +6,12 @@ export type DownloadName = 'policy' | 'visits';
 interface ConnectionState {
   /** As reported by the operating system. Connected Wi-Fi may still not reach the server. */
   hasNetwork: boolean;
-  isServerReachable: boolean;
+  /**
+   * One unanswered request makes the server `unconfirmed`, and only an unanswered health check
+   * `unreachable`. Otherwise a request that keeps failing would switch the tablet offline and
+   * online, and each switch would repeat it without a back-off.
+   */
+  serverStatus: 'reachable' | 'unconfirmed' | 'unreachable';
   /** Whether the WebSocket is subscribed. */
   isLive: boolean;
   /** For each download, whether its last attempt failed. */
@@ -17,7 +22,7 @@ interface ConnectionState {
 
 const initialState: ConnectionState = {
   hasNetwork: true,
-  isServerReachable: true,
+  serverStatus: 'reachable',
   isLive: false,
   downloadFailures: { policy: false, visits: false },
   clockOffsetMs: 0,
@@ -31,10 +36,13 @@ export const connectionSlice = createSlice({
       state.hasNetwork = hasNetwork;
     },
     requestAnswered: (state) => {
-      state.isServerReachable = true;
+      state.serverStatus = 'reachable';
     },
     requestUnanswered: (state) => {
-      state.isServerReachable = false;
+      if (state.serverStatus === 'reachable') state.serverStatus = 'unconfirmed';
+    },
+    healthCheckUnanswered: (state) => {
+      state.serverStatus = 'unreachable';
     },
     liveStatusChanged: (state, { payload: isLive }: PayloadAction<boolean>) => {
       state.isLive = isLive;
@@ -52,7 +60,8 @@ export const connectionSlice = createSlice({
   selectors: {
     selectClockOffsetMs: (state) => state.clockOffsetMs,
     selectHasNetwork: (state) => state.hasNetwork,
-    selectIsOnline: (state) => state.hasNetwork && state.isServerReachable,
+    selectIsOnline: (state) => state.hasNetwork && state.serverStatus !== 'unreachable',
+    selectNeedsHealthCheck: (state) => state.hasNetwork && state.serverStatus !== 'reachable',
     selectHasDownloadFailure: (state) => Object.values(state.downloadFailures).includes(true),
     selectIsLive: (state) => state.isLive,
   },
@@ -61,6 +70,7 @@ export const connectionSlice = createSlice({
 export const {
   clockOffsetMeasured,
   downloadSettled,
+  healthCheckUnanswered,
   liveStatusChanged,
   networkChanged,
   requestAnswered,
@@ -72,4 +82,5 @@ export const {
   selectHasNetwork,
   selectIsLive,
   selectIsOnline,
+  selectNeedsHealthCheck,
 } = connectionSlice.selectors;

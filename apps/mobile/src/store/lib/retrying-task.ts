@@ -14,8 +14,6 @@ export interface RetryingTask {
   request: () => void;
   /** Runs the task without waiting for its back-off. Resolves when it is idle again. */
   runNow: () => Promise<void>;
-  /** Runs the task after the next back-off delay. */
-  scheduleRetry: () => void;
   stop: () => void;
 }
 
@@ -66,7 +64,6 @@ export function createRetryingTask(clock: Clock, run: () => Promise<boolean>): R
       if (!cancelRetry) void runNow();
     },
     runNow,
-    scheduleRetry,
     stop: () => {
       isStopped = true;
       clearRetry();

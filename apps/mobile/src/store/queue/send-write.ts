@@ -29,7 +29,7 @@ function getWriteUrl({ kind, visit }: QueuedWrite): string {
   }
 }
 
-/** A 200 that is not a visit, such as a Wi-Fi portal's page, must not remove a write. */
+/** A 200 that is not a visit must not remove a write. */
 function classifyResponse(data: unknown): SendResult {
   const visit = visitSchema.safeParse(data).data;
   if (visit) return { type: 'stored', visit };

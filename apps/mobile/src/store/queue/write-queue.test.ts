@@ -114,9 +114,12 @@ it('backs off between attempts', async () => {
   expect(listSentNumbers(server).length).toBeLessThan(10);
 });
 
-it('keeps a write that was answered with 200 by something other than the API', async () => {
+it.each([
+  ["a Wi-Fi portal's page", '<html>Airport Wi-Fi</html>'],
+  ['JSON that is not a visit', { status: 'ok' }],
+])('keeps a write that was answered with 200 and %s', async (_name, body) => {
   const { server, tablet, reconnect } = await queueAdmissions(['FIRST']);
-  server.on('POST /visits', () => '<html>Airport Wi-Fi</html>');
+  server.on('POST /visits', () => body);
 
   await reconnect();
 

@@ -15,12 +15,13 @@ export function startSession(session: SessionTokens): AppThunk<Promise<void>> {
 }
 
 /** Rejects with an ApiError. */
-export function signIn(credentials: Login): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { apiClient }) => {
+export function signIn(credentials: Omit<Login, 'deviceToken'>): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { apiClient, tokenStore }) => {
+    const deviceToken = await tokenStore.loadDeviceToken(credentials.email);
     const result = await apiClient.sendRequest<SessionTokens>({
       method: 'POST',
       url: '/auth/login',
-      data: credentials,
+      data: { ...credentials, deviceToken },
     });
     await dispatch(startSession(unwrapApiResult(result)));
   };

@@ -2,7 +2,7 @@ import { api } from '@/shared/api';
 
 import { downloadFile } from '../download-file';
 import { selectLounge } from '../lounges/lounge-selectors';
-import { createFakeServer, errorResponse, NO_RESPONSE } from '../testing';
+import { createFakeServer, errorResponse, NO_RESPONSE, proxyErrorResponse } from '../testing';
 import type { FakeServer } from '../testing';
 import {
   advanceTime,
@@ -27,14 +27,33 @@ function expireAccessToken(server: FakeServer) {
 
 const requestFile = (tablet: TestTablet) => tablet.dispatch(downloadFile({ url: '/file' }));
 
-it('persists the refresh token only in secure storage', async () => {
+it('persists tokens only in secure storage', async () => {
   const { tablet, storage, secureStorage } = await setUpTablet(undefined, { isSignedIn: false });
 
   await tablet.dispatch(signIn(CREDENTIALS));
   await advanceTime();
 
   expect(secureStorage.values.get(REFRESH_TOKEN_KEY)).toBe('refresh-1');
-  expect([...storage.values.values()].join()).not.toMatch(/refresh-|access-/);
+  expect([...storage.values.values()].join()).not.toMatch(/refresh-|access-|device-/);
+});
+
+describe('the device token', () => {
+  async function signInAgain(email: string) {
+    const { server, tablet } = await setUpTablet(undefined, { isSignedIn: false });
+    await tablet.dispatch(signIn(CREDENTIALS));
+    await tablet.dispatch(signOut());
+    await tablet.restart();
+    await tablet.dispatch(signIn({ ...CREDENTIALS, email }));
+    return server.getRequests('POST /auth/login').at(-1)?.body.deviceToken;
+  }
+
+  it("is sent with the account's next sign-in, whatever the case of its address", async () => {
+    expect(await signInAgain(CREDENTIALS.email.toUpperCase())).toBe('device-1');
+  });
+
+  it('is not sent for another account', async () => {
+    expect(await signInAgain('marcus.bell@example.com')).toBeNull();
+  });
 });
 
 it('rejects a failed sign-in with the error of the API', async () => {
@@ -64,6 +83,7 @@ it('runs one refresh for concurrent requests with an expired token', async () =>
 it.each([
   ['no response', NO_RESPONSE],
   ['a 503', errorResponse(503, 'databaseUnavailable')],
+  ["a proxy's 403", proxyErrorResponse(403)],
 ])('keeps the session when a refresh gets %s', async (_name, failure) => {
   const { server, tablet } = await setUpTablet();
   expireAccessToken(server);
@@ -82,7 +102,7 @@ it('ends the session when the refresh token is rejected', async () => {
   await expect(requestFile(tablet)).rejects.toMatchObject({ status: 401 });
 
   expect(tablet.select(selectSessionEndReason)).toBe('expired');
-  expect(secureStorage.values.size).toBe(0);
+  expect(secureStorage.values.has(REFRESH_TOKEN_KEY)).toBe(false);
 });
 
 it('ends the session of a disabled user on the next request', async () => {

@@ -62,6 +62,17 @@ describe('the policy download', () => {
     expect(tablet.select((state) => selectVoucherByHash(state, voucher.codeHash))).toEqual(voucher);
   });
 
+  it("is retried after a Wi-Fi portal's page", async () => {
+    const server = createFakeServer();
+    const removePortal = server.on('.*', () => '<html>Airport Wi-Fi</html>');
+    const { tablet } = await setUpTablet(server, { hasSynced: false });
+
+    removePortal();
+    await advanceTime(RETRY_WAIT_MS);
+
+    expect(tablet.select(selectHasSynced)).toBe(true);
+  });
+
   it('removes a contract that left the lounge, on a live hint', async () => {
     const { server, tablet } = await setUpTablet();
     server.on('GET /sync', buildSyncPage({ removedContractIds: [CONTRACT_ID] }));
@@ -117,6 +128,16 @@ describe('the visits download', () => {
     await tablet.dispatch(syncNow());
 
     expect(tablet.select(selectVisits)).toEqual([]);
+  });
+
+  it('takes the lower revision of a visit from a restored database', async () => {
+    const visit = buildVisit({ state: 'closed', revision: 2 });
+    const { server, tablet } = await setUpTablet(createFakeServer({ visits: [visit] }));
+    server.data.visits = [{ ...visit, state: 'open', revision: 1 }];
+
+    await tablet.dispatch(syncNow());
+
+    expect(tablet.select(selectVisits)).toMatchObject([{ state: 'open' }]);
   });
 
   it('keeps a visit that arrived while it was in flight', async () => {

@@ -1,45 +1,13 @@
-import { setupListeners } from '@reduxjs/toolkit/query';
-
 import { api } from '@/shared/api';
 
-import { networkChanged, selectHasNetwork, selectIsOnline } from '../connection/connection-slice';
-import { createRetryingTask } from '../lib/retrying-task';
+import { monitorConnection } from '../connection/monitor-connection';
 import { runWhileSelected, watchState } from '../lib/watch-state';
 import { selectLounge } from '../lounges/lounge-selectors';
 import { hasRole } from '../session/roles';
 import { selectUser } from '../session/session-slice';
 import type { RootState } from '../types';
 import { startLoungeSync } from './lounge-sync';
-import { onSyncRequested } from './sync-request';
 import type { SyncContext } from './types';
-
-/** Follows the network, and probes the server with back-off while it does not answer. */
-function monitorConnection(context: SyncContext): () => void {
-  const { apiClient, clock, connectivity, store, writeQueue } = context;
-  const isProbeNeeded = (state: RootState) => selectHasNetwork(state) && !selectIsOnline(state);
-
-  const probeTask = createRetryingTask(clock, async () => {
-    if (isProbeNeeded(store.getState())) await apiClient.sendRequest({ url: '/health' });
-    return !isProbeNeeded(store.getState());
-  });
-
-  const stopFunctions = [
-    setupListeners(store.dispatch, (dispatch, { onOffline, onOnline }) =>
-      watchState(store, selectIsOnline, (isOnline) => {
-        dispatch(isOnline ? onOnline() : onOffline());
-        if (isOnline) void writeQueue.sendNow();
-        else probeTask.scheduleRetry();
-      }),
-    ),
-    connectivity.subscribe((hasNetwork) => {
-      store.dispatch(networkChanged(hasNetwork));
-      if (hasNetwork) void probeTask.runNow();
-    }),
-    onSyncRequested(context, probeTask.runNow),
-    probeTask.stop,
-  ];
-  return () => stopFunctions.forEach((stopFunction) => stopFunction());
-}
 
 /** The subscriptions make the query cache refetch the user and the lounges on invalidation. */
 function startUserSync({ store, writeQueue }: SyncContext): () => void {

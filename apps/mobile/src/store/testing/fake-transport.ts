@@ -27,6 +27,11 @@ export function errorResponse(status: number, code: string, fields: object = {})
   return new ErrorResponse(status, { code, message: code, fieldErrors: [], ...fields });
 }
 
+/** Return or throw this in a handler to answer as a proxy does, without the API's error body. */
+export function proxyErrorResponse(status: number): Error {
+  return new ErrorResponse(status, '<html>Error</html>');
+}
+
 /** Return or throw this in a handler to leave the request unanswered. */
 export const NO_RESPONSE = new Error('No response');
 

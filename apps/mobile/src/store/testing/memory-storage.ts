@@ -1,4 +1,6 @@
-import type { KeyValueStorage, SecureStorage } from '../dependencies';
+import type { SecureStorageAdapter } from '@/shared/platform/types';
+
+import type { KeyValueStorage } from '../dependencies';
 
 export function createMemoryStorage(values = new Map<string, string>()) {
   const storage: KeyValueStorage = {
@@ -11,7 +13,7 @@ export function createMemoryStorage(values = new Map<string, string>()) {
 }
 
 export function createMemorySecureStorage(values = new Map<string, string>()) {
-  const storage: SecureStorage = {
+  const storage: SecureStorageAdapter = {
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async (key) => void values.delete(key),

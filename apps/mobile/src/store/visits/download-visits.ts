@@ -1,4 +1,4 @@
-import type { ListDeskVisitsApiResponse } from '@/shared/api';
+import type { ListDeskVisitsApiResponse, Visit } from '@/shared/api';
 
 import { getNow } from '../connection/clock';
 import type { Clock } from '../dependencies';
@@ -11,6 +11,14 @@ export const LONG_LIST_VISIT_COUNT = 500;
 
 function yieldToEventLoop(clock: Clock): Promise<void> {
   return new Promise((resolve) => clock.startTimer(resolve, 0));
+}
+
+/** Returns the visits that are no longer listed, or whose changes a database restore has lost. */
+function listLostVisitIds(previousVisits: Visit[], listedVisits: Visit[]): string[] {
+  const listedRevisions = new Map(listedVisits.map(({ id, revision }) => [id, revision]));
+  return previousVisits
+    .filter(({ id, revision }) => revision > (listedRevisions.get(id) ?? -1))
+    .map(({ id }) => id);
 }
 
 /** Replaces the cached visits with the server's list. Resolves to whether it succeeded. */
@@ -27,8 +35,7 @@ export function downloadVisits(loungeId: string, signal: AbortSignal): AppThunk<
     if (isLongList) await yieldToEventLoop(clock);
     if (signal.aborted) return false;
 
-    const listedIds = new Set(data.visits.map(({ id }) => id));
-    const removedIds = previousVisits.map(({ id }) => id).filter((id) => !listedIds.has(id));
+    const removedIds = listLostVisitIds(previousVisits, data.visits);
     dispatch(visitsDownloaded({ ...data, removedIds, now: dispatch(getNow()).toISOString() }));
     // Another download may follow at once, as it does when the live connection becomes ready.
     if (isLongList) await yieldToEventLoop(clock);

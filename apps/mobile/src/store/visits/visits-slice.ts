@@ -18,14 +18,17 @@ const initialState: VisitsState = { visitsById: {}, syncedAt: null };
 
 /** Responses and live messages may arrive out of order; the higher `revision` wins. */
 function mergeVisits(state: Draft<VisitsState>, visits: Visit[], removedIds: string[] = []): void {
-  const cachedVisits = original(state.visitsById) ?? {};
+  const cachedVisits = updateChunkedRecord<Visit>(
+    original(state.visitsById) ?? {},
+    removedIds.map((id) => [id, null]),
+  );
   const newerVisits = visits.filter(
     ({ id, revision }) => revision > (getChunkedValue(cachedVisits, id)?.revision ?? -1),
   );
-  state.visitsById = updateChunkedRecord<Visit>(cachedVisits, [
-    ...removedIds.map((id) => [id, null] as const),
-    ...newerVisits.map((visit) => [visit.id, visit] as const),
-  ]);
+  state.visitsById = updateChunkedRecord(
+    cachedVisits,
+    newerVisits.map((visit) => [visit.id, visit]),
+  );
 }
 
 export const visitsSlice = createSlice({
