@@ -1,9 +1,4 @@
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
+import { foldText } from '@/domain/names';
 
 /** Whether `text` contains every word of `searchText`, ignoring case, accents and order. */
 export function matchesSearch(text: string, searchText: string): boolean {

@@ -15,6 +15,9 @@ const SOUND_ASSETS: Record<FeedbackKind, number> = {
   error: require('../../../../assets/sounds/error.wav'),
 };
 
+/** Otherwise iOS deactivates the audio session after each sound, and may cut off the next. */
+const PLAYER_OPTIONS = { keepAudioSessionActive: true };
+
 const players: Partial<Record<FeedbackKind, AudioPlayer>> = {};
 
 async function playSound(kind: FeedbackKind): Promise<void> {
@@ -25,7 +28,7 @@ async function playSound(kind: FeedbackKind): Promise<void> {
   } else {
     await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
   }
-  (players[kind] ??= createAudioPlayer(SOUND_ASSETS[kind])).play();
+  (players[kind] ??= createAudioPlayer(SOUND_ASSETS[kind], PLAYER_OPTIONS)).play();
 }
 
 /** The verdict is also on screen, so a missing speaker or vibration motor is not an error. */
