@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildBoardingPass, expect, pressButton, test } from './support';
 
+const NEXT_MONTH_TIME = '2027-06-01T09:00:00Z';
 const AGENT_EMAIL = 'mei@example.com';
 
 test.use({ scenario: 'empty' });
@@ -18,7 +19,7 @@ async function chooseOption(page: Page, field: RegExp, searchText: string) {
   await page.getByRole('radio', { name: searchText }).click();
 }
 
-test('first run: an operator goes from an empty database to an admission', async ({
+test('first run: an operator goes from an empty database to a closed month', async ({
   page,
   tablet,
   server,
@@ -55,7 +56,7 @@ test('first run: an operator goes from an empty database to an admission', async
     await fillFields(page, {
       'Contract name': 'Business 2027',
       'Rate per visit': '40,00',
-      'Fee per paid guest': '25',
+      'Paid guest fee': '25',
     });
     await pressButton(page, 'Save');
     await expect(page.getByText('Business 2027 saved')).toBeVisible();
@@ -93,4 +94,18 @@ test('first run: an operator goes from an empty database to an admission', async
   await expect
     .poll(() => server.queryRows('SELECT verdict, visit_rate::float FROM visits'))
     .toEqual([{ verdict: 'admitted', visit_rate: 40 }]);
+
+  await test.step('close the month', async () => {
+    await server.setTime(NEXT_MONTH_TIME);
+    await tablet.setTime(NEXT_MONTH_TIME);
+    await tablet.restartApp();
+    await pressButton(page, 'Administration');
+    await page.getByRole('tab', { name: 'Billing' }).click();
+    await pressButton(page, 'Show');
+    await pressButton(page, 'Close month');
+    await pressButton(page, 'Close and bill');
+  });
+
+  await expect(page.getByText('May 2027 is closed for Aurora Air')).toBeVisible();
+  await expect(page.getByTestId('statement-amount')).toContainText('£40.00');
 });

@@ -23,6 +23,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// FlashList sets state one animation frame after it mounts, which can be outside any `act` scope.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks', () => {
+  const animationFrames = { requestAnimationFrame: (callback) => callback(Date.now()) };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks'),
+    useUnmountAwareAnimationFrame: () => animationFrames,
+  };
+});
+
 // The test renderer has no native views, so the sheet cannot find the handle of its scroll view.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 

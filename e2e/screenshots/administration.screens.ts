@@ -6,6 +6,11 @@ describeScreen('lounges', {
   getContent: (page) => page.getByText('3 lounges'),
   requestPath: '/lounges',
   states: {
+    // Lounge Select would cache the list, so the delay starts before sign-in.
+    loading: {
+      arrange: ({ server }) => server.setFaults({ pathPrefix: '/lounges', delayMs: 120_000 }),
+      getContent: (page) => page.getByRole('progressbar'),
+    },
     empty: { scenario: 'empty', getContent: (page) => page.getByText('Finish setting up') },
     detail: { act: ({ page }) => page.getByRole('button', { name: /Summit Lounge/ }).click() },
     form: { act: ({ page }) => page.getByRole('button', { name: 'Add lounge' }).click() },

@@ -28,7 +28,7 @@ describeScreen('billing', {
     },
     'month-picker': {
       act: ({ page }) => page.getByRole('button', { name: /Choose a month/ }).click(),
-      getContent: (page) => page.getByText('January 2027'),
+      getContent: (page) => page.getByRole('radio', { name: 'January 2027' }),
     },
   },
 });

@@ -73,6 +73,16 @@ describeScreen('partner-form', {
   getContent: createTextLocator('Voyager Club'),
   requestPath: '/partners',
   states: {
+    conflict: {
+      scenario: 'basic',
+      async act({ page, server }) {
+        await page.getByLabel('Name', { exact: true }).fill('Voyager Rewards');
+        const admin = await server.signIn('admin');
+        await admin.post(`${await getPartnerUrl(server, 'Voyager Club')}/deactivate`, {});
+        await pressButton(page, 'Save');
+      },
+      getContent: createTextLocator(/Someone else changed/),
+    },
     invalid: {
       url: '/partners/new',
       act: ({ page }) => pressButton(page, 'Save'),

@@ -16,6 +16,7 @@ const DATE_OPTIONS = {
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
   weekdayName: { weekday: 'long' },
+  monthName: { month: 'short' },
   month: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -75,6 +76,7 @@ export function createFormatters(language: Language, t: TFunction<'common'>, tim
     formatDay: (day: string, style: DayStyle = 'medium') => formatCalendarDay(day, style),
     formatWeekday: (day: string) => formatCalendarDay(day, 'weekdayName'),
     formatMonth: (month: string) => formatCalendarDay(`${month}-01`, 'month'),
+    formatMonthName: (month: string) => formatCalendarDay(`${month}-01`, 'monthName'),
     formatDuration,
     formatAge,
     formatList,

@@ -6,7 +6,7 @@ import type { AuditEntry } from '@/shared/api';
 import { Banner, Button, DetailRow, IconTile, Section, Text } from '@/shared/components/ui';
 
 import { formatTransition } from '../lib/describe-changes';
-import { useEntryWording } from '../lib/use-entry-wording';
+import { useEntryDescription } from '../lib/use-entry-description';
 
 type AuditEntryDetailProps = {
   entry: AuditEntry;
@@ -16,7 +16,8 @@ type AuditEntryDetailProps = {
 
 export function AuditEntryDetail({ entry, onOpenVisit, onVoid }: AuditEntryDetailProps) {
   const { t } = useTranslation('audit');
-  const { appearance, title, subject, author, time, changes, voidNotice } = useEntryWording(entry);
+  const { appearance, title, subject, author, time, changes, voidNotice } =
+    useEntryDescription(entry);
   const isVoidable = !entry.void && entry.entity !== 'auditEntry';
   const hasOldValues = changes.some((change) => change.before !== null);
 

@@ -4,7 +4,7 @@ import type { AuditEntry } from '@/shared/api';
 import { Badge, DayAndTime, IconTile, ListRow } from '@/shared/components/ui';
 import { joinDetails } from '@/shared/lib/join-details';
 
-import { useEntryWording } from '../lib/use-entry-wording';
+import { useEntryDescription } from '../lib/use-entry-description';
 
 type AuditEntryRowProps = {
   entry: AuditEntry;
@@ -15,7 +15,7 @@ type AuditEntryRowProps = {
 
 export function AuditEntryRow({ entry, today, ...rowProps }: AuditEntryRowProps) {
   const { t } = useTranslation('audit');
-  const { appearance, title, subject, author } = useEntryWording(entry);
+  const { appearance, title, subject, author } = useEntryDescription(entry);
   return (
     <ListRow
       title={title}

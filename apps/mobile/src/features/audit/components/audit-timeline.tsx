@@ -6,12 +6,15 @@ import { joinDetails } from '@/shared/lib/join-details';
 
 import { formatTransition } from '../lib/describe-changes';
 import { isTimelineField } from '../lib/timeline-fields';
-import { useEntryWording } from '../lib/use-entry-wording';
+import { useEntryDescription } from '../lib/use-entry-description';
 
 type TimelineEventProps = { entry: AuditEntry; timeZone: string; isLast: boolean };
 
 function TimelineEvent({ entry, timeZone, isLast }: TimelineEventProps) {
-  const { appearance, title, author, time, changes, voidNotice } = useEntryWording(entry, timeZone);
+  const { appearance, title, author, time, changes, voidNotice } = useEntryDescription(
+    entry,
+    timeZone,
+  );
   return (
     <View accessible role="listitem" className="flex-row gap-3">
       <View className="items-center">

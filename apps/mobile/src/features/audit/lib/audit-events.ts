@@ -34,7 +34,7 @@ export function getEventAppearance({ entity, action }: AuditEntry): Appearance {
   return ACTION_APPEARANCES[action];
 }
 
-export function hasChange(entry: AuditEntry, field: string): boolean {
+function hasChange(entry: AuditEntry, field: string): boolean {
   return entry.changes.some((change) => change.field === field);
 }
 

@@ -10,7 +10,7 @@ import { FIELD_KINDS, type FieldKind, isAuditedField, REDUNDANT_FIELDS } from '.
 const COORDINATE_DECIMALS = 5;
 const FIELD_ORDER = Object.keys(FIELD_KINDS);
 
-type Wording = { t: TFunction<'audit'>; format: Formatters };
+type LocaleContext = { t: TFunction<'audit'>; format: Formatters };
 
 /** `before` is null when the field had no value, as in a new record. */
 export type DescribedChange = {
@@ -26,8 +26,13 @@ function humanizeCode(code: string): string {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
-function describeText(kind: FieldKind, text: string, currency: string | null, wording: Wording) {
-  const { t, format } = wording;
+function describeText(
+  kind: FieldKind,
+  text: string,
+  currency: string | null,
+  locale: LocaleContext,
+) {
+  const { t, format } = locale;
   const translateCode = (...keyPatterns: string[]) =>
     t(
       keyPatterns.map((pattern) => pattern.replace('*', text)),
@@ -59,18 +64,18 @@ function describeValue(
   kind: FieldKind,
   value: AuditChange['after'],
   currency: string | null,
-  wording: Wording,
+  locale: LocaleContext,
 ): string {
-  if (value === null) return wording.t('none');
-  if (typeof value === 'boolean') return wording.t(value ? 'yes' : 'no');
-  if (typeof value === 'number' && kind === 'text') return wording.format.formatNumber(value);
+  if (value === null) return locale.t('none');
+  if (typeof value === 'boolean') return locale.t(value ? 'yes' : 'no');
+  if (typeof value === 'number' && kind === 'text') return locale.format.formatNumber(value);
   return [value]
     .flat()
-    .map((item) => describeText(kind, String(item), currency, wording))
+    .map((item) => describeText(kind, String(item), currency, locale))
     .join(', ');
 }
 
-export function describeChanges(entry: AuditEntry, wording: Wording): DescribedChange[] {
+export function describeChanges(entry: AuditEntry, locale: LocaleContext): DescribedChange[] {
   const replacedCurrency = entry.changes.find(({ field }) => field === 'currency')?.before;
   const oldCurrency = typeof replacedCurrency === 'string' ? replacedCurrency : entry.currency;
 
@@ -82,9 +87,9 @@ export function describeChanges(entry: AuditEntry, wording: Wording): DescribedC
       const kind = isAuditedField(field) ? FIELD_KINDS[field] : 'text';
       return {
         field,
-        label: isAuditedField(field) ? wording.t(`fields.${field}`) : humanizeCode(field),
-        before: before === null ? null : describeValue(kind, before, oldCurrency, wording),
-        after: describeValue(kind, after, entry.currency, wording),
+        label: isAuditedField(field) ? locale.t(`fields.${field}`) : humanizeCode(field),
+        before: before === null ? null : describeValue(kind, before, oldCurrency, locale),
+        after: describeValue(kind, after, entry.currency, locale),
       };
     });
 }

@@ -1,5 +1,5 @@
 /**
- * How each audited field is worded, in display order. The labels are `audit:fields`.
+ * How each audited field is formatted, in display order. The labels are `audit:fields`.
  * `choice` values are looked up in `audit:values`.
  */
 export const FIELD_KINDS = {

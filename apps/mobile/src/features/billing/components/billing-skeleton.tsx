@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
-import { ListSkeleton, Skeleton } from '@/shared/components/ui';
+import { HeadingSkeleton, ListSkeleton, Skeleton } from '@/shared/components/ui';
 
-/** Key figures above a list: the shape of both the overview and a statement. */
-export function BillingSkeleton() {
+export function OverviewSkeleton() {
   return (
     <View className="flex-1 gap-4 overflow-hidden">
       <View className="flex-row gap-8">
@@ -15,6 +14,15 @@ export function BillingSkeleton() {
         ))}
       </View>
       <ListSkeleton />
+    </View>
+  );
+}
+
+export function StatementSkeleton() {
+  return (
+    <View className="flex-1 gap-5">
+      <HeadingSkeleton />
+      <OverviewSkeleton />
     </View>
   );
 }

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { OptionDialog, PeriodSwitcher } from '@/shared/components/ui';
+import { PeriodSwitcher } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
 
 import { addMonths } from '../lib/months';
 import type { MonthSelection } from '../lib/use-month-selection';
-
-const LISTED_MONTH_COUNT = 36;
+import { MonthPickerDialog } from './month-picker-dialog';
 
 export function MonthSwitcher({
   month,
@@ -17,9 +16,6 @@ export function MonthSwitcher({
 }: MonthSelection) {
   const { t } = useTranslation('billing');
   const { formatMonth } = useFormatters();
-  const months = Array.from({ length: LISTED_MONTH_COUNT }, (_, age) =>
-    addMonths(latestMonth, -age),
-  );
 
   return (
     <PeriodSwitcher
@@ -29,14 +25,14 @@ export function MonthSwitcher({
       onStep={(offset) => selectMonth(addMonths(month, offset))}
       onChoose={() => setIsPickerOpen(true)}
     >
-      <OptionDialog
-        isVisible={isPickerOpen}
-        title={t('month.pickerTitle')}
-        options={months.map((value) => ({ value, label: formatMonth(value) }))}
-        value={month}
-        onChange={selectMonth}
-        onClose={() => setIsPickerOpen(false)}
-      />
+      {isPickerOpen && (
+        <MonthPickerDialog
+          value={month}
+          latestMonth={latestMonth}
+          onChange={selectMonth}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </PeriodSwitcher>
   );
 }

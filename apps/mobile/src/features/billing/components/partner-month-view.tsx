@@ -8,7 +8,7 @@ import { EmptyState, QueryState, SegmentedControl } from '@/shared/components/ui
 import { useFormatters } from '@/shared/i18n';
 import { useRefetchOnReturn } from '@/shared/lib/use-refresh';
 
-import { BillingSkeleton } from './billing-skeleton';
+import { StatementSkeleton } from './billing-skeleton';
 import { ReviewBanner } from './review-banner';
 import { StatementActions } from './statement-actions';
 import { StatementHeading } from './statement-heading';
@@ -75,7 +75,7 @@ export function PartnerMonthView({ partnerId, month }: { partnerId: string; mont
   useRefetchOnReturn(query.refetch);
 
   return (
-    <QueryState query={query} skeleton={<BillingSkeleton />}>
+    <QueryState query={query} skeleton={<StatementSkeleton />}>
       {(partnerMonth) => (
         <Statements
           key={`${partnerId}/${month}`}

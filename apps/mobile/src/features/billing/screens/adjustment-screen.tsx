@@ -3,7 +3,13 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useTranslation } from 'react-i18next';
 
 import { toApiError, useGetVisitChargeQuery } from '@/shared/api';
-import { EmptyState, ListSkeleton, QueryState, Screen } from '@/shared/components/ui';
+import {
+  EmptyState,
+  FormSkeleton,
+  HeadingSkeleton,
+  QueryState,
+  Screen,
+} from '@/shared/components/ui';
 
 import { AdjustmentForm } from '../components/adjustment-form';
 
@@ -26,7 +32,15 @@ export function AdjustmentScreen() {
           }}
         />
       ) : (
-        <QueryState query={query} skeleton={<ListSkeleton rowCount={4} />}>
+        <QueryState
+          query={query}
+          skeleton={
+            <>
+              <HeadingSkeleton />
+              <FormSkeleton fieldCount={4} />
+            </>
+          }
+        >
           {(charge) => <AdjustmentForm visitId={visitId} charge={charge} />}
         </QueryState>
       )}

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { EmptyState, List, QueryState, Screen, TwoPane } from '@/shared/components/ui';
 import { useLayout } from '@/shared/lib/use-layout';
 
-import { BillingSkeleton } from '../components/billing-skeleton';
+import { OverviewSkeleton, StatementSkeleton } from '../components/billing-skeleton';
 import { MonthSwitcher } from '../components/month-switcher';
 import { OverviewHeader } from '../components/overview-header';
 import { OverviewRow } from '../components/overview-row';
@@ -21,7 +21,7 @@ export function BillingScreen() {
   const monthSwitcher = <MonthSwitcher {...monthSelection} />;
   const detailSkeleton = (
     <View className="flex-1 p-6">
-      <BillingSkeleton />
+      <StatementSkeleton />
     </View>
   );
 
@@ -30,7 +30,7 @@ export function BillingScreen() {
       {!isTablet && monthSwitcher}
       <QueryState
         query={query}
-        skeleton={<TwoPane list={<BillingSkeleton />} detail={detailSkeleton} />}
+        skeleton={<TwoPane list={<OverviewSkeleton />} detail={detailSkeleton} />}
         isEmpty={(overview) => overview.items.length === 0}
         empty={
           <EmptyState

@@ -28,7 +28,7 @@ function renderMonth(server = createBillingServer()) {
 }
 
 describe('the statement', () => {
-  test('shows the amount and how it is made up', async () => {
+  test('shows the amount and its subtotals', async () => {
     await renderMonth();
 
     expect(await screen.findByTestId('statement-amount')).toHaveTextContent(/£145\.00/);
@@ -109,7 +109,7 @@ describe('a line item', () => {
 });
 
 describe('closing', () => {
-  test('asks first and states the amount in each currency', async () => {
+  test('asks for confirmation with the amount in each currency', async () => {
     const { server } = await renderMonth(createBillingServer(TWO_CURRENCIES));
 
     await pressControl('Close month');

@@ -46,7 +46,7 @@ test('imports the previewed file', async () => {
   expect(await screen.findByText('1,200 flights imported')).toBeOnTheScreen();
 });
 
-test('names the row and cause of a problem, and offers no import', async () => {
+test('names the row and cause of an issue, and offers no import', async () => {
   await chooseFile(buildFailedPreview('invalidDate', 'soon'));
 
   expect(await screen.findByText('Row 4')).toBeOnTheScreen();
@@ -73,7 +73,7 @@ test('names the columns that are not imported', async () => {
   expect(await screen.findByText(/not imported: Aircraft and Stand/)).toBeOnTheScreen();
 });
 
-test('a rejected import shows the current problems', async () => {
+test('a rejected import shows the current issues', async () => {
   const server = await chooseFile();
   await screen.findByText('First rows');
   server.on(IMPORT_ROUTE, () => errorResponse(422, 'importRejected'));

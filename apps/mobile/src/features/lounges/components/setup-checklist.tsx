@@ -22,7 +22,7 @@ function StepMarker({ step, isDone, isNext }: StepMarkerProps) {
       accessible
       role="listitem"
       aria-label={isDone ? t('setup.stepDone', { step: name }) : name}
-      className={mergeClasses('gap-2 pr-2', isTablet ? 'flex-1' : 'w-1/3')}
+      className={mergeClasses('gap-2 pr-2', isTablet ? 'min-w-[16.6%]' : 'min-w-[33.3%]')}
     >
       <View className={mergeClasses('h-1.5 rounded-full', isDone ? 'bg-success' : 'bg-control')} />
       <View className="flex-row items-center gap-1.5">
@@ -31,12 +31,7 @@ function StepMarker({ step, isDone, isNext }: StepMarkerProps) {
         ) : (
           <Icon icon={isNext ? CircleDot : Circle} color={isNext ? 'accent' : 'muted'} size={16} />
         )}
-        <Text
-          variant="caption"
-          weight="semibold"
-          color={isNext ? 'ink' : 'muted'}
-          className="shrink"
-        >
+        <Text variant="caption" weight="semibold" color={isNext ? 'ink' : 'muted'}>
           {name}
         </Text>
       </View>
@@ -54,7 +49,7 @@ export function SetupChecklist({ onStartStep }: { onStartStep: (step: SetupStep)
 
   return (
     <Card className="gap-4">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text role="heading" variant="section" className="shrink">
           {t('setup.title')}
         </Text>

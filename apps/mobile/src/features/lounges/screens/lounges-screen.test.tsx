@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildLounge, createFakeServer } from '@/store/testing';
+import { buildLounge, createFakeServer, errorResponse } from '@/store/testing';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 import { setWindowWidth, WINDOW_WIDTHS } from '@/testing/set-window-width';
 
@@ -82,4 +83,25 @@ test('a form keeps editing its lounge after a rotation', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   await waitFor(() => expect(server.getRequests('PUT /lounges/:loungeId')).toHaveLength(1));
+});
+
+test('after a conflict, saving again keeps the edits of both admins', async () => {
+  setWindowWidth(WINDOW_WIDTHS.landscape);
+  const { server } = await renderLounges();
+  await pressControl('Edit');
+  await userEvent.paste(screen.getByLabelText('Name'), 'Atrium Lounge');
+  server.on('GET /lounges', [buildLounge({ capacity: 75 })]);
+  server.on('PUT /lounges/:loungeId', () => errorResponse(409, 'loungeChanged'));
+  await pressControl('Save');
+  await screen.findByText(/Someone else changed this lounge/);
+
+  await pressControl('Save');
+
+  await waitFor(() =>
+    expect(server.getRequests('PUT /lounges/:loungeId')[1]?.body).toMatchObject({
+      name: 'Atrium Lounge',
+      capacity: 75,
+      expectedValues: { capacity: 75 },
+    }),
+  );
 });

@@ -75,9 +75,7 @@ export function LoungesScreen() {
                     leading={<AirportMark code={lounge.airportIata} />}
                     title={lounge.name}
                     subtitle={joinDetails(lounge.terminal, t('seats', { count: lounge.capacity }))}
-                    trailing={
-                      lounge.lat === null && <Badge tone="warning" label={t('noLocation')} />
-                    }
+                    badge={lounge.lat === null && <Badge tone="warning" label={t('noLocation')} />}
                     isSelected={lounge.id === selectedLounge?.id}
                     onPress={() => setSelectedId(lounge.id)}
                   />

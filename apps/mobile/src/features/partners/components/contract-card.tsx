@@ -26,7 +26,7 @@ function ContractPrices({ contract, isExpired }: { contract: Contract; isExpired
   const { formatMoney } = useFormatters();
 
   return (
-    <View className="flex-row flex-wrap gap-x-10 gap-y-2">
+    <View className="flex-row flex-wrap gap-x-6 gap-y-2">
       {(['visitRate', 'guestFee'] as const).map((field) => (
         <View key={field}>
           <Text variant="caption" color="muted">
@@ -57,8 +57,8 @@ export function ContractCard({ contract, partner, loungeNames, today }: Contract
   const dayCount = getExpiryWarning(contract, partner.contracts, today);
 
   return (
-    <Card className="gap-3" onPress={() => router.push(`/contracts/${contract.id}`)}>
-      <View className="gap-1">
+    <Card className="grow gap-3" onPress={() => router.push(`/contracts/${contract.id}`)}>
+      <View className="grow gap-1">
         <View className="flex-row items-center gap-2">
           <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
             <Text variant="section" className="shrink">

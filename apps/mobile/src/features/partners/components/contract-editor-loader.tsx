@@ -9,6 +9,7 @@ import {
   useListLoungesQuery,
   useListPartnersQuery,
 } from '@/shared/api';
+import { useLayout } from '@/shared/lib/use-layout';
 
 import { FormPlaceholder } from './form-placeholder';
 
@@ -22,6 +23,7 @@ type ContractEditorLoaderProps = {
 
 /** Calls `children` once the partners, the lounges and the contract of `contractId` are loaded. */
 export function ContractEditorLoader({ title, contractId, children }: ContractEditorLoaderProps) {
+  const placeholderProps = { title, hasTwoColumns: useLayout().isWide };
   const partnersQuery = useListPartnersQuery();
   const loungesQuery = useListLoungesQuery();
   const contractQuery = useGetContractQuery(contractId ? { contractId } : skipToken);
@@ -29,8 +31,9 @@ export function ContractEditorLoader({ title, contractId, children }: ContractEd
   const lounges = loungesQuery.data;
   const contract = contractQuery.currentData;
 
-  if (contractId && !contract) return <FormPlaceholder title={title} query={contractQuery} />;
-  if (!partners) return <FormPlaceholder title={title} query={partnersQuery} />;
-  if (!lounges) return <FormPlaceholder title={title} query={loungesQuery} />;
+  if (contractId && !contract)
+    return <FormPlaceholder {...placeholderProps} query={contractQuery} />;
+  if (!partners) return <FormPlaceholder {...placeholderProps} query={partnersQuery} />;
+  if (!lounges) return <FormPlaceholder {...placeholderProps} query={loungesQuery} />;
   return children({ partners, lounges }, contract);
 }

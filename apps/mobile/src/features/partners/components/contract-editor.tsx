@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Contract, Lounge, Partner } from '@/shared/api';
 import { FormError, OfflineFormBanner } from '@/shared/components/form';
-import { Banner, Button, Divider, PartnerMark, Screen, Text } from '@/shared/components/ui';
+import { Button, Divider, PartnerMark, Screen, Text } from '@/shared/components/ui';
 import { useLayout } from '@/shared/lib/use-layout';
 
 import { type ContractFormValues, toContractTerms } from '../lib/contract-form';
@@ -54,7 +54,7 @@ export function ContractEditor({
 }: ContractEditorProps) {
   const { t } = useTranslation(['partners', 'common']);
   const { isWide } = useLayout();
-  const { form, hasConflict, submitForm, leaveEditor } = useContractForm(initialValues, contract);
+  const { form, submitForm, leaveEditor } = useContractForm(initialValues, contract);
   const { control, formState } = form;
   const { root: requestError, ...fieldErrors } = formState.errors;
   // The invalid field may be scrolled out of view.
@@ -63,9 +63,6 @@ export function ContractEditor({
   const footer = (
     <View className="flex-1 gap-3">
       <OfflineFormBanner />
-      {hasConflict && (
-        <Banner tone="warning" title={t('conflict.title')} message={t('conflict.message')} />
-      )}
       <FormError
         message={
           errorCount > 0 ? t('contract.errorCount', { count: errorCount }) : requestError?.message
@@ -91,6 +88,7 @@ export function ContractEditor({
   );
 
   const columnClasses = isWide ? 'flex-1 gap-5' : 'gap-5';
+  const divider = !isWide && <Divider />;
 
   return (
     <Screen title={title} layout={isWide ? 'scroll' : 'form'} actions={actions} footer={footer}>
@@ -102,13 +100,13 @@ export function ContractEditor({
             lounges={lounges}
             isNew={!contract}
           />
-          <Divider />
+          {divider}
           <PriceFields control={control} />
         </View>
-        {!isWide && <Divider />}
+        {divider}
         <View className={columnClasses}>
           <EligibilityFields control={control} />
-          <Divider />
+          {divider}
           <StayFields control={control} />
         </View>
       </View>

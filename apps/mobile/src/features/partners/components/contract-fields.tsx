@@ -72,6 +72,7 @@ export function StayFields({ control }: FieldsProps) {
         label={t('contract.guestAllowance')}
         hint={t('contract.guestAllowanceHint')}
         max={MAX_GUEST_ALLOWANCE}
+        className="py-0"
       />
       <FieldRow>
         <TextField

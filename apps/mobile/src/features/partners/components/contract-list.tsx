@@ -2,11 +2,13 @@ import { useRouter } from 'expo-router';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { type PartnerOverview, useListLoungesQuery } from '@/shared/api';
+import { type Contract, type PartnerOverview, useListLoungesQuery } from '@/shared/api';
 import { Button, Card, EmptyState, Section } from '@/shared/components/ui';
 
 import { type ContractPhase, getContractPhase } from '../lib/contract-dates';
+import { CardRow, useCardRows } from './card-row';
 import { ContractCard } from './contract-card';
 
 const PHASE_ORDER: ContractPhase[] = ['active', 'upcoming', 'draft', 'expired'];
@@ -19,6 +21,7 @@ export function ContractList({ partner, today }: ContractListProps) {
   const contracts = PHASE_ORDER.flatMap((phase) =>
     partner.contracts.filter((contract) => getContractPhase(contract, today) === phase),
   );
+  const rows = useCardRows(contracts);
   const addAction = {
     icon: Plus,
     label: t('detail.addContract'),
@@ -37,23 +40,29 @@ export function ContractList({ partner, today }: ContractListProps) {
       </Card>
     );
   }
+  function renderCard(contract: Contract) {
+    const loungeNames = lounges
+      .filter(({ id }) => contract.loungeIds.includes(id))
+      .map(({ name }) => name);
+    return (
+      <ContractCard contract={contract} partner={partner} loungeNames={loungeNames} today={today} />
+    );
+  }
+
   return (
     <Section
       title={t('detail.contracts')}
       action={<Button variant="tonal" {...addAction} />}
-      className="gap-3"
+      className="gap-2"
     >
-      {contracts.map((contract) => (
-        <ContractCard
-          key={contract.id}
-          contract={contract}
-          partner={partner}
-          today={today}
-          loungeNames={lounges
-            .filter((lounge) => contract.loungeIds.includes(lounge.id))
-            .map((lounge) => lounge.name)}
-        />
-      ))}
+      <View>
+        {rows.map((row, rowIndex) => (
+          <CardRow
+            key={rowIndex}
+            renderCell={(columnIndex) => row[columnIndex] && renderCard(row[columnIndex])}
+          />
+        ))}
+      </View>
     </Section>
   );
 }

@@ -9,6 +9,8 @@ import { getContrastColor, palettes, useColors } from '@/shared/theme';
 
 const WIDTH = 88;
 const HEIGHT = 56;
+/** Above this font scale, "Membership" breaks in the middle of the word. */
+const MAX_CAPTION_SCALE = 1.2;
 const BARCODE_PATH =
   'M62 25h2v22h-2zm4 0h1v22h-1zm2.5 0h2v22h-2zm4.5 0h1.5v22H73zm4 0h2v22h-2zm3.5 0h1v22h-1z';
 const STAR_PATH = 'M19 9.5l2.7 5.7 6.3.8-4.6 4.3 1.2 6.2-5.6-3-5.6 3 1.2-6.2L10 16l6.3-.8z';
@@ -92,7 +94,12 @@ export function DocumentImages({ docTypes, colour, className }: DocumentImagesPr
                 <Drawing colour={colour} detailColor={getContrastColor(colour)} />
               </Svg>
             </View>
-            <Text variant="caption" color="muted" className="-mx-1 text-center">
+            <Text
+              variant="caption"
+              color="muted"
+              maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+              className="-mx-1 text-center"
+            >
               {t(`docTypes.${docType}`)}
             </Text>
           </View>

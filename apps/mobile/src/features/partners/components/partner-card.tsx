@@ -37,6 +37,7 @@ export function PartnerCard({ partner, today }: PartnerCardProps) {
   return (
     <Card className="grow gap-4" onPress={() => router.push(`/partners/${partner.id}`)}>
       <PartnerHeading
+        maxNameLines={2}
         partner={{ ...partner, colour }}
         badge={<StatusBadge partner={partner} today={today} />}
       />

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Partner } from '@/shared/api';
+import type { PartnerOverview } from '@/shared/api';
 import {
   ChipsField,
   FieldRow,
@@ -20,7 +20,7 @@ import { PartnerHeading } from './partner-heading';
 
 const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
-export function PartnerForm({ title, partner }: { title: string; partner?: Partner }) {
+export function PartnerForm({ title, partner }: { title: string; partner?: PartnerOverview }) {
   const { t } = useTranslation(['partners', 'common']);
   const { form, submitForm } = usePartnerForm(partner);
   const { control, formState } = form;

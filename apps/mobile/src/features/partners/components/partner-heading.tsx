@@ -8,16 +8,17 @@ import { PartnerMark, Text } from '@/shared/components/ui';
 type PartnerHeadingProps = {
   partner: Pick<Partner, 'name' | 'code' | 'colour' | 'kind'>;
   badge?: ReactNode;
+  maxNameLines?: number;
 };
 
-export function PartnerHeading({ partner, badge }: PartnerHeadingProps) {
+export function PartnerHeading({ partner, badge, maxNameLines }: PartnerHeadingProps) {
   const { t } = useTranslation('partners');
   return (
     <View className="flex-row items-center gap-3">
       <PartnerMark partner={partner} size={52} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <View className="shrink">
-          <Text variant="section" numberOfLines={2}>
+          <Text variant="section" numberOfLines={maxNameLines}>
             {partner.name}
           </Text>
           <Text variant="caption" color="muted">

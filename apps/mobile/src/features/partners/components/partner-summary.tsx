@@ -18,17 +18,17 @@ import { PartnerHeading } from './partner-heading';
 export function PartnerSummary({ partner, today }: { partner: PartnerOverview; today: string }) {
   const { t } = useTranslation('partners');
   const { formatNumber } = useFormatters();
-  const { isTablet, isWide } = useLayout();
-  const isFullWidthOnTablet = isTablet && !isWide;
+  const { isTablet } = useLayout();
   const router = useRouter();
   const voucherCount = useListVouchersQuery({ partnerId: partner.id, limit: 1 }).data?.totalCount;
   const docTypes = listAcceptedDocTypes(listActiveContracts(partner.contracts, today));
   const { carrierAliases, cardPrefixes, monthVisitCount } = partner;
+  const linkClasses = isTablet ? 'flex-1' : undefined;
 
   return (
     <Card className="gap-4 pb-2">
-      <View className={isFullWidthOnTablet ? 'flex-row items-center gap-4' : 'gap-4'}>
-        <View className={isFullWidthOnTablet ? 'flex-1' : undefined}>
+      <View className={isTablet ? 'flex-row items-center gap-4' : 'gap-4'}>
+        <View className={isTablet ? 'flex-1' : undefined}>
           <PartnerHeading partner={partner} />
         </View>
         {docTypes.length > 0 && <DocumentImages docTypes={docTypes} colour={partner.colour} />}
@@ -38,28 +38,36 @@ export function PartnerSummary({ partner, today }: { partner: PartnerOverview; t
         {cardPrefixes.length > 0 && (
           <DetailRow label={t('detail.cardPrefixes')} value={joinList(cardPrefixes)} />
         )}
-        <ListRow
-          leading={<IconTile icon={Ticket} />}
-          title={t('detail.vouchers')}
-          subtitle={
-            voucherCount
-              ? t('detail.voucherCount', { count: voucherCount, total: formatNumber(voucherCount) })
-              : t('detail.vouchersHint')
-          }
-          hasChevron
-          onPress={() => router.push(`/partners/${partner.id}/vouchers`)}
-        />
-        <ListRow
-          leading={<IconTile icon={Receipt} />}
-          title={t('detail.billing')}
-          subtitle={t('grid.monthVisits', {
-            count: monthVisitCount,
-            total: formatNumber(monthVisitCount),
-          })}
-          hasChevron
-          hasDivider={false}
-          onPress={() => router.push(`/billing/${partner.id}`)}
-        />
+        <View className={isTablet ? 'flex-row gap-10' : undefined}>
+          <ListRow
+            leading={<IconTile icon={Ticket} />}
+            title={t('detail.vouchers')}
+            subtitle={
+              voucherCount
+                ? t('detail.voucherCount', {
+                    count: voucherCount,
+                    total: formatNumber(voucherCount),
+                  })
+                : t('detail.vouchersHint')
+            }
+            hasChevron
+            hasDivider={!isTablet}
+            className={linkClasses}
+            onPress={() => router.push(`/partners/${partner.id}/vouchers`)}
+          />
+          <ListRow
+            leading={<IconTile icon={Receipt} />}
+            title={t('detail.billing')}
+            subtitle={t('grid.monthVisits', {
+              count: monthVisitCount,
+              total: formatNumber(monthVisitCount),
+            })}
+            hasChevron
+            hasDivider={false}
+            className={linkClasses}
+            onPress={() => router.push(`/billing/${partner.id}`)}
+          />
+        </View>
       </View>
     </Card>
   );

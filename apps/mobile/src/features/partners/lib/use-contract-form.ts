@@ -1,16 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
   type Contract,
-  toApiError,
   useCreateContractMutation,
   useLazyGetContractQuery,
   useUpdateContractMutation,
 } from '@/shared/api';
-import { useServerErrors, useUnsavedChangesGuard } from '@/shared/components/form';
+import { useEditConflict, useServerErrors, useUnsavedChangesGuard } from '@/shared/components/form';
 import { useSnackbar } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
 import { useGoBack } from '@/shared/lib/use-go-back';
@@ -34,14 +32,17 @@ export function useContractForm(initialValues: ContractFormValues, contract?: Co
   const [createContract] = useCreateContractMutation();
   const [updateContract] = useUpdateContractMutation();
   const [fetchContract] = useLazyGetContractQuery();
-  // The version that the form's values came from. A background refetch must not advance it.
-  const [baseContract, setBaseContract] = useState(contract);
-  const [hasConflict, setHasConflict] = useState(false);
   const form = useForm({
     resolver: zodResolver(createContractSchema(t)),
     defaultValues: initialValues,
   });
   const showServerError = useServerErrors(form);
+  const { baseline, mergeConflict } = useEditConflict(form, contract, {
+    errorCode: 'contractChanged',
+    message: t('contract.conflict'),
+    fetchLatest: (contractId) => fetchContract({ contractId }).unwrap(),
+    toFormValues: (latest) => toContractFormValues(latest, formatDecimal),
+  });
   const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
 
   function leaveEditor(message: string) {
@@ -50,37 +51,22 @@ export function useContractForm(initialValues: ContractFormValues, contract?: Co
     goBack();
   }
 
-  /** Takes the other admin's values for the fields that this admin has not changed. */
-  async function mergeLatestVersion(contractId: string) {
-    const latest = await fetchContract({ contractId }).unwrap();
-    form.reset(toContractFormValues(latest, formatDecimal), { keepDirtyValues: true });
-    setBaseContract(latest);
-    setHasConflict(true);
-  }
-
-  /** Resolves to false when the admin declines the repricing or must review a conflict. */
-  async function saveChanges(base: Contract, terms: ContractTerms): Promise<boolean> {
-    if (!isSamePrice(base, terms) && !(await confirmRepricing(base.id, terms))) return false;
-    const contractUpdate = { ...terms, expectedVersion: base.version };
-    const { error } = await updateContract({ contractId: base.id, contractUpdate });
-    if (!error) return true;
-    if (toApiError(error).code !== 'contractChanged') throw error;
-    await mergeLatestVersion(base.id);
-    return false;
-  }
-
   async function saveContract(terms: ContractTerms) {
-    setHasConflict(false);
     try {
-      if (!baseContract) await createContract({ contractCreate: terms }).unwrap();
-      else if (!(await saveChanges(baseContract, terms))) return;
+      if (baseline) {
+        if (!isSamePrice(baseline, terms) && !(await confirmRepricing(baseline.id, terms))) return;
+        const contractUpdate = { ...terms, expectedVersion: baseline.version };
+        await updateContract({ contractId: baseline.id, contractUpdate }).unwrap();
+      } else {
+        await createContract({ contractCreate: terms }).unwrap();
+      }
       leaveEditor(t('contract.saved', { name: terms.name }));
     } catch (error) {
-      showServerError(error);
+      if (!(await mergeConflict(error))) showServerError(error);
     }
   }
 
-  return { form, hasConflict, submitForm: form.handleSubmit(saveContract), leaveEditor };
+  return { form, submitForm: form.handleSubmit(saveContract), leaveEditor };
 }
 
 export type ContractControl = ReturnType<typeof useContractForm>['form']['control'];

@@ -21,7 +21,7 @@ function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** States a contract's policy in words. */
+/** Returns functions that format a contract's policy as localized text. */
 export function usePolicyText() {
   const { t } = useTranslation(['partners', 'desk']);
   const { formatList, formatMoney, formatNumber } = useFormatters();

@@ -15,8 +15,9 @@ import {
 } from '@/store';
 
 import { AcceptedPartnerCard } from '../components/accepted-partner-card';
-import { CardGrid, CardGridSkeleton } from '../components/card-grid';
+import { CardGrid } from '../components/card-grid';
 import { NoMatchingPartners, PartnerGridScreen } from '../components/partner-grid-screen';
+import { CardGridSkeleton } from '../components/partner-skeletons';
 import { filterPartners } from '../lib/filter-partners';
 import { useAcceptedPartners } from '../lib/use-accepted-partners';
 

@@ -16,12 +16,13 @@ export function EditContractScreen() {
   const { t } = useTranslation('partners');
   const { formatDecimal } = useFormatters();
   const { contractId } = useLocalSearchParams<{ contractId: string }>();
+  const title = t('contract.editTitle');
   return (
-    <ContractEditorLoader title={t('contract.editTitle')} contractId={contractId}>
+    <ContractEditorLoader title={title} contractId={contractId}>
       {(choices, contract) =>
         contract && (
           <ContractEditor
-            title={contract.name}
+            title={title}
             initialValues={toContractFormValues(contract, formatDecimal)}
             contract={contract}
             {...choices}

@@ -4,8 +4,8 @@ import { buildPartner, errorResponse, PARTNER_ID } from '@/store/testing';
 import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
-import { createAdminServer, fillField } from '../testing/fixtures';
-import { NewPartnerScreen } from './partner-form-screens';
+import { buildOverview, createAdminServer, fillField } from '../testing/fixtures';
+import { EditPartnerScreen, NewPartnerScreen } from './partner-form-screens';
 
 async function renderFilledForm() {
   const server = createAdminServer();
@@ -70,4 +70,24 @@ test('warns before saving while the device is offline', async () => {
   await act(async () => device.setOnline(false));
 
   expect(screen.getByText('Offline. Reconnect to save.')).toBeOnTheScreen();
+});
+
+test('after a conflict, saving again keeps the edits of both admins', async () => {
+  const server = createAdminServer([buildOverview({ version: 3 })]);
+  const route = { route: 'partners/[partnerId]/edit', url: `/partners/${PARTNER_ID}/edit` };
+  await renderScreen(<EditPartnerScreen />, { server, ...route });
+  await fillField('Name', 'Aurora Airways');
+  server.on('GET /partners/:id', buildOverview({ cardPrefixes: ['6041'], version: 4 }));
+  server.on('PUT /partners/:id', () => errorResponse(409, 'partnerChanged'));
+  await pressControl('Save');
+  await screen.findByText(/Someone else changed this partner/);
+
+  await pressControl('Save');
+
+  await waitFor(() =>
+    expect(server.getRequests('PUT /partners/:id')).toMatchObject([
+      { body: { expectedVersion: 3 } },
+      { body: { name: 'Aurora Airways', cardPrefixes: ['6041'], expectedVersion: 4 } },
+    ]),
+  );
 });

@@ -1,42 +1,17 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useToday } from '@/features/lounges/lib/use-today';
 import { useGetPartnerQuery } from '@/shared/api';
-import { Banner, HeaderAction, Menu, QueryState, Screen, Skeleton } from '@/shared/components/ui';
-import { useLayout } from '@/shared/lib/use-layout';
+import { Banner, HeaderAction, Menu, QueryState, Screen } from '@/shared/components/ui';
 import { usePullToRefresh } from '@/shared/lib/use-refresh';
 
-import { CardSkeleton } from '../components/card-grid';
 import { ContractList } from '../components/contract-list';
+import { PartnerSkeleton } from '../components/partner-skeletons';
 import { PartnerSummary } from '../components/partner-summary';
 import { usePartnerActivation } from '../lib/use-partner-activation';
-
-function Columns({ summary, contracts }: { summary: ReactNode; contracts: ReactNode }) {
-  const { isWide } = useLayout();
-  return (
-    <View className={isWide ? 'flex-row gap-6' : 'gap-6'}>
-      <View className={isWide ? 'w-[340px]' : undefined}>{summary}</View>
-      <View className={isWide ? 'flex-1' : undefined}>{contracts}</View>
-    </View>
-  );
-}
-
-function ContractsSkeleton() {
-  const { t } = useTranslation('common');
-
-  return (
-    <View accessible role="progressbar" aria-label={t('loading')} className="gap-4">
-      <Skeleton className="my-3 h-5 w-28" />
-      <Skeleton className="h-52 rounded-card" />
-      <Skeleton className="h-52 rounded-card" />
-    </View>
-  );
-}
 
 export function PartnerScreen() {
   const { t } = useTranslation(['partners', 'common']);
@@ -73,11 +48,8 @@ export function PartnerScreen() {
   );
 
   return (
-    <Screen title={loadedPartner?.name ?? t('detail.title')} actions={actions} {...refreshProps}>
-      <QueryState
-        query={query}
-        skeleton={<Columns summary={<CardSkeleton />} contracts={<ContractsSkeleton />} />}
-      >
+    <Screen title={t('detail.title')} actions={actions} {...refreshProps}>
+      <QueryState query={query} skeleton={<PartnerSkeleton />}>
         {(partner) => (
           <>
             {!partner.active && (
@@ -92,10 +64,8 @@ export function PartnerScreen() {
                 }}
               />
             )}
-            <Columns
-              summary={<PartnerSummary partner={partner} today={today} />}
-              contracts={<ContractList partner={partner} today={today} />}
-            />
+            <PartnerSummary partner={partner} today={today} />
+            <ContractList partner={partner} today={today} />
           </>
         )}
       </QueryState>

@@ -9,9 +9,10 @@ import { useListPartnersQuery } from '@/shared/api';
 import { EmptyState, HeaderAction, QueryState } from '@/shared/components/ui';
 import { usePullToRefresh, useRefetchOnReturn } from '@/shared/lib/use-refresh';
 
-import { CardGrid, CardGridSkeleton } from '../components/card-grid';
+import { CardGrid } from '../components/card-grid';
 import { PartnerCard } from '../components/partner-card';
 import { NoMatchingPartners, PartnerGridScreen } from '../components/partner-grid-screen';
+import { CardGridSkeleton } from '../components/partner-skeletons';
 import { filterPartners } from '../lib/filter-partners';
 
 export function PartnersScreen() {

@@ -11,7 +11,7 @@ import { joinDetails } from '@/shared/lib/join-details';
 import { useLayout } from '@/shared/lib/use-layout';
 import { selectPartnersById, useAppSelector, useHasRole } from '@/store';
 
-import { isDuplicate } from '../lib/flag-reasons';
+import { canAcceptInBulk } from '../lib/flag-reasons';
 import { FlagReasonList } from './flag-reason-list';
 import { SelectionBox } from './selection-box';
 
@@ -90,7 +90,7 @@ export function ReviewRow({ item, isSelected, onToggle, onAccept, onVoid }: Revi
         <SelectionBox
           label={t('selectNamed', { name })}
           isChecked={isSelected}
-          isDisabled={isDuplicate(item.visit)}
+          isDisabled={!canAcceptInBulk(item.visit)}
           onPress={onToggle}
         />
         <VisitSummary item={item} />

@@ -18,3 +18,8 @@ export function getFlagReasonTitle(t: TFunction<['review', 'desk']>, reason: Fla
 export function isDuplicate(visit: Visit): boolean {
   return visit.flagReasons.includes('duplicate');
 }
+
+/** Duplicates and mixed guest fees each need a billing decision of their own. */
+export function canAcceptInBulk(visit: Visit): boolean {
+  return !isDuplicate(visit) && !visit.flagReasons.includes('guestFeeTypeMismatch');
+}

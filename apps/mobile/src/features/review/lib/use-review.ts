@@ -4,7 +4,7 @@ import { type ReviewItem, useListFlaggedVisitsQuery, type Visit } from '@/shared
 import { usePullToRefresh, useRefetchOnReturn } from '@/shared/lib/use-refresh';
 import { useLounge } from '@/store';
 
-import { isDuplicate } from './flag-reasons';
+import { canAcceptInBulk } from './flag-reasons';
 
 /** A dialog keeps its own copy of the visits, so a live update can't change what is confirmed. */
 export type ReviewDialog =
@@ -21,7 +21,7 @@ export function useReview() {
   const [dialog, setDialog] = useState<ReviewDialog | null>(null);
 
   const visits = query.currentData?.items.map((item) => item.visit) ?? [];
-  const selectableVisits = visits.filter((visit) => !isDuplicate(visit));
+  const selectableVisits = visits.filter(canAcceptInBulk);
   const selectedVisits = selectableVisits.filter((visit) => selectedIds.includes(visit.id));
   const isAllSelected = selectedVisits.length === selectableVisits.length;
 
@@ -37,7 +37,7 @@ export function useReview() {
     dialog,
     setDialog,
     selectedVisits,
-    hasDuplicates: selectableVisits.length < visits.length,
+    hasExcludedVisits: selectableVisits.length < visits.length,
     canSelectAll: selectableVisits.length > 1,
     isAllSelected,
     toggleVisit,

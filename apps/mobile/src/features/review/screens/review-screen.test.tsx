@@ -57,7 +57,7 @@ async function submitReason(submitLabel: string) {
 }
 
 describe('the list', () => {
-  test('gives the cause in plain words', async () => {
+  test('shows the cause of a flag', async () => {
     await renderReview([MEI]);
 
     expect(await screen.findByText('Voucher used up')).toBeOnTheScreen();
@@ -90,7 +90,7 @@ describe('the list', () => {
     expect(await screen.findByText('Omar')).toBeOnTheScreen();
   });
 
-  test('gives its age once the tablet is offline', async () => {
+  test('shows its age once the tablet is offline', async () => {
     const { device } = await renderReview([MEI]);
     await screen.findByText('Mei');
 
@@ -181,18 +181,25 @@ describe('accepting one visit', () => {
 });
 
 describe('accepting several visits', () => {
-  test('leaves duplicates out of Select all', async () => {
-    const { server } = await renderReview([MEI, DUPLICATE, OMAR]);
-    await pressControl('Select all');
-    await pressControl('Accept 2 visits');
+  test.each(['duplicate', 'guestFeeTypeMismatch'] as const)(
+    'Select all excludes a visit flagged %s',
+    async (reason) => {
+      const { server } = await renderReview([
+        MEI,
+        buildItem('Rui', { flagReasons: [reason] }),
+        OMAR,
+      ]);
+      await pressControl('Select all');
+      await pressControl('Accept 2 visits');
 
-    await submitReason('Accept 2 visits');
+      await submitReason('Accept 2 visits');
 
-    await screen.findByText('2 visits accepted');
-    expect(server.getRequests('POST /lounges/:loungeId/review/accept')).toMatchObject([
-      { body: { visitIds: ['mei', 'omar'], isComplimentary: false } },
-    ]);
-  });
+      await screen.findByText('2 visits accepted');
+      expect(server.getRequests('POST /lounges/:loungeId/review/accept')).toMatchObject([
+        { body: { visitIds: ['mei', 'omar'], isComplimentary: false } },
+      ]);
+    },
+  );
 
   test('bills none while one has no contract', async () => {
     await renderReview([MEI, WITHOUT_CONTRACT]);
@@ -229,7 +236,7 @@ describe('voiding', () => {
     );
   });
 
-  test('explains that someone else was first', async () => {
+  test('shows the error when the visit is already void', async () => {
     const { server } = await renderReview([MEI], 'admin');
     server.on('POST /visits/:visitId/void', () => errorResponse(409, 'visitVoid'));
     await pressControl('Void Mei');

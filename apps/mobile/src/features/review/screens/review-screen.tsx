@@ -71,7 +71,7 @@ function SelectionBar({ review }: { review: Review }) {
     <>
       <LabelWithHint
         label={t('bulk.selected', { count: visits.length })}
-        hint={review.hasDuplicates ? t('bulk.duplicatesExcluded') : undefined}
+        hint={review.hasExcludedVisits ? t('bulk.excluded') : undefined}
       />
       <Button
         label={t('bulk.action', { count: visits.length })}

@@ -31,7 +31,8 @@ export function SearchResultRow({ result, today, ...rowProps }: SearchResultRowP
   const documentNumber = useDocumentNumber(result, result.partner);
   return (
     <ListRow
-      title={result.guestCount > 0 ? `${name} +${result.guestCount}` : name}
+      title={name}
+      titleSuffix={result.guestCount > 0 ? `+${result.guestCount}` : undefined}
       subtitle={joinDetails(
         result.flightNo ? formatFlightNumber(result.flightNo) : result.partner?.name,
         documentNumber,

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { ListSkeleton, Skeleton } from '@/shared/components/ui';
+import { HeadingSkeleton, ListSkeleton, Skeleton } from '@/shared/components/ui';
 import { useLayout } from '@/shared/lib/use-layout';
 
 import { VisitColumns } from './visit-columns';
@@ -28,13 +28,7 @@ function FactGridSkeleton() {
 export function VisitSkeleton({ hasTwoColumns }: { hasTwoColumns: boolean }) {
   return (
     <VisitColumns hasTwoColumns={hasTwoColumns} auditTrail={<ListSkeleton rowCount={3} />}>
-      <View className="mb-3 flex-row items-center gap-4">
-        <Skeleton className="h-14 w-14 rounded-input" />
-        <View className="flex-1 gap-2">
-          <Skeleton className="h-6 w-1/2" />
-          <Skeleton className="h-4 w-1/3" />
-        </View>
-      </View>
+      <HeadingSkeleton />
       <FactGridSkeleton />
       <FactGridSkeleton />
     </VisitColumns>

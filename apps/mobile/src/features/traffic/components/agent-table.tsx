@@ -7,6 +7,12 @@ import { useFormatters } from '@/shared/i18n';
 import { useLayout } from '@/shared/lib/use-layout';
 
 const COLUMNS = ['admissions', 'overrides', 'manualEntries', 'deskFees'] as const;
+const COLUMN_CLASSES = {
+  admissions: 'w-[23%]',
+  overrides: 'w-[22%]',
+  manualEntries: 'w-[25%]',
+  deskFees: 'w-[30%]',
+};
 
 function AgentRow({ agent }: { agent: AgentTraffic }) {
   const { t } = useTranslation('traffic');
@@ -36,7 +42,7 @@ function AgentRow({ agent }: { agent: AgentTraffic }) {
       </View>
       <View className={isTablet ? 'flex-1 flex-row' : 'flex-row flex-wrap gap-y-2 pl-[52px]'}>
         {COLUMNS.map((column) => (
-          <View key={column} className={isTablet ? 'flex-1 items-end' : 'w-1/2'}>
+          <View key={column} className={isTablet ? `items-end ${COLUMN_CLASSES[column]}` : 'w-1/2'}>
             {!isTablet && (
               <Text variant="caption" color="muted">
                 {t(column)}
@@ -60,7 +66,12 @@ export function AgentTable({ agents }: { agents: AgentTraffic[] }) {
   const headings = (
     <View aria-hidden className="w-2/3 flex-row">
       {COLUMNS.map((column) => (
-        <Text key={column} variant="caption" color="muted" className="flex-1 text-right">
+        <Text
+          key={column}
+          variant="caption"
+          color="muted"
+          className={`text-right ${COLUMN_CLASSES[column]}`}
+        >
           {t(column)}
         </Text>
       ))}

@@ -4,7 +4,7 @@ import type { TrafficHour } from '@/shared/api';
 import { useFormatters } from '@/shared/i18n';
 import { joinDetails } from '@/shared/lib/join-details';
 
-/** Returns a function that words an hour's figures as a headline and optional details. */
+/** Returns a function that formats an hour's figures as a headline and optional details. */
 export function useHourSummary() {
   const { t } = useTranslation('traffic');
   const { formatTime } = useFormatters();

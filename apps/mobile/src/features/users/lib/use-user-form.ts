@@ -7,11 +7,12 @@ import {
   type Lounge,
   type Role,
   useInviteUserMutation,
+  useLazyListUsersQuery,
   type User,
   type UserInput,
   useUpdateUserMutation,
 } from '@/shared/api';
-import { useServerErrors } from '@/shared/components/form';
+import { useEditConflict, useServerErrors } from '@/shared/components/form';
 import { useSnackbar } from '@/shared/components/ui';
 
 import { createEmailSchema, type UsersTranslator } from './field-schemas';
@@ -28,9 +29,12 @@ function createUserSchema(t: UsersTranslator) {
   });
 }
 
+function toUserInput({ name, email, role, loungeIds }: User): UserInput {
+  return { name, email, role, loungeIds };
+}
+
 function getDefaultValues(user: User | null, lounges: Lounge[]): UserInput {
-  if (user)
-    return { name: user.name, email: user.email, role: user.role, loungeIds: user.loungeIds };
+  if (user) return toUserInput(user);
   const loungeIds = lounges.length === 1 ? lounges.map((lounge) => lounge.id) : [];
   return { name: '', email: '', role: 'agent', loungeIds };
 }
@@ -42,15 +46,23 @@ export function useUserForm(user: User | null, lounges: Lounge[], onSaved: (user
   const showCodeNotice = useCodeNotice();
   const [inviteUser] = useInviteUserMutation();
   const [updateUser] = useUpdateUserMutation();
+  const [fetchUsers] = useLazyListUsersQuery();
   const form = useForm({
     resolver: zodResolver(createUserSchema(t)),
     defaultValues: getDefaultValues(user, lounges),
   });
   const showServerError = useServerErrors(form);
+  const { baseline, mergeConflict } = useEditConflict(form, user, {
+    errorCode: 'userChanged',
+    message: t('form.conflict'),
+    fetchLatest: async (userId) => (await fetchUsers().unwrap()).find(({ id }) => id === userId),
+    toFormValues: toUserInput,
+  });
 
   async function saveUser(userInput: UserInput): Promise<User> {
-    if (user) {
-      const updatedUser = await updateUser({ userId: user.id, userUpdate: userInput }).unwrap();
+    if (baseline) {
+      const userUpdate = { ...userInput, expectedValues: toUserInput(baseline) };
+      const updatedUser = await updateUser({ userId: baseline.id, userUpdate }).unwrap();
       showSnackbar({ message: t('form.saved', { name: updatedUser.name }) });
       return updatedUser;
     }
@@ -63,6 +75,7 @@ export function useUserForm(user: User | null, lounges: Lounge[], onSaved: (user
     try {
       onSaved(await saveUser(userInput));
     } catch (error) {
+      if (await mergeConflict(error)) return;
       showServerError(error, {
         fields: { lastAdmin: { name: 'role', message: t('detail.lastAdmin') } },
         messages: { emailTaken: t('form.emailTaken') },

@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildUser, createFakeServer, errorResponse } from '@/store/testing';
+import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 import { setWindowWidth, WINDOW_WIDTHS } from '@/testing/set-window-width';
 
@@ -83,4 +84,24 @@ test('a form keeps editing its user after a rotation', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   await waitFor(() => expect(server.getRequests('PUT /users/:userId')).toHaveLength(1));
+});
+
+test('after a conflict, saving again keeps the edits of both admins', async () => {
+  const server = await renderUsers();
+  await pressControl(/Inés Duarte/);
+  await pressControl('Edit');
+  await pressControl('Skyline Lounge', 'checkbox');
+  server.on('GET /users', [{ ...INES, role: 'supervisor' }, OMAR]);
+  server.on('PUT /users/:userId', () => errorResponse(409, 'userChanged'));
+  await pressControl('Save');
+  await screen.findByText(/Someone else changed this user/);
+
+  await pressControl('Save');
+
+  await waitFor(() =>
+    expect(server.getRequests('PUT /users/:userId')).toMatchObject([
+      { body: { expectedValues: { role: 'agent' } } },
+      { body: { role: 'supervisor', loungeIds: [], expectedValues: { role: 'supervisor' } } },
+    ]),
+  );
 });

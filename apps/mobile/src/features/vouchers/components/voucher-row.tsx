@@ -58,21 +58,25 @@ export function VoucherRow(props: VoucherRowProps) {
   const phase = getVoucherPhase(voucher, today);
   const phaseLabel =
     phase === 'valid' ? t('list.usesLeft', { count: voucher.usesLeft }) : t(`phases.${phase}`);
+  const badge = <Badge tone={PHASE_TONES[phase]} label={phaseLabel} />;
 
   return (
     <View className="min-h-16 flex-row items-center gap-3 border-b border-divider py-2.5">
       {isTablet && (
         <IconTile icon={Ticket} tone={isUsable(voucher, today) ? 'accent' : 'neutral'} />
       )}
-      <View className="flex-1 items-start gap-0.5">
-        <Text variant="label" isTabular>
-          {formatVoucherCode(voucher)}
-        </Text>
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="label" isTabular className="shrink">
+            {formatVoucherCode(voucher)}
+          </Text>
+          {!isTablet && badge}
+        </View>
         <Text variant="caption" color="muted">
           {formatDay(voucher.validFrom)} – {formatDay(voucher.validTo)}
         </Text>
       </View>
-      <Badge tone={PHASE_TONES[phase]} label={phaseLabel} />
+      {isTablet && badge}
       <VoucherMenu {...props} />
     </View>
   );

@@ -4,13 +4,24 @@ import { ScrollView, View } from 'react-native';
 import { useLayout } from '@/shared/lib/use-layout';
 
 import { Dialog } from './dialog';
-import { ListSkeleton } from './skeleton';
+import { HeadingSkeleton, ListSkeleton, Skeleton } from './skeleton';
 import { TwoPane } from './two-pane';
+
+const SKELETON_ROW_COUNT = 4;
 
 function DetailSkeleton() {
   return (
     <View className="flex-1 p-6">
-      <ListSkeleton rowCount={5} />
+      <HeadingSkeleton />
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <View
+          key={index}
+          className="h-14 flex-row items-end justify-between border-b border-divider pb-4"
+        >
+          <Skeleton className="h-3.5 w-24" />
+          <Skeleton className="h-3.5 w-32" />
+        </View>
+      ))}
     </View>
   );
 }

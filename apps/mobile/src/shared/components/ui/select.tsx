@@ -73,7 +73,7 @@ type OptionDialogProps<Value extends string> = ChoiceProps<Value> & {
   onClose: () => void;
 };
 
-export function OptionDialog<Value extends string>({
+function OptionDialog<Value extends string>({
   isVisible,
   title,
   onClose,

@@ -34,3 +34,31 @@ export function ListSkeleton({ rowCount = 8 }: { rowCount?: number }) {
     </View>
   );
 }
+
+export function FormSkeleton({ fieldCount }: { fieldCount: number }) {
+  const { t } = useTranslation('common');
+
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} className="gap-6">
+      {Array.from({ length: fieldCount }, (_, index) => (
+        <View key={index} className="gap-2">
+          <Skeleton className="h-3 w-24" />
+          <Skeleton className="h-[52px] rounded-input" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** A mark beside a title and a subtitle. */
+export function HeadingSkeleton() {
+  return (
+    <View className="flex-row items-center gap-4">
+      <Skeleton className="h-14 w-14 rounded-input" />
+      <View className="flex-1 gap-2">
+        <Skeleton className="h-5 w-1/2 max-w-64" />
+        <Skeleton className="h-3.5 w-1/3 max-w-40" />
+      </View>
+    </View>
+  );
+}

@@ -4,6 +4,8 @@ export const billing = {
     previous: 'Previous month',
     next: 'Next month',
     choose: 'Choose a month, now {{month}}',
+    previousYear: 'Previous year',
+    nextYear: 'Next year',
     pickerTitle: 'Month',
   },
   states: { open: 'Open', closed: 'Closed' },

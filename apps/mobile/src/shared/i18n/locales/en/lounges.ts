@@ -39,6 +39,8 @@ export const lounges = {
     timezone: 'Time zone',
     timezoneHint: 'Days, reports and bills follow this time zone',
     saved: '{{name}} saved',
+    conflict:
+      'Someone else changed this lounge, so nothing was saved. The form now has their changes and yours: check it and save again.',
   },
   setup: {
     title: 'Finish setting up',

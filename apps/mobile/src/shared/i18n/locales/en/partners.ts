@@ -99,6 +99,8 @@ export const partners = {
     cardPrefixes: 'Card numbers start with',
     cardPrefixesHint: 'Optional, separated by commas. A scanned card then selects this partner.',
     saved: '{{name}} saved',
+    conflict:
+      'Someone else changed this partner, so nothing was saved. The form now has their changes and yours: check it and save again.',
     errors: {
       name: 'Enter the partner’s name',
       code: 'Enter 2 or 3 letters or digits',
@@ -159,8 +161,10 @@ export const partners = {
     price: 'Price',
     currency: 'Currency',
     visitRate: 'Rate per visit',
-    guestFee: 'Fee per paid guest',
+    guestFee: 'Paid guest fee',
     saved: '{{name}} saved',
+    conflict:
+      'Someone else changed this contract, so nothing was saved. The form now has their changes and yours: check it and save again.',
     errorCount_one: 'Check the marked field.',
     errorCount_other: 'Check the {{count}} marked fields.',
     errors: {
@@ -177,11 +181,6 @@ export const partners = {
       amount: 'Enter an amount with up to {{precision}} decimals',
       wholeAmount: 'Enter a whole amount, without separators',
     },
-  },
-  conflict: {
-    title: 'Someone else changed this contract',
-    message:
-      'Nothing was saved. The form now shows their version with your edits on top. Check it, then save again.',
   },
   repricing: {
     question_one: 'Reprice {{total}} visit?',

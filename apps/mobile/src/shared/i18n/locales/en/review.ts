@@ -71,7 +71,7 @@ export const review = {
       '{{count}} of these visits has no contract. To bill it, accept it on its own.',
     withoutContract_other:
       '{{count}} of these visits have no contract. To bill them, accept them one by one.',
-    duplicatesExcluded: 'Duplicates are accepted one by one.',
+    excluded: 'Accept duplicates and mixed guest fees one by one.',
   },
   void: {
     action: 'Void',

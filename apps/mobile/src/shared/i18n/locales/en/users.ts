@@ -55,6 +55,8 @@ export const users = {
     loungesHint: 'They can work at the front desk of these lounges',
     send: 'Send invitation',
     saved: '{{name}} saved',
+    conflict:
+      'Someone else changed this user, so nothing was saved. The form now has their changes and yours: check it and save again.',
   },
   password: {
     new: 'New password',

@@ -6,6 +6,8 @@ export const billing: typeof english = {
     previous: 'Mes anterior',
     next: 'Mes siguiente',
     choose: 'Elegir un mes, ahora {{month}}',
+    previousYear: 'Año anterior',
+    nextYear: 'Año siguiente',
     pickerTitle: 'Mes',
   },
   states: { open: 'Abierto', closed: 'Cerrado' },

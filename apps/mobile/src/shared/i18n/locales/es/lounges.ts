@@ -40,6 +40,8 @@ export const lounges: typeof english = {
     timezone: 'Zona horaria',
     timezoneHint: 'Los días, informes y extractos siguen esta zona horaria',
     saved: 'Se ha guardado {{name}}',
+    conflict:
+      'Otra persona ha cambiado esta sala y no se ha guardado nada. El formulario tiene ahora sus cambios y los tuyos: revísalo y vuelve a guardar.',
   },
   setup: {
     title: 'Completa la configuración',

@@ -104,6 +104,8 @@ export const partners: typeof english = {
     cardPrefixes: 'Las tarjetas empiezan por',
     cardPrefixesHint: 'Opcional, separados por comas. Al escanear la tarjeta se elige este socio.',
     saved: 'Se ha guardado {{name}}',
+    conflict:
+      'Otra persona ha cambiado este socio y no se ha guardado nada. El formulario tiene ahora sus cambios y los tuyos: revísalo y vuelve a guardar.',
     errors: {
       name: 'Escribe el nombre del socio',
       code: 'Escribe 2 o 3 letras o dígitos',
@@ -164,8 +166,10 @@ export const partners: typeof english = {
     price: 'Precio',
     currency: 'Moneda',
     visitRate: 'Tarifa por visita',
-    guestFee: 'Tarifa por invitado de pago',
+    guestFee: 'Tarifa por invitado',
     saved: 'Se ha guardado {{name}}',
+    conflict:
+      'Otra persona ha cambiado este contrato y no se ha guardado nada. El formulario tiene ahora sus cambios y los tuyos: revísalo y vuelve a guardar.',
     errorCount_one: 'Revisa el campo marcado.',
     errorCount_other: 'Revisa los {{count}} campos marcados.',
     errors: {
@@ -182,11 +186,6 @@ export const partners: typeof english = {
       amount: 'Escribe un importe con {{precision}} decimales como máximo',
       wholeAmount: 'Escribe un importe entero, sin separadores',
     },
-  },
-  conflict: {
-    title: 'Otra persona ha cambiado este contrato',
-    message:
-      'No se ha guardado nada. El formulario muestra ahora su versión con tus cambios. Revísalo y vuelve a guardar.',
   },
   repricing: {
     question_one: '¿Recalcular {{total}} visita?',

@@ -73,7 +73,7 @@ export const review: typeof english = {
       '{{count}} de estas visitas no tiene contrato. Para facturarla, acéptala por separado.',
     withoutContract_other:
       '{{count}} de estas visitas no tienen contrato. Para facturarlas, acéptalas una a una.',
-    duplicatesExcluded: 'Los duplicados se aceptan uno a uno.',
+    excluded: 'Acepta de uno en uno los duplicados y los cobros mezclados.',
   },
   void: {
     action: 'Anular',

@@ -61,6 +61,8 @@ export const users: typeof english = {
     loungesHint: 'Podrá trabajar en el mostrador de estas salas',
     send: 'Enviar invitación',
     saved: 'Se ha guardado a {{name}}',
+    conflict:
+      'Otra persona ha cambiado este usuario y no se ha guardado nada. El formulario tiene ahora sus cambios y los tuyos: revísalo y vuelve a guardar.',
   },
   password: {
     new: 'Nueva contraseña',

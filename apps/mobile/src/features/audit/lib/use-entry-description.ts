@@ -14,8 +14,8 @@ function describeSubject({ entity, subjectName }: AuditEntry): string | null {
   return entity === 'flight' ? formatFlightNumber(subjectName) : subjectName;
 }
 
-/** Puts an audit entry into the user's words, with its times in `timeZone`. */
-export function useEntryWording(entry: AuditEntry, timeZone?: string) {
+/** Returns an audit entry's localized texts, with its times in `timeZone`. */
+export function useEntryDescription(entry: AuditEntry, timeZone?: string) {
   const { t } = useTranslation('audit');
   const format = useFormatters(timeZone);
   return {
