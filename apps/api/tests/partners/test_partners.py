@@ -133,6 +133,18 @@ async def test_visit_count_starts_at_midnight_in_the_lounge(
     assert response.json()["monthVisitCount"] == 1
 
 
+async def test_visit_count_keeps_the_month_of_a_lounge_west_of_utc(
+    admin_client, factory, agent, contract, clock
+):
+    lounge = await factory.create_lounge(timezone="America/Los_Angeles")
+    await factory.create_visit(lounge, agent, contract)
+    clock.now = datetime(2027, 6, 1, 3, 0, tzinfo=UTC)
+
+    response = await admin_client.get(f"/partners/{contract.partner_id}")
+
+    assert response.json()["monthVisitCount"] == 1
+
+
 async def test_query_count_does_not_grow_with_the_partners(
     admin_client, factory, lounge, contract, executed_statements
 ):

@@ -2,19 +2,21 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select, true
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.contracts import schemas as contract_schemas
 from loungeway.contracts.models import Contract
-from loungeway.core.queries import get_or_raise
+from loungeway.core.queries import force_custom_plans, get_or_raise
 from loungeway.lounges.models import Lounge
 from loungeway.partners import schemas
 from loungeway.partners.models import Partner
 from loungeway.visits.models import Visit, VisitState
+
+DAY = timedelta(days=1)
 
 
 async def list_overviews(session: AsyncSession, now: datetime) -> list[schemas.PartnerOverview]:
@@ -65,23 +67,26 @@ async def _group_contracts(
 
 async def _count_month_visits(
     session: AsyncSession, partner_ids: list[UUID], now: datetime
-) -> dict[UUID, int]:
-    # The lateral subquery makes PostgreSQL read one index range per lounge, whatever the history.
-    lounge_counts = (
-        select(Visit.partner_id, func.count().label("visit_count"))
+) -> dict[UUID | None, int]:
+    # MATERIALIZED computes each month's start once per lounge instead of once per visit.
+    months = (
+        select(Lounge.id, func.date_trunc("month", now, Lounge.timezone).label("starts_at"))
+        .cte("months")
+        .prefix_with("MATERIALIZED")
+    )
+    # No zone is a day from UTC. The constant bound gives the planner an index range.
+    earliest_start = (now - DAY).replace(day=1, hour=0, minute=0) - DAY
+    await force_custom_plans(session)
+    rows = await session.execute(
+        select(Visit.partner_id, func.count())
+        .join(months, months.c.id == Visit.lounge_id)
         .where(
-            Visit.lounge_id == Lounge.id,
-            Visit.check_in_at >= func.date_trunc("month", now, Lounge.timezone),
+            Visit.check_in_at >= earliest_start,
+            Visit.check_in_at >= months.c.starts_at,
             Visit.state != VisitState.REFUSED,
             Visit.voided_at.is_(None),
             Visit.partner_id.in_(partner_ids),
         )
         .group_by(Visit.partner_id)
-        .lateral()
     )
-    rows = await session.execute(
-        select(lounge_counts.c.partner_id, func.sum(lounge_counts.c.visit_count))
-        .join_from(Lounge, lounge_counts, true())
-        .group_by(lounge_counts.c.partner_id)
-    )
-    return {partner_id: int(visit_count) for partner_id, visit_count in rows}
+    return dict(rows.all())
