@@ -27,8 +27,8 @@ _GUEST_AMOUNT = func.sum(Visit.guests_paid * Visit.guest_fee).filter(
 SELECT_VISIT_SUMS = (
     select(
         Visit.billing_period_id,
-        func.sum(Visit.visit_rate) + func.coalesce(_GUEST_AMOUNT, 0),
-        func.count(),
+        (func.sum(Visit.visit_rate) + func.coalesce(_GUEST_AMOUNT, 0)).label("amount"),
+        func.count().label("visit_count"),
     )
     .where(IS_BILLED)
     .group_by(Visit.billing_period_id)
@@ -77,7 +77,9 @@ async def _list_partial_totals(
     )
     parts = [(period, period.amount, period.visits or 0) for period in periods]
     parts += [(open_periods[period_id], amount, 0) for period_id, amount in adjustments]
-    parts += [(open_periods[period_id], amount, count) for period_id, amount, count in visit_sums]
+    parts += [
+        (open_periods[row.billing_period_id], row.amount, row.visit_count) for row in visit_sums
+    ]
 
     totals = defaultdict(list)
     for period, amount, visit_count in parts:
