@@ -193,3 +193,12 @@ async def test_a_refresh_replaces_an_expired_access_token(client, clock):
 
     headers = {"Authorization": f"Bearer {access_token}"}
     assert (await client.get("/auth/me", headers=headers)).status_code == 200
+
+
+async def test_a_visits_detail_shows_its_amount(client):
+    admission = build_admission(BUSINESS_PASS, guestsPaid=1, guestFeeType="billedToPartner")
+    await client.post("/visits", json=admission)
+
+    detail = (await client.get(f"/visits/{admission['id']}/detail")).json()
+
+    assert detail["billing"]["amount"] == "65.00"

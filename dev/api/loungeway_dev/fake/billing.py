@@ -50,7 +50,7 @@ def list_admissions(store: Store, partner_id: UUID, month: str) -> list[Visit]:
     ]
 
 
-async def price_month(partner_id: UUID, month: Month, _: Admin, store: CurrentStore) -> PricedMonth:
+def price_month(store: Store, partner_id: UUID, month: str) -> PricedMonth:
     if closed_month := store.closed_months.get((partner_id, month)):
         return closed_month
     partner = schemas.BillingPartner.model_validate(get_record(store.partners, partner_id))
@@ -96,7 +96,13 @@ async def price_month(partner_id: UUID, month: Month, _: Admin, store: CurrentSt
     return PricedMonth(summary, lines)
 
 
-PathMonth = Annotated[PricedMonth, Depends(price_month)]
+async def get_path_month(
+    partner_id: UUID, month: Month, _: Admin, store: CurrentStore
+) -> PricedMonth:
+    return price_month(store, partner_id, month)
+
+
+PathMonth = Annotated[PricedMonth, Depends(get_path_month)]
 
 
 async def get_path_statement(priced_month: PathMonth, currency: CurrencyCode) -> Statement:
@@ -111,9 +117,9 @@ PathStatement = Annotated[Statement, Depends(get_path_statement)]
 
 @router.get("")
 async def get_billing_overview(
-    month: Month, actor: Admin, store: CurrentStore
+    month: Month, _: Admin, store: CurrentStore
 ) -> schemas.BillingOverview:
-    summaries = [(await price_month(key, month, actor, store)).summary for key in store.partners]
+    summaries = [price_month(store, key, month).summary for key in store.partners]
     items = [
         schemas.BillingOverviewItem(
             **dict(summary),

@@ -10,13 +10,21 @@ from fastapi import APIRouter, Query
 from loungeway.admission.local_time import get_local_date
 from loungeway.audit.changes import list_changes
 from loungeway.audit.schemas import AuditEntry, AuditPage, AuditQuery
-from loungeway.search.schemas import SearchAgent, SearchPage, SearchQuery, SearchResult, VisitDetail
+from loungeway.search.schemas import (
+    SearchAgent,
+    SearchPage,
+    SearchQuery,
+    SearchResult,
+    VisitBilling,
+    VisitDetail,
+)
 from loungeway.traffic.hours import Interval, Stay, calculate_peak_occupancies, split_into_hours
 from loungeway.traffic.schemas import PartnerTraffic, TrafficHour, TrafficQuery, TrafficReport
 from loungeway.traffic.service import WEEK, get_day_interval
 from loungeway.visits.models import Verdict
 from loungeway.visits.schemas import Visit
 from loungeway_dev.fake.access import Admin, Agent, CurrentStore, Supervisor
+from loungeway_dev.fake.billing import get_visit_month, price_month
 from loungeway_dev.fake.desk_data import get_visit
 from loungeway_dev.fake.records import split_page
 from loungeway_dev.fake.store import Store
@@ -57,7 +65,7 @@ async def get_visit_detail(visit_id: UUID, actor: Agent, store: CurrentStore) ->
         contract_name=store.contracts[visit.contract_id].name if visit.contract_id else None,
         agent_name=store.users[visit.agent_id].name,
         approver_name=store.users[visit.approver_id].name if visit.approver_id else None,
-        billing=None,
+        billing=_find_billing(store, visit),
         audit_trail=[_build_audit_entry(store, index) for index in indexes],
     )
 
@@ -142,6 +150,18 @@ def _build_result(store: Store, visit: Visit) -> SearchResult:
         timezone=lounge.timezone,
         partner=store.partners[visit.partner_id] if visit.partner_id else None,
     )
+
+
+def _find_billing(store: Store, visit: Visit) -> VisitBilling | None:
+    if visit.partner_id is None:
+        return None
+    summary, lines = price_month(store, visit.partner_id, get_visit_month(store, visit))
+    for statement in summary.statements:
+        for line in lines[statement.currency]:
+            if line.visit_id == visit.id:
+                values = dict(statement) | {"amount": line.amount}
+                return VisitBilling(**values, state=summary.state, late=False)
+    return None
 
 
 def _build_audit_entry(store: Store, index: int) -> AuditEntry:
