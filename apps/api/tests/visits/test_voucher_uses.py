@@ -101,7 +101,9 @@ async def test_void_of_a_conflicts_loser_returns_no_use(desk, admin_client, cloc
     assert await fetch_balance() == (0, "used")
 
 
-async def test_void_does_not_revive_a_void_voucher(desk, admin_client, factory, partner, voucher):
+async def test_void_does_not_reactivate_a_void_voucher(
+    desk, admin_client, factory, partner, voucher
+):
     shared_voucher = await factory.create_voucher(partner, uses_left=2)
     visit = await desk.create_visit(build_voucher_document(shared_voucher.code))
     await admin_client.post(f"/vouchers/{shared_voucher.id}/void", json={"reason": "Lost"})
@@ -133,3 +135,35 @@ async def test_override_of_a_voucher_that_is_not_yet_valid_spends_its_use(
     response = await supervisor_desk.post_visit(document)
 
     assert response.json()["reasons"] == ["voucherUsedUp"]
+
+
+class TestAcceptedConflictLosers:
+    @pytest.fixture
+    async def winner(self, desk, voucher):
+        return await desk.create_visit(FIRST_HOLDER)
+
+    @pytest.fixture
+    async def accept_losers(self, desk, winner, admin_client, lounge, clock):
+        """Two losers, accepted together."""
+        documents = (SECOND_HOLDER, SECOND_HOLDER | {"customerName": "Ana Ruiz"})
+        responses = [await desk.post_visit(document, offline_at=clock()) for document in documents]
+        body = {
+            "visitIds": [response.json()["visit"]["id"] for response in responses],
+            "reason": "Partner confirmed",
+            "isComplimentary": False,
+        }
+        return lambda: admin_client.post(f"/lounges/{lounge.id}/review/accept", json=body)
+
+    async def test_spend_no_use_while_the_winner_holds_it(self, accept_losers, fetch_balance):
+        response = await accept_losers()
+
+        assert (response.status_code, await fetch_balance()) == (200, (0, "used"))
+
+    async def test_spend_the_use_that_the_void_winner_returned(
+        self, accept_losers, winner, admin_client, fetch_balance
+    ):
+        await void_visit(admin_client, winner)
+
+        response = await accept_losers()
+
+        assert (response.status_code, await fetch_balance()) == (200, (0, "used"))

@@ -167,7 +167,7 @@ def _resolve_authority(store: Store, actor: Actor, write: schemas.OverridableWri
     if write.override_reason and not can_override and not write.captured_offline:
         raise errors.OverrideNotAuthorizedError("An override needs role supervisor or an approval")
     agent_id = write.agent_id if write.agent_id in store.users else actor.user_id
-    return Authority(actor.user_id, agent_id, approver_id, can_override)
+    return Authority(agent_id, approver_id, can_override)
 
 
 def _count_occupancy(store: Store, lounge_id: UUID) -> int:

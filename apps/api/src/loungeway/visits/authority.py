@@ -24,7 +24,6 @@ APPROVAL_LIFETIME = timedelta(minutes=15)
 
 @dataclass(frozen=True)
 class Authority:
-    uploader_id: UUID
     agent_id: UUID
     approver_id: UUID | None
     can_override: bool
@@ -74,7 +73,7 @@ async def resolve_authority(
     can_override = is_supervisor or approver_id is not None
     if write.override_reason and not can_override and not write.captured_offline:
         raise OverrideNotAuthorizedError("An override needs role supervisor or a valid approval")
-    return Authority(actor.user_id, agent_id, approver_id, can_override)
+    return Authority(agent_id, approver_id, can_override)
 
 
 async def _is_id_of_other_write(session: AsyncSession, write: OverridableWrite) -> bool:

@@ -6,7 +6,7 @@ from fastapi import APIRouter
 
 from loungeway.auth.dependencies import Admin, Supervisor
 from loungeway.core.context import Now, Session
-from loungeway.visits import contract_options, corrections, queries, review
+from loungeway.visits import acceptance, contract_options, corrections, queries, review
 from loungeway.visits.schemas import (
     BulkAcceptance,
     ContractOptionList,
@@ -41,7 +41,7 @@ async def accept_visits(
 ) -> VisitList:
     """Accept all of the visits or none. A duplicate is never accepted this way."""
     lounge = actor.require_desk_access(lounge_id)
-    visits = await review.accept_visits(session, actor, lounge, body, now)
+    visits = await acceptance.accept_visits(session, actor, lounge, body, now)
     return VisitList(visits=[Visit.model_validate(visit) for visit in visits])
 
 
@@ -49,7 +49,7 @@ async def accept_visits(
 async def accept_visit(
     visit_id: UUID, body: VisitAcceptance, actor: Supervisor, session: Session, now: Now
 ) -> Visit:
-    return Visit.model_validate(await review.accept_visit(session, actor, visit_id, body, now))
+    return Visit.model_validate(await acceptance.accept_visit(session, actor, visit_id, body, now))
 
 
 @router.get("/visits/{visit_id}/contract-options")

@@ -1,5 +1,6 @@
-"""Spending and returning voucher uses. Both take the change counter: call them last."""
+"""Spending and returning voucher uses. Each change takes the change counter: make it last."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -8,9 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from loungeway.audit.models import AuditAction, AuditEntity
 from loungeway.audit.service import record_audit_entry
+from loungeway.contracts.models import DocType
 from loungeway.core.change_counter import allocate_sync_version
 from loungeway.core.events import Event, publish_event
 from loungeway.core.queries import get_or_raise
+from loungeway.visits.models import Visit
 from loungeway.vouchers.models import Voucher, VoucherStatus
 
 
@@ -38,3 +41,29 @@ async def change_voucher_uses(
     )
     await publish_event(session, Event(type="policy"))
     voucher.version = await allocate_sync_version(session)
+
+
+async def spend_missing_uses(
+    session: AsyncSession, visits: Sequence[Visit], *, user_id: UUID, now: datetime
+) -> None:
+    """Spend a use for each voucher visit that was stored without one, if one is left by now.
+
+    Voiding the winner of a conflict returns its use, which belongs to the accepted loser.
+    """
+    unspent_visits = [
+        visit
+        for visit in visits
+        if visit.doc_type == DocType.VOUCHER and visit.consumed_voucher_id is None
+    ]
+    vouchers = await session.scalars(
+        select(Voucher)
+        .where(Voucher.code.in_({visit.doc_number for visit in unspent_visits}))
+        .order_by(Voucher.id)
+        .with_for_update(key_share=True)
+    )
+    vouchers_by_code = {voucher.code: voucher for voucher in vouchers}
+    for visit in unspent_visits:
+        voucher = vouchers_by_code.get(visit.doc_number)
+        if voucher and voucher.status != VoucherStatus.VOID and voucher.uses_left > 0:
+            visit.consumed_voucher_id = voucher.id
+            await change_voucher_uses(session, voucher.id, -1, user_id=user_id, now=now)
