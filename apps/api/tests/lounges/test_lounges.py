@@ -32,6 +32,21 @@ async def test_creating_a_lounge_assigns_its_creator(admin_client):
     assert created["id"] in (await admin_client.get("/auth/me")).json()["loungeIds"]
 
 
+async def test_creators_new_assignment_is_audited(admin_client, admin):
+    await admin_client.post("/lounges", json=NEW_LOUNGE)
+
+    [entry] = (await admin_client.get("/audit-entries?entity=user")).json()["items"]
+
+    assert entry["subjectName"] == admin.name
+    assert entry["changes"] == [
+        {
+            "field": "loungeIds",
+            "before": "Skyline Lounge",
+            "after": "Harbour Lounge, Skyline Lounge",
+        }
+    ]
+
+
 @pytest.mark.parametrize(
     ("field", "value"),
     [

@@ -13,7 +13,7 @@ from loungeway.core.events import Event, publish_event
 from loungeway.core.queries import get_or_raise
 from loungeway.flights.models import FlightStatus
 from loungeway.lounges import schemas
-from loungeway.lounges.models import LOCATION_RADIUS_M, Lounge
+from loungeway.lounges.models import Lounge
 from loungeway.partners.models import Partner
 from loungeway.users.models import LoungeAssignment, Role, User
 from loungeway.visits.models import Visit, VisitState
@@ -64,9 +64,25 @@ async def create_lounge(
     lounge = Lounge(**dict(values))
     session.add(lounge)
     await session.flush()
-    session.add(LoungeAssignment(user_id=actor.user_id, lounge_id=lounge.id))
-    await publish_event(session, Event(type="access", user_id=actor.user_id))
+    await assign_creator(session, actor, lounge.id, now)
     return await record_lounge_change(session, actor, lounge, None, now)
+
+
+async def assign_creator(
+    session: AsyncSession, actor: Actor, lounge_id: UUID, now: datetime
+) -> None:
+    session.add(LoungeAssignment(user_id=actor.user_id, lounge_id=lounge_id))
+    await record_audit_entry(
+        session,
+        AuditEntity.USER,
+        actor.user_id,
+        AuditAction.UPDATE,
+        user_id=actor.user_id,
+        at=now,
+        before={"loungeIds": list(actor.lounges)},
+        after={"loungeIds": [*actor.lounges, lounge_id]},
+    )
+    await publish_event(session, Event(type="access", user_id=actor.user_id))
 
 
 async def check_airport_change(session: AsyncSession, lounge: Lounge, airport_iata: str) -> None:
@@ -109,7 +125,6 @@ async def set_location(
     before = schemas.Lounge.model_validate(lounge)
     lounge.lat = location.lat
     lounge.lng = location.lng
-    lounge.radius_m = LOCATION_RADIUS_M
     return await record_lounge_change(session, actor, lounge, before, now)
 
 
