@@ -23,8 +23,6 @@ from loungeway_dev.seeding.visit_rows import insert_visits
 
 HISTORY_DURATION = timedelta(days=90)
 RECENT_DURATION = timedelta(days=8)
-# At full volume the older history would take most of the first start.
-HISTORY_VOLUME = 0.4
 BASIC_CAPACITY = 50
 
 
@@ -42,10 +40,8 @@ async def seed_basic(session: AsyncSession, now: datetime) -> None:
     await upsert_flights(session, build_fixed_flights(now), now)
 
 
-async def seed_demo(
-    session: AsyncSession, now: datetime, history_volume: float = HISTORY_VOLUME
-) -> None:
-    """Three months of operation. `history_volume` scales the visits before the last 8 days."""
+async def seed_demo(session: AsyncSession, now: datetime, history_volume: float = 1) -> None:
+    """Three months of operation. Tests lower `history_volume` to reduce the older visits."""
     contracts = await _insert_setup(session, catalog.LOUNGES, now)
     recent_start = now - RECENT_DURATION
     visits = generate_review_cases(contracts, now)
