@@ -111,7 +111,7 @@ async def test_known_device_is_throttled_by_its_own_failures(log_in, tokens, exh
     assert (await log_in(device_token=tokens["deviceToken"])).status_code == 429
 
 
-async def test_refreshing_earns_a_device_no_further_guesses(
+async def test_refreshing_does_not_reset_a_devices_failure_count(
     log_in, tokens, exhaust_source, anonymous_client, clock
 ):
     await exhaust_source(device_token=tokens["deviceToken"])

@@ -15,7 +15,7 @@ async def test_disabled_user_loses_access_on_the_next_request(admin_client, agen
     assert (await agent_client.get("/lounges")).json()["code"] == "accountDisabled"
 
 
-async def test_re_enabling_does_not_revive_old_sessions(admin_client, agent, agent_client):
+async def test_re_enabling_does_not_restore_old_sessions(admin_client, agent, agent_client):
     await admin_client.put(f"/users/{agent.id}/active", json={"active": False})
     await admin_client.put(f"/users/{agent.id}/active", json={"active": True})
 

@@ -1,8 +1,11 @@
 """Invented customers."""
 
-import unicodedata
 from dataclasses import dataclass
 from random import Random
+
+from anyascii import anyascii
+
+from loungeway.admission.names import BARCODE_NAME_LENGTH
 
 _WOMEN = (
     "Amara Sofia Mei Priya Claire Isabel Ingrid Leila Hannah Yuki Zoë Camila Freya Aisha İpek "
@@ -20,9 +23,7 @@ _SURNAMES = (
 )
 _GIVEN_NAMES = [(name, "MS") for name in _WOMEN.split()] + [(name, "MR") for name in _MEN.split()]
 _SURNAME_LIST = _SURNAMES.split()
-_LETTERS_WITHOUT_DECOMPOSITION = str.maketrans("ŁØ", "LO")
 _CODE_ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789"
-_PASS_NAME_LENGTH = 20
 
 
 @dataclass(frozen=True)
@@ -38,11 +39,11 @@ class Customer:
     @property
     def pass_name(self) -> str:
         """The name as a boarding pass encodes it, such as `NOWAK/LUKASZ MR`."""
-        name = f"{self.surname}/{self.given_name}".upper().translate(_LETTERS_WITHOUT_DECOMPOSITION)
-        ascii_name = unicodedata.normalize("NFKD", name).encode("ascii", "ignore").decode()
-        titled_name = f"{ascii_name} {self.title}"
-        fits = len(titled_name) <= _PASS_NAME_LENGTH
-        return titled_name if fits else ascii_name[:_PASS_NAME_LENGTH]
+        name = anyascii(f"{self.surname}/{self.given_name}").upper()
+        titled_name = f"{name} {self.title}"
+        return (
+            titled_name if len(titled_name) <= BARCODE_NAME_LENGTH else name[:BARCODE_NAME_LENGTH]
+        )
 
 
 def pick_customer(random: Random) -> Customer:

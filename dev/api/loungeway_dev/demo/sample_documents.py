@@ -5,6 +5,7 @@ from functools import partial
 from random import Random
 from typing import Any
 
+from loungeway.admission.flight_rules import MIN_TIME_TO_DEPARTURE
 from loungeway.admission.local_time import get_local_date
 from loungeway.core.schemas import ApiModel
 from loungeway.lounges.schemas import Lounge
@@ -14,8 +15,7 @@ from loungeway_dev.demo.people import generate_code, pick_customer, pick_seat
 from loungeway_dev.demo.timetable import list_departures
 
 UNLISTED_FLIGHT_NO = "A79001"
-ADMISSION_CUTOFF = timedelta(minutes=30)
-COMFORTABLE_LEAD_TIME = timedelta(minutes=90)
+MIN_SAMPLE_LEAD_TIME = timedelta(minutes=90)
 
 
 class SampleDocument(ApiModel):
@@ -31,10 +31,14 @@ def build_sample_documents(lounge: Lounge, now: datetime, random: Random) -> lis
     later_flights = [
         departure
         for departure in departures
-        if departure.carrier == AURORA.code and departure.sched >= now + COMFORTABLE_LEAD_TIME
+        if departure.carrier == AURORA.code and departure.sched >= now + MIN_SAMPLE_LEAD_TIME
     ]
     closing_flight = max(
-        (departure for departure in departures if departure.actual_time < now + ADMISSION_CUTOFF),
+        (
+            departure
+            for departure in departures
+            if departure.actual_time < now + MIN_TIME_TO_DEPARTURE
+        ),
         key=lambda departure: departure.actual_time,
     )
     encode_pass = partial(

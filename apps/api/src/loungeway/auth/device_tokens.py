@@ -17,7 +17,7 @@ DEVICE_TOKEN_LIFETIME = timedelta(days=365)
 
 
 def issue_device_token(settings: Settings, user: User, session_id: UUID, now: datetime) -> str:
-    """The tokens of one session are one source, so refreshing earns no further guesses."""
+    """The tokens of one session are one source, so refreshing keeps the failure count."""
     claims = {"sid": str(session_id), "account": _hash_account(user)}
     return encode_token(settings, DEVICE_AUDIENCE, claims, now + DEVICE_TOKEN_LIFETIME)
 
