@@ -53,15 +53,18 @@ export function Banner({ message, title, tone = 'neutral', icon, action, classNa
       )}
     >
       <Icon icon={icon ?? TONE_ICONS[tone]} color={color} />
-      <View className="flex-1 py-3">
-        {title ? (
-          <Text variant="label" color={color}>
-            {title}
-          </Text>
-        ) : null}
-        <Text variant={title ? 'caption' : 'body'}>{message}</Text>
+      {/* The action moves below the text when both do not fit on one line. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end">
+        <View className="shrink grow basis-44 py-3">
+          {title ? (
+            <Text variant="label" color={color}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant={title ? 'caption' : 'body'}>{message}</Text>
+        </View>
+        {action && <Button variant="ghost" {...action} />}
       </View>
-      {action && <Button variant="ghost" {...action} />}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { radii } from '@/shared/theme';
 
 import { IconButton } from './button';
 import { DialogScrollView } from './dialog-scroll-view';
+import { FadeIn } from './fade-in';
 import { useModalRegistration } from './modal-layer';
 import { Text } from './text';
 
@@ -93,7 +94,10 @@ export function Dialog({ isVisible, ...modalProps }: DialogProps) {
   if (!isVisible) return null;
   return (
     <Portal>
-      <DialogModal {...modalProps} />
+      {/* Paper does not animate a modal that is visible when it mounts. */}
+      <FadeIn>
+        <DialogModal {...modalProps} />
+      </FadeIn>
     </Portal>
   );
 }

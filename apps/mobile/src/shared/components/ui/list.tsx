@@ -12,7 +12,7 @@ export function List<Item>({ isRefreshing = false, isLoadingMore, ...props }: Li
       keyboardShouldPersistTaps="handled"
       // Lists are newest first: a row inserted at the top must be visible, not scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: 16 }}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: 16 }}
       ListFooterComponent={isLoadingMore ? <ListSkeleton rowCount={2} /> : null}
       {...props}
     />

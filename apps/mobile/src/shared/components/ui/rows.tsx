@@ -116,7 +116,7 @@ export function DetailRow({
         className,
       )}
     >
-      <Text color="muted" className="max-w-[55%]">
+      <Text color="muted" className="max-w-[55%] shrink-0">
         {label}
       </Text>
       {children ?? (

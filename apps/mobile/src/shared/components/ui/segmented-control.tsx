@@ -33,7 +33,6 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = VARIANT_STYLES[variant];
   const { isTablet } = useLayout();
-  const isCompact = !isTablet && options.length > 2;
   return (
     <View
       role="radiogroup"
@@ -53,7 +52,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             className={mergeClasses(
               'min-h-10 shrink grow flex-row items-center justify-center gap-2 rounded-full active:opacity-60',
-              isCompact ? 'px-2' : 'px-4',
+              isTablet ? 'px-4' : 'px-2',
               isSelected ? styles.thumb : 'bg-transparent',
             )}
           >

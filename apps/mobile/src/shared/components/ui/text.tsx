@@ -10,6 +10,12 @@ import {
 } from '@/shared/theme';
 
 export const MAX_FONT_SCALE = 1.5;
+/** Large type grows less, as it does on both platforms, so that a long word still fits its line. */
+const MAX_HEADING_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.1,
+  figure: 1.15,
+  title: 1.2,
+};
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -30,7 +36,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADING_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color] },
