@@ -95,6 +95,7 @@ export function createFakeDevice(storage: KeyValueStorage = createMemoryStorage(
     },
     system: {
       openSettings: () => void (systemState.openSettingsCount += 1),
+      openBluetoothSettings: () => void (systemState.openSettingsCount += 1),
       hasFocusedTextInput: () => false,
       keepScreenAwake: () => {
         systemState.isScreenKeptAwake = true;

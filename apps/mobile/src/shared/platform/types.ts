@@ -78,6 +78,7 @@ export type FeedbackAdapter = {
 
 export type SystemAdapter = {
   openSettings(): void;
+  openBluetoothSettings(): void;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): Unsubscribe;
   hasFocusedTextInput(): boolean;

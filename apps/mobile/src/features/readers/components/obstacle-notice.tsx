@@ -10,11 +10,12 @@ import type { BluetoothObstacle } from '../lib/use-bluetooth-access';
 type ObstacleNoticeProps = { obstacle: BluetoothObstacle; onRequestPermission: () => void };
 
 export function ObstacleNotice({ obstacle, onRequestPermission }: ObstacleNoticeProps) {
-  const { t } = useTranslation('readers');
+  const { t } = useTranslation(['readers', 'common']);
   const { system } = usePlatform();
   const actions: Partial<Record<BluetoothObstacle, Action>> = {
     denied: { label: t('obstacles.denied.action'), onPress: onRequestPermission },
-    blocked: { label: t('obstacles.blocked.action'), onPress: () => system.openSettings() },
+    blocked: { label: t('common:actions.openSettings'), onPress: system.openSettings },
+    off: { label: t('common:actions.openSettings'), onPress: system.openBluetoothSettings },
   };
 
   return (

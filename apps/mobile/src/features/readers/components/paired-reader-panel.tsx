@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Badge, Button, DetailRow, IconTile, Text } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
+import { capitalize } from '@/shared/lib/capitalize';
 import { useNow } from '@/store';
 
 import { type PairedReader, useBluetoothReader } from '../lib/reader-context';
@@ -46,7 +47,7 @@ export function PairedReaderPanel({ reader, access, onForget }: PairedReaderPane
         </DetailRow>
         <DetailRow
           label={t('paired.lastSeen')}
-          value={status === 'connected' ? t('paired.now') : formatAge(lastSeen, now)}
+          value={capitalize(formatAge(status === 'connected' ? now : lastSeen, now))}
         />
       </View>
       {isDisconnected && access.obstacle && (

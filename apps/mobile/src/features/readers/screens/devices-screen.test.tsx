@@ -142,3 +142,13 @@ it('hides a payment card swiped through a wedge reader', async () => {
   expect(screen.getByText('Payment card')).toBeOnTheScreen();
   expect(screen.queryByText(/4111|DOE/)).toBeNull();
 });
+
+it('opens the device’s settings while Bluetooth is off', async () => {
+  const device = createFakeDevice();
+  device.bluetooth.setRadioState('off');
+  await renderDevices({ device });
+
+  await pressControl('Open Settings');
+
+  expect(device.systemState.openSettingsCount).toBe(1);
+});

@@ -24,29 +24,42 @@ export function DevicesScreen() {
   const loungeDevices = useLoungeDevices();
   const testRead = useTestRead();
   const refreshProps = usePullToRefresh(loungeDevices.query.refetch);
-  const columnClasses = isWide ? 'flex-1' : undefined;
+
+  const readerSection = (
+    <Section title={t('bluetoothReader')}>
+      <Card className="mb-3 mt-1">
+        {pairedReader ? (
+          <PairedReaderPanel
+            reader={pairedReader}
+            access={access}
+            onForget={loungeDevices.forgetPairedReader}
+          />
+        ) : (
+          <PairingPanel access={access} />
+        )}
+      </Card>
+      <Banner icon={Keyboard} message={t('wedgeHint')} />
+    </Section>
+  );
 
   return (
     <View className="flex-1">
       <Screen title={t('title')} {...refreshProps}>
-        <View className={isWide ? 'flex-row gap-6' : 'gap-6'}>
-          <Section title={t('bluetoothReader')} className={columnClasses}>
-            <Card className="mb-3 mt-1">
-              {pairedReader ? (
-                <PairedReaderPanel
-                  reader={pairedReader}
-                  access={access}
-                  onForget={loungeDevices.forgetPairedReader}
-                />
-              ) : (
-                <PairingPanel access={access} />
-              )}
-            </Card>
-            <Banner icon={Keyboard} message={t('wedgeHint')} />
-          </Section>
-          <TestReadSection read={testRead.read} className={columnClasses} />
-        </View>
-        <LoungeDeviceList {...loungeDevices} />
+        {isWide ? (
+          <View className="grow flex-row gap-6">
+            <View className="flex-1 gap-6">
+              {readerSection}
+              <LoungeDeviceList {...loungeDevices} />
+            </View>
+            <TestReadSection read={testRead.read} className="flex-1" />
+          </View>
+        ) : (
+          <>
+            {readerSection}
+            <TestReadSection read={testRead.read} className="grow" />
+            <LoungeDeviceList {...loungeDevices} />
+          </>
+        )}
       </Screen>
       <ReaderInput isEnabled={testRead.isListening} onScan={testRead.handleScan} />
     </View>

@@ -1,5 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SecureStore from 'expo-secure-store';
+import { Linking, Platform } from 'react-native';
 
 import { secureStorage } from './secure-storage';
 import { system } from './system';
@@ -21,6 +22,15 @@ test('releasing the screen deactivates the tag that was activated', () => {
   expect(jest.mocked(deactivateKeepAwake).mock.calls).toEqual([
     jest.mocked(activateKeepAwakeAsync).mock.lastCall,
   ]);
+});
+
+test('opens the Bluetooth page of Settings on Android', () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+  system.openBluetoothSettings();
+  platform.restore();
+
+  expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.BLUETOOTH_SETTINGS');
 });
 
 test('a secret is bound to this device', async () => {

@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Linking, TextInput } from 'react-native';
+import { Linking, Platform, TextInput } from 'react-native';
 
 import type { SystemAdapter } from '../types';
 
@@ -10,7 +10,11 @@ function ignoreMissingActivity(): void {}
 
 export const system: SystemAdapter = {
   openSettings: () => void Linking.openSettings(),
-
+  openBluetoothSettings() {
+    // iOS lets an app open only its own page of Settings.
+    if (Platform.OS === 'android') void Linking.sendIntent('android.settings.BLUETOOTH_SETTINGS');
+    else void Linking.openSettings();
+  },
   hasFocusedTextInput: () => TextInput.State.currentlyFocusedInput() !== null,
   keepScreenAwake() {
     activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreMissingActivity);

@@ -20,7 +20,6 @@ export const readers = {
     blocked: {
       title: 'Bluetooth access is off',
       message: 'Allow it for Loungeway in Settings. Android also needs precise location.',
-      action: 'Open Settings',
     },
     off: {
       title: 'Bluetooth is off',
@@ -69,7 +68,6 @@ export const readers = {
       disconnected: 'Reconnecting every 10 seconds',
     },
     lastSeen: 'Last seen',
-    now: 'Now',
     reconnect: 'Reconnect',
   },
   forget: {

@@ -23,7 +23,6 @@ export const readers: typeof english = {
       title: 'El acceso a Bluetooth está desactivado',
       message:
         'Permítelo para Loungeway en Ajustes. Android también necesita la ubicación precisa.',
-      action: 'Abrir Ajustes',
     },
     off: {
       title: 'Bluetooth está desactivado',
@@ -72,7 +71,6 @@ export const readers: typeof english = {
       disconnected: 'Se reintenta cada 10 segundos',
     },
     lastSeen: 'Última conexión',
-    now: 'Ahora',
     reconnect: 'Reconectar',
   },
   forget: {
