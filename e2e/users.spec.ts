@@ -47,11 +47,12 @@ test('changing the password signs the other device out', async ({ page, tablet, 
   const otherDevice = await createTablet();
   await otherDevice.signIn('agent');
   await tablet.signIn('agent');
-  await tablet.navigateTo('/change-password');
+  await tablet.navigateTo('/settings');
+  await page.getByRole('button', { name: 'Change password' }).click();
 
   await page.getByLabel('Current password').fill(PASSWORD);
   await page.getByLabel('New password').fill(NEW_PASSWORD);
-  await page.getByRole('button', { name: 'Change password' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByText('Password changed')).toBeVisible();
   await expect(otherDevice.page).toHaveURL(/sign-in/);

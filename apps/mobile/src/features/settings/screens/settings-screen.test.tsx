@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { palettes } from '@/shared/theme';
 import { pressControl } from '@/testing/press-control';
@@ -31,15 +31,25 @@ test('the verdict sound is previewed only when it is turned on', async () => {
   expect(device.sounds).toEqual(['success']);
 });
 
-test.each([
-  [/Switch lounge/, '/select-lounge'],
-  [/Change password/, '/change-password'],
-])('%s opens %s', async (name, expectedPathname) => {
+test('Switch lounge opens Lounge Select', async () => {
   await renderScreen(<SettingsScreen />);
 
-  await pressControl(name);
+  await pressControl(/Switch lounge/);
 
-  expect(screen).toHavePathname(expectedPathname);
+  expect(screen).toHavePathname('/select-lounge');
+});
+
+test('changing the password closes its dialog', async () => {
+  const { server } = await renderScreen(<SettingsScreen />);
+  server.on('POST /auth/password', {});
+  await pressControl(/Change password/);
+  fireEvent.changeText(screen.getByLabelText('Current password'), 'old passphrase');
+  fireEvent.changeText(screen.getByLabelText('New password'), 'a longer passphrase');
+
+  await pressControl('Save');
+
+  await screen.findByText('Password changed');
+  expect(screen.queryByLabelText('New password')).toBeNull();
 });
 
 test('signing out while online asks nothing', async () => {

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useChangePasswordMutation } from '@/shared/api';
-import { useServerErrors, useUnsavedChangesGuard } from '@/shared/components/form';
+import { useServerErrors } from '@/shared/components/form';
 import { useSnackbar } from '@/shared/components/ui';
-import { useGoBack } from '@/shared/lib/use-go-back';
 
 import { createNewPasswordSchema, type UsersTranslator } from './field-schemas';
 
@@ -17,9 +16,8 @@ function createPasswordChangeSchema(t: UsersTranslator) {
   });
 }
 
-export function usePasswordForm() {
+export function usePasswordForm(onChanged: () => void) {
   const { t } = useTranslation(['users', 'common']);
-  const goBack = useGoBack();
   const showSnackbar = useSnackbar();
   const [changePassword] = useChangePasswordMutation();
   const form = useForm({
@@ -27,14 +25,12 @@ export function usePasswordForm() {
     defaultValues: { currentPassword: '', newPassword: '' },
   });
   const showServerError = useServerErrors(form);
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
 
   const submitForm = form.handleSubmit(async (passwordChange) => {
     try {
       await changePassword({ passwordChange }).unwrap();
       showSnackbar({ message: t('password.changed') });
-      allowLeaving();
-      goBack();
+      onChanged();
     } catch (error) {
       showServerError(error, { messages: { wrongPassword: t('password.wrong') } });
     }
