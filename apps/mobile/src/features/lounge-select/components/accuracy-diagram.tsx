@@ -8,14 +8,14 @@ import { useColors } from '@/shared/theme';
 
 import { isAccurateFix, MAX_ACCURACY_METERS } from '../lib/use-location-fix';
 
-const SIZE = 200;
-const CENTER = SIZE / 2;
+const VIEW_BOX_SIZE = 200;
+const CENTER = VIEW_BOX_SIZE / 2;
 const OUTER_RADIUS = CENTER - 1;
 const LIMIT_RADIUS = 66;
 const PIN_RADIUS = 28;
 
 /** The filled circle is the fix's uncertainty; it must fit inside the dashed limit. */
-export function AccuracyDiagram({ fix }: { fix: LocationFix | null }) {
+export function AccuracyDiagram({ fix, size }: { fix: LocationFix | null; size: number }) {
   const colors = useColors();
   const tone = isAccurateFix(fix) ? 'success' : 'warning';
   const accuracyRatio = (fix?.accuracy ?? Infinity) / MAX_ACCURACY_METERS;
@@ -24,7 +24,7 @@ export function AccuracyDiagram({ fix }: { fix: LocationFix | null }) {
 
   return (
     <View aria-hidden className="items-center justify-center">
-      <Svg width={SIZE} height={SIZE}>
+      <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
         <Circle {...center} r={OUTER_RADIUS} fill={colors.screen} stroke={colors.divider} />
         {fix && (
           <Circle {...center} r={radius} fill={colors[`${tone}Tint`]} stroke={colors[tone]} />
@@ -38,7 +38,7 @@ export function AccuracyDiagram({ fix }: { fix: LocationFix | null }) {
         />
       </Svg>
       <View className="absolute">
-        <Icon icon={MapPin} color={fix ? tone : 'muted'} size={28} />
+        <Icon icon={MapPin} color={fix ? tone : 'muted'} size={size / 7} />
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Badge, Card, DetailRow, Text } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
+import { mergeClasses } from '@/shared/lib/merge-classes';
 import { useLayout } from '@/shared/lib/use-layout';
 import type { LocationFix } from '@/shared/platform';
 
@@ -10,6 +11,7 @@ import { isAccurateFix, LOUNGE_RADIUS_METERS, MAX_ACCURACY_METERS } from '../lib
 import { AccuracyDiagram } from './accuracy-diagram';
 
 const NO_VALUE = '–';
+const COORDINATE_DECIMALS = 5;
 const QUALITY_TONES = { searching: 'neutral', coarse: 'warning', accurate: 'success' } as const;
 
 function getQuality(fix: LocationFix | null): keyof typeof QUALITY_TONES {
@@ -17,21 +19,21 @@ function getQuality(fix: LocationFix | null): keyof typeof QUALITY_TONES {
   return isAccurateFix(fix) ? 'accurate' : 'coarse';
 }
 
-function formatCoordinate(degrees: number | undefined): string {
-  return degrees === undefined ? NO_VALUE : `${degrees.toFixed(5)}°`;
-}
-
 export function FixCard({ fix }: { fix: LocationFix | null }) {
   const { t } = useTranslation('loungeSelect', { keyPrefix: 'location' });
-  const { formatNumber } = useFormatters();
-  const { isTablet } = useLayout();
+  const { formatDecimal, formatNumber } = useFormatters();
+  const { isTablet, isWide } = useLayout();
   const quality = getQuality(fix);
   const formatMeters = (meters: number) => t('meters', { meters: formatNumber(Math.ceil(meters)) });
+  const formatCoordinate = (degrees?: number) =>
+    degrees === undefined ? NO_VALUE : `${formatDecimal(degrees.toFixed(COORDINATE_DECIMALS))}°`;
 
   return (
-    <Card className={isTablet ? 'flex-row items-center gap-8 p-6' : 'gap-4'}>
-      <AccuracyDiagram fix={fix} />
-      <View className={isTablet ? 'flex-1' : undefined}>
+    <Card
+      className={mergeClasses(isTablet ? 'gap-8 p-8' : 'gap-4', isWide && 'flex-row items-center')}
+    >
+      <AccuracyDiagram fix={fix} size={isTablet ? 340 : 200} />
+      <View className={isWide ? 'flex-1' : undefined}>
         <Text variant="caption" color="muted">
           {t('accuracy', { limit: formatMeters(MAX_ACCURACY_METERS) })}
         </Text>

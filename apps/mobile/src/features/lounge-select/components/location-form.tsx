@@ -1,12 +1,14 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { type Lounge, useSetLoungeLocationMutation } from '@/shared/api';
 import { FormError } from '@/shared/components/form';
 import { Banner, Button, EmptyState, Text, useSnackbar } from '@/shared/components/ui';
 import { useErrorMessage } from '@/shared/lib/use-error-message';
 import { useGoBack } from '@/shared/lib/use-go-back';
+import { useLayout } from '@/shared/lib/use-layout';
 
 import { isAccurateFix, useLocationFix } from '../lib/use-location-fix';
 import { FixCard } from './fix-card';
@@ -17,6 +19,7 @@ export function LocationForm({ lounge }: { lounge: Lounge }) {
   const [setLoungeLocation, { isLoading, error }] = useSetLoungeLocationMutation();
   const getErrorMessage = useErrorMessage();
   const showSnackbar = useSnackbar();
+  const { isTablet } = useLayout();
   const goBack = useGoBack();
 
   async function saveLocation() {
@@ -42,7 +45,7 @@ export function LocationForm({ lounge }: { lounge: Lounge }) {
     );
   }
   return (
-    <>
+    <View className={isTablet ? 'grow justify-center gap-6 pb-16' : 'gap-6'}>
       {lounge.lat !== null && <Banner message={t('location.replacesSaved')} />}
       <FixCard fix={fix} />
       {needsAdvice && <Banner tone="warning" message={t('location.advice')} />}
@@ -58,6 +61,6 @@ export function LocationForm({ lounge }: { lounge: Lounge }) {
       <Text variant="caption" color="muted" className="-mt-2 text-center">
         {t('location.privacy')}
       </Text>
-    </>
+    </View>
   );
 }

@@ -27,16 +27,20 @@ export function LoungeOption({ lounge, isCurrent, onPress }: LoungeOptionProps) 
           {lounge.airportIata}
         </Text>
       </View>
-      <LabelWithHint
-        label={lounge.name}
-        hint={joinDetails(lounge.terminal, hasLocation && t('seats', { count: lounge.capacity }))}
-      />
-      {isCurrent && <Badge tone="accent" label={t('current')} />}
-      {hasLocation ? (
-        <Icon icon={ChevronRight} size={18} />
-      ) : (
-        <Badge tone="warning" label={t('noLocation')} />
-      )}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="shrink grow basis-32 flex-row">
+          <LabelWithHint
+            label={lounge.name}
+            hint={joinDetails(
+              lounge.terminal,
+              hasLocation && t('seats', { count: lounge.capacity }),
+            )}
+          />
+        </View>
+        {isCurrent && <Badge tone="accent" label={t('current')} />}
+        {!hasLocation && <Badge tone="warning" label={t('noLocation')} />}
+      </View>
+      {hasLocation && <Icon icon={ChevronRight} size={18} />}
     </Card>
   );
 }
