@@ -14,7 +14,7 @@ const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false } as
 type FlightFormDialogProps = { entry: BoardEntry | null; onSaved: () => void; onClose: () => void };
 
 export function FlightFormDialog({ entry, onSaved, onClose }: FlightFormDialogProps) {
-  const { t } = useTranslation(['flights', 'desk']);
+  const { t } = useTranslation('flights');
   const { form, today, submitForm } = useFlightForm(entry, onSaved);
   const { control, formState } = form;
 
@@ -52,7 +52,7 @@ export function FlightFormDialog({ entry, onSaved, onClose }: FlightFormDialogPr
         label={t('columns.status')}
         options={FLIGHT_STATUSES.map((value) => ({
           value,
-          label: t(`desk:flightStatus.${value}`),
+          label: t(`statuses.${value}`),
         }))}
       />
       <FieldRow>

@@ -16,15 +16,15 @@ const STATUS_TONES: Record<Flight['status'], Tone> = {
 
 /** `flight` is null when its status is unknown. A delay is shown as its length. */
 export function FlightStatusBadge({ flight }: { flight: Flight | null }) {
-  const { t } = useTranslation('desk');
+  const { t } = useTranslation('flights');
   const { formatDuration } = useFormatters();
-  if (!flight) return <Badge label={t('flightStatus.unknown')} />;
+  if (!flight) return <Badge label={t('statuses.unknown')} />;
 
   const delayMinutes = (getDepartureTime(flight) - Date.parse(flight.sched)) / millisecondsInMinute;
   const isAwaitingBoarding = flight.status === 'scheduled' || flight.status === 'delayed';
   if (isAwaitingBoarding && delayMinutes >= 1) {
     const duration = formatDuration(delayMinutes);
-    return <Badge tone="danger" label={t('flightStatus.delay', { duration })} />;
+    return <Badge tone="danger" label={t('statuses.delay', { duration })} />;
   }
-  return <Badge tone={STATUS_TONES[flight.status]} label={t(`flightStatus.${flight.status}`)} />;
+  return <Badge tone={STATUS_TONES[flight.status]} label={t(`statuses.${flight.status}`)} />;
 }

@@ -67,6 +67,15 @@ it('shows "Status unknown" once the statuses could not be refreshed for 15 minut
   expect(screen.getByText(/^Times and gates were last updated/)).toBeOnTheScreen();
 });
 
+it('widens a search without a match to all departures', async () => {
+  await renderFlights();
+  fireEvent.changeText(screen.getByLabelText('Flight or destination'), 'MAD');
+
+  await pressControl('Search all departures');
+
+  expect(await screen.findByText('S9 204 · MAD')).toBeOnTheScreen();
+});
+
 it('leads from an empty board to all departures', async () => {
   await renderFlights({ visits: [] });
 

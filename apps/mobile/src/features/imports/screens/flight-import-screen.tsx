@@ -13,7 +13,7 @@ import { useLounge } from '@/store';
 import { ImportScreen } from '../components/import-screen';
 
 export function FlightImportScreen() {
-  const { t } = useTranslation(['imports', 'desk']);
+  const { t } = useTranslation(['imports', 'flights']);
   const { formatDay, formatTime } = useFormatters();
   const { id: loungeId, airportIata } = useLounge();
   const [previewImport] = usePreviewFlightImportMutation();
@@ -28,7 +28,7 @@ export function FlightImportScreen() {
       subtitle: joinDetails(
         formatDay(date),
         gate && t('flights.gate', { gate }),
-        t(`desk:flightStatus.${status}`),
+        t(`flights:statuses.${status}`),
       ),
       value: shownTimes.join(' → '),
     };

@@ -13,7 +13,7 @@ import { useWriteLounge } from '../lib/use-write-lounge';
 import { WriteRow } from './write-row';
 
 export function RejectedWriteRow({ write }: { write: QueuedWrite }) {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation(['sync', 'common']);
   const { isTablet } = useLayout();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
@@ -51,7 +51,7 @@ export function RejectedWriteRow({ write }: { write: QueuedWrite }) {
         <Button
           variant="tonal"
           icon={RotateCw}
-          label={t('retry')}
+          label={t('common:actions.retry')}
           onPress={() => void dispatch(confirmWrite(write.id))}
         />
       </View>

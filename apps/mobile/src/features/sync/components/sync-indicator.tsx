@@ -15,10 +15,10 @@ function getStatusText(t: TFunction<'sync'>, state: SyncState, status: SyncStatu
   const { attentionCount, isOnline, pendingCount: count } = status;
   if (state === 'storageFailure') return t('indicator.storageFailure');
   if (state === 'attention') return t('indicator.attention', { count: attentionCount });
-  if (!isOnline)
-    return count > 0 ? t('indicator.offlinePending', { count }) : t('indicator.offline');
+  if (!isOnline) return t(count > 0 ? 'indicator.offlinePending' : 'indicator.offline', { count });
   if (count > 0) return t('indicator.pending', { count });
-  return t(state === 'synced' ? 'indicator.synced' : 'indicator.syncing');
+  if (state === 'downloading') return t('indicator.syncing');
+  return t(state === 'synced' ? 'indicator.synced' : 'indicator.failed');
 }
 
 /** The header's link to the Sync screen. On phones it shows only an icon and a count. */

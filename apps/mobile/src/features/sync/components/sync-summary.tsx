@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card, DetailRow, IconTile, Stat, Text } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
+import { capitalize } from '@/shared/lib/capitalize';
 import { useLayout } from '@/shared/lib/use-layout';
 import { selectHasDownloadFailure, selectSyncStatus, useAppSelector, useNow } from '@/store';
 
@@ -19,7 +20,8 @@ export function SyncSummary() {
 
   function getLastSyncText(): string {
     if (lastSyncedAt === null) return t('never');
-    return isLive && !hasDownloadFailure ? t('justNow') : formatAge(lastSyncedAt, now);
+    const isCurrent = isLive && !hasDownloadFailure;
+    return capitalize(formatAge(isCurrent ? now : lastSyncedAt, now));
   }
 
   const figures = [

@@ -5,7 +5,7 @@ import { Button } from '@/shared/components/ui';
 import type { QueuedWrite } from '@/store';
 
 import { useWriteLounge } from '../lib/use-write-lounge';
-import { WriteQuestionDialog } from './unconfirmed-write-dialog';
+import { WriteQuestionDialog } from './write-question-dialog';
 import { WriteRow } from './write-row';
 
 export function UnconfirmedWriteRow({ write }: { write: QueuedWrite }) {

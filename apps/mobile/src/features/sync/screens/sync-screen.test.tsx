@@ -75,6 +75,24 @@ it('opens from the indicator', async () => {
   await waitFor(() => expect(routerScreen).toHavePathname('/sync'));
 });
 
+it('says that it cannot sync when the first download fails', async () => {
+  const server = createFakeServer();
+  server.on('GET /sync', errorResponse(500, 'internalError'));
+
+  await renderScreen(<SyncIndicator />, { server, hasSynced: false });
+
+  expect(await screen.findByRole('button', { name: 'Sync: Can’t sync' })).toBeOnTheScreen();
+});
+
+it('says that it cannot sync when a later download fails', async () => {
+  const { server } = await renderScreen(<SyncIndicator />);
+  server.on('GET /sync', errorResponse(500, 'internalError'));
+
+  await act(async () => server.pushLiveMessage({ type: 'policyChanged' }));
+
+  expect(await screen.findByRole('button', { name: 'Sync: Can’t sync' })).toBeOnTheScreen();
+});
+
 it('reports a write that the device could not save', async () => {
   const { dependencies } = await renderScreen(<SyncScreenWithDesk />);
   jest.spyOn(dependencies.storage, 'multiSet').mockRejectedValue(new Error('Disk full'));

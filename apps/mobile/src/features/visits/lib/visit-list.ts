@@ -1,8 +1,9 @@
 import { getDepartureTime } from '@/domain/flight-rules';
-import { foldText, formatCustomerName } from '@/domain/names';
+import { formatCustomerName } from '@/domain/names';
 import { normalizeCode, normalizeFlightNumber } from '@/domain/normalization';
 import { DEPARTURE_GRACE_MS } from '@/domain/occupancy';
 import type { Flight } from '@/shared/api';
+import { matchesSearch } from '@/shared/lib/matches-search';
 import type { OpenVisit } from '@/store';
 
 /** Customers who should be leaving come first. */
@@ -33,10 +34,7 @@ export function hasDeparted({ flight }: OpenVisit, now: Date): boolean {
 
 /** Matches every word of `filter` against the name, or the whole of it against the flight. */
 export function matchesFilter({ customerName, flightNo }: OpenVisit, filter: string): boolean {
-  const name = foldText(formatCustomerName(customerName));
-  const matchesName = foldText(filter)
-    .split(/\s+/)
-    .every((word) => name.includes(word));
+  const matchesName = matchesSearch(formatCustomerName(customerName), filter);
   if (matchesName || flightNo === null) return matchesName;
   return flightNo.includes(normalizeCode(filter)) || flightNo === normalizeFlightNumber(filter);
 }

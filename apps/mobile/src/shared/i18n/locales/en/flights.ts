@@ -7,6 +7,15 @@ export const flights = {
   setStatus: 'Set status',
   filter: 'Flight or destination',
   scope: { label: 'Flights to show', inLounge: 'In the lounge', all: 'All departures' },
+  statuses: {
+    unknown: 'Status unknown',
+    scheduled: 'On time',
+    delayed: 'Delayed',
+    delay: '+{{duration}}',
+    boarding: 'Boarding',
+    departed: 'Departed',
+    cancelled: 'Cancelled',
+  },
   columns: {
     time: 'Time',
     flight: 'Flight',
@@ -29,11 +38,11 @@ export const flights = {
   guests_other: '+{{count}} guests',
   noCustomers: 'No one in the lounge is on this flight.',
   stale: 'Times and gates were last updated {{age}}. Trying again every 5 minutes.',
-  notSynced: {
-    title: 'Flights could not be loaded',
-    message: 'This device has not synced with the lounge yet. Check the connection.',
+  noMatches: {
+    title: 'No flight matches “{{filter}}”',
+    action: 'Clear search',
+    searchAll: 'Search all departures',
   },
-  noMatches: { title: 'No flight matches “{{filter}}”', action: 'Clear search' },
   noCustomerFlights: {
     title: 'No flights to watch',
     message: 'A flight appears here when one of its passengers is admitted.',

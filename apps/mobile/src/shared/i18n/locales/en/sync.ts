@@ -10,6 +10,7 @@ export const sync = {
     offlinePending: 'Offline · {{count}} pending',
     pending: '{{count}} pending',
     syncing: 'Syncing',
+    failed: 'Can’t sync',
     synced: 'Synced',
   },
   summary: {
@@ -29,13 +30,16 @@ export const sync = {
       title: 'Offline',
       message: 'Carry on at the desk. Changes are saved here and sent when the connection is back.',
     },
+    downloading: {
+      title: 'Getting this lounge ready',
+      message: 'Downloading its contracts, vouchers and today’s visits.',
+    },
     neverSynced: {
       title: 'Not synced yet',
-      message:
-        'This device needs a connection once to download this lounge’s contracts and vouchers.',
+      message: 'This lounge’s contracts and visits couldn’t be downloaded. Check the connection.',
     },
     outdated: {
-      title: 'Catching up',
+      title: 'Not up to date',
       message: 'The latest changes couldn’t be downloaded. This device keeps trying.',
     },
     attention: {
@@ -49,13 +53,11 @@ export const sync = {
   },
   lastSync: 'Last sync',
   never: 'Never',
-  justNow: 'Now',
   liveUpdates: 'Live updates',
   liveOn: 'On',
   liveOff: 'Off',
   waitingToSend: 'Waiting to send',
   syncNow: 'Sync now',
-  retry: 'Retry',
   sections: { attention: 'Needs attention', pending: 'Pending' },
   empty: {
     title: 'Nothing waiting',

@@ -54,8 +54,4 @@ export const visits = {
     message: 'No customer in the lounge matches “{{filter}}”.',
     action: 'Clear filter',
   },
-  notSynced: {
-    title: 'Not synced yet',
-    message: 'This device couldn’t download who is in the lounge. Check its connection.',
-  },
 };

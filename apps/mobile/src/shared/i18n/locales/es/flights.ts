@@ -9,6 +9,15 @@ export const flights: typeof english = {
   setStatus: 'Indicar estado',
   filter: 'Vuelo o destino',
   scope: { label: 'Vuelos mostrados', inLounge: 'En la sala', all: 'Todas las salidas' },
+  statuses: {
+    unknown: 'Sin datos',
+    scheduled: 'En hora',
+    delayed: 'Retrasado',
+    delay: '+{{duration}}',
+    boarding: 'Embarcando',
+    departed: 'Despegado',
+    cancelled: 'Cancelado',
+  },
   columns: {
     time: 'Hora',
     flight: 'Vuelo',
@@ -31,11 +40,11 @@ export const flights: typeof english = {
   guests_other: '+{{count}} invitados',
   noCustomers: 'Nadie de la sala viaja en este vuelo.',
   stale: 'Las horas y las puertas se actualizaron {{age}}. Se reintenta cada 5 minutos.',
-  notSynced: {
-    title: 'No se han podido cargar los vuelos',
-    message: 'Este dispositivo aún no se ha sincronizado con la sala. Comprueba la conexión.',
+  noMatches: {
+    title: 'Ningún vuelo coincide con «{{filter}}»',
+    action: 'Borrar la búsqueda',
+    searchAll: 'Buscar en todas las salidas',
   },
-  noMatches: { title: 'Ningún vuelo coincide con «{{filter}}»', action: 'Borrar la búsqueda' },
   noCustomerFlights: {
     title: 'Ningún vuelo que seguir',
     message: 'Un vuelo aparece aquí cuando se admite a uno de sus pasajeros.',

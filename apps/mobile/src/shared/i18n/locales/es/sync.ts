@@ -12,6 +12,7 @@ export const sync: typeof english = {
     offlinePending: 'Sin conexión · {{count}} por enviar',
     pending: '{{count}} por enviar',
     syncing: 'Sincronizando',
+    failed: 'Sin sincronizar',
     synced: 'Al día',
   },
   summary: {
@@ -31,13 +32,17 @@ export const sync: typeof english = {
       message:
         'Sigue atendiendo. Los cambios se guardan aquí y se envían cuando vuelva la conexión.',
     },
+    downloading: {
+      title: 'Preparando esta sala',
+      message: 'Descargando sus contratos, sus vales y las visitas de hoy.',
+    },
     neverSynced: {
       title: 'Aún sin sincronizar',
       message:
-        'Este dispositivo necesita conectarse una vez para descargar los contratos y vales de esta sala.',
+        'No se pudieron descargar los contratos y las visitas de esta sala. Comprueba la conexión.',
     },
     outdated: {
-      title: 'Poniéndose al día',
+      title: 'Sin actualizar',
       message: 'No se pudieron descargar los últimos cambios. Este dispositivo sigue intentándolo.',
     },
     attention: {
@@ -52,13 +57,11 @@ export const sync: typeof english = {
   },
   lastSync: 'Última sincronización',
   never: 'Nunca',
-  justNow: 'Ahora',
   liveUpdates: 'Cambios en directo',
   liveOn: 'Activos',
   liveOff: 'Inactivos',
   waitingToSend: 'Por enviar',
   syncNow: 'Sincronizar ahora',
-  retry: 'Reintentar',
   sections: { attention: 'Requiere atención', pending: 'Pendientes' },
   empty: {
     title: 'Nada pendiente',

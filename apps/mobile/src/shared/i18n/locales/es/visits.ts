@@ -62,8 +62,4 @@ export const visits: typeof english = {
     message: 'Ningún cliente de la sala coincide con «{{filter}}».',
     action: 'Borrar filtro',
   },
-  notSynced: {
-    title: 'Aún sin sincronizar',
-    message: 'Este dispositivo no pudo descargar quién está en la sala. Comprueba su conexión.',
-  },
 };
