@@ -214,3 +214,23 @@ test('Manual Entry asks before the rail discards typed values', async ({ page, t
 
   await expect(page).toHaveURL(/desk/);
 });
+
+test.describe('on a tablet of 1024×768', () => {
+  test.use({ viewport: { width: 1024, height: 768 } });
+
+  test('Front Desk shows the gauge, ten admissions and the rail without scrolling', async ({
+    page,
+    tablet,
+    server,
+  }) => {
+    await admitCustomers(server, 10);
+
+    await tablet.signIn('admin');
+
+    await expect(page.getByRole('button', { name: /^Henrik Lund/ }).nth(9)).toBeInViewport({
+      ratio: 1,
+    });
+    await expect(page.getByRole('img', { name: 'Occupancy 10 of' })).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('tab', { name: 'More' })).toBeInViewport({ ratio: 1 });
+  });
+});

@@ -12,9 +12,9 @@ const TEXT_ON_BACKGROUND = [
   ['success', 'successTint'],
   ['warning', 'warningTint'],
   ['danger', 'dangerTint'],
-  ['white', 'admit'],
-  ['white', 'refuse'],
-  ['white', 'caution'],
+  ['onStatus', 'success'],
+  ['onStatus', 'warning'],
+  ['onStatus', 'danger'],
 ] as const;
 
 describe.each(Object.entries(palettes))('%s palette', (_scheme, colors) => {

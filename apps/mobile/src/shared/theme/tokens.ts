@@ -3,9 +3,6 @@ const fixedColors = {
   white: '#ffffff',
   black: '#000000',
   brand: '#7c35e8',
-  admit: '#047857',
-  refuse: '#c81e1e',
-  caution: '#a15207',
   viewfinder: '#111827',
   viewfinderGlow: '#26324d',
   scanLine: '#b596ee',
@@ -29,6 +26,8 @@ const lightColors = {
   warningTint: '#fdf0d9',
   danger: '#c81e1e',
   dangerTint: '#fde6e6',
+  /** Text on `success`, `warning` and `danger`. */
+  onStatus: '#ffffff',
 };
 
 export type Colors = typeof lightColors;
@@ -52,6 +51,7 @@ const darkColors: Colors = {
   warningTint: '#33280e',
   danger: '#f87171',
   dangerTint: '#36161d',
+  onStatus: '#060c17',
 };
 
 export const palettes: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };

@@ -40,7 +40,7 @@ export function DocumentCard({ assessment }: { assessment: Assessment }) {
         <Text variant="label" numberOfLines={1} className="shrink" style={bandTextStyle}>
           {issuer?.name ?? unknownIssuerName}
         </Text>
-        <Text variant="caption" style={bandTextStyle}>
+        <Text variant="caption" className="shrink-0" style={bandTextStyle}>
           {t(`common:docTypes.${document.docType}`)}
         </Text>
       </View>

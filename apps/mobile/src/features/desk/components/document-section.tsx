@@ -2,27 +2,25 @@ import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CABIN_PRESETS, getCabinClass } from '@/domain/cabins';
 import { findContractsInForce, listTierOptions } from '@/domain/contract-rules';
 import { findPartner, isCard, isPaymentCard, PAYMENT_CARD_DIGITS_KEPT } from '@/domain/documents';
 import { normalizeCode } from '@/domain/normalization';
 import { isMagneticStripe } from '@/domain/scan-text';
-import { DOC_TYPES, type DocType } from '@/domain/types';
-import { FieldRow, TextField } from '@/shared/components/form';
-import { ChipGroup, FieldFrame, Section, Select, TextInput } from '@/shared/components/ui';
-import { useLayout } from '@/shared/lib/use-layout';
+import type { DocType } from '@/domain/types';
+import { FieldRow } from '@/shared/components/form';
+import { FieldFrame, Select, TextInput } from '@/shared/components/ui';
 import { selectContracts, selectPartners, useAppSelector, useLounge } from '@/store';
 
 import { MAX_DOC_NUMBER_LENGTH } from '../lib/manual-entry-schema';
 import type { ManualEntryValues } from '../lib/manual-entry-values';
+import { CabinFields } from './cabin-fields';
+import { DocTypePicker } from './doc-type-picker';
 import { TierChips } from './tier-chips';
-
-const CABIN_OPTIONS = [...Object.values(CABIN_PRESETS).flatMap((letters) => letters[0] ?? []), 'Y'];
 
 type FormProps = { form: UseFormReturn<ManualEntryValues> };
 
 export function DocumentSection({ form, today }: FormProps & { today: string }) {
-  const { t } = useTranslation(['desk', 'common']);
+  const { t } = useTranslation('desk');
   const lounge = useLounge();
   const partners = useAppSelector(selectPartners);
   const contracts = useAppSelector(selectContracts);
@@ -47,6 +45,7 @@ export function DocumentSection({ form, today }: FormProps & { today: string }) 
   }
 
   function changeDocType(nextDocType: DocType) {
+    if (nextDocType === docType) return;
     setValue('docType', nextDocType);
     // A partner carries over only between the two kinds of card.
     if (!isCard(docType) || !isCard(nextDocType)) changePartner('');
@@ -54,40 +53,33 @@ export function DocumentSection({ form, today }: FormProps & { today: string }) 
   }
 
   return (
-    <Section title={t('manualEntry.documentSection')}>
-      <View className="gap-4 pt-1">
-        <ChipGroup
-          label={t('manualEntry.docType')}
-          options={DOC_TYPES.map((value) => ({ value, label: t(`common:docTypes.${value}`) }))}
-          value={docType}
-          onChange={(value) => value !== docType && changeDocType(value)}
+    <View className="gap-4">
+      <DocTypePicker value={docType} onChange={changeDocType} />
+      <FieldRow>
+        <Select
+          label={t('manualEntry.partner')}
+          options={
+            isCard(docType)
+              ? partnerOptions
+              : [{ value: '', label: inferredPartnerLabel }, ...partnerOptions]
+          }
+          value={partnerField.value}
+          error={fieldState.error?.message}
+          onChange={changePartner}
         />
-        <FieldRow>
-          <Select
-            label={t('manualEntry.partner')}
-            options={
-              isCard(docType)
-                ? partnerOptions
-                : [{ value: '', label: inferredPartnerLabel }, ...partnerOptions]
-            }
-            value={partnerField.value}
-            error={fieldState.error?.message}
-            onChange={changePartner}
+        <NumberField form={form} docType={docType} isMasked={isPaymentCard(docType, partner)} />
+      </FieldRow>
+      {docType === 'boardingPass' && <CabinFields control={control} />}
+      {tiers.length > 0 && (
+        <FieldFrame label={t('manualEntry.tier')}>
+          <TierChips
+            tiers={tiers}
+            value={tier}
+            onChange={(value) => setValue('tier', value ?? '', { shouldDirty: true })}
           />
-          <NumberField form={form} docType={docType} isMasked={isPaymentCard(docType, partner)} />
-        </FieldRow>
-        {docType === 'boardingPass' && <CabinFields form={form} />}
-        {tiers.length > 0 && (
-          <FieldFrame label={t('manualEntry.tier')}>
-            <TierChips
-              tiers={tiers}
-              value={tier}
-              onChange={(value) => setValue('tier', value ?? '', { shouldDirty: true })}
-            />
-          </FieldFrame>
-        )}
-      </View>
-    </Section>
+        </FieldFrame>
+      )}
+    </View>
   );
 }
 
@@ -122,40 +114,5 @@ function NumberField({
       autoComplete="off"
       autoCorrect={false}
     />
-  );
-}
-
-/** The chips enter a cabin's usual letter; the rules compare the letter itself. */
-function CabinFields({ form }: FormProps) {
-  const { t } = useTranslation('desk');
-  const { isTablet } = useLayout();
-  const cabin = useWatch({ control: form.control, name: 'cabin' }).toUpperCase();
-  return (
-    <View className={isTablet ? 'flex-row gap-4' : 'gap-4'}>
-      <FieldFrame label={t('manualEntry.cabin')} className={isTablet ? 'flex-1' : undefined}>
-        <ChipGroup
-          label={t('manualEntry.cabin')}
-          options={CABIN_OPTIONS.map((value) => ({
-            value,
-            label: t(`cabins.${getCabinClass(value)}`),
-          }))}
-          value={CABIN_OPTIONS.find(
-            (value) => cabin && getCabinClass(value) === getCabinClass(cabin),
-          )}
-          onChange={(value) =>
-            form.setValue('cabin', value, { shouldDirty: true, shouldValidate: true })
-          }
-        />
-      </FieldFrame>
-      <TextField
-        control={form.control}
-        name="cabin"
-        label={t('manualEntry.cabinLetter')}
-        maxLength={1}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        className="w-44"
-      />
-    </View>
   );
 }

@@ -3,11 +3,12 @@ import Armchair from 'lucide-react-native/icons/armchair';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { getCabinClass } from '@/domain/cabins';
 import { formatCustomerName } from '@/domain/names';
 import { formatFlightNumber } from '@/domain/normalization';
-import { PendingBadge } from '@/features/sync';
+import { PendingBadge, selectIsFirstSyncRunning } from '@/features/sync';
 import {
   Badge,
   Button,
@@ -20,30 +21,28 @@ import {
 } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
 import { joinDetails } from '@/shared/lib/join-details';
+import { useLayout } from '@/shared/lib/use-layout';
 import { useOpenTab } from '@/shared/lib/use-open-tab';
-import {
-  type DeskVisit,
-  selectHasDownloadFailure,
-  selectHasSynced,
-  selectIsOnline,
-  selectPartnersById,
-  useAppSelector,
-} from '@/store';
+import { type DeskVisit, selectHasSynced, selectPartnersById, useAppSelector } from '@/store';
 
 import { useAdmissionsToday } from '../lib/use-admissions-today';
 
 const ROW_COUNT = 10;
+/** Ten rows fit a window that is 768 high. They share any height beyond that. */
+const MIN_ROW_HEIGHT = 56;
 
 export const LastAdmissions = memo(function LastAdmissions({ className }: { className?: string }) {
   const { t } = useTranslation(['desk', 'common']);
+  const { isWide } = useLayout();
   const openTab = useOpenTab();
   const visits = useAdmissionsToday().slice(0, ROW_COUNT);
+  const missingRowCount = ROW_COUNT - visits.length;
   const seeAll = (
     <Button
       variant="ghost"
       label={t('common:actions.seeAll')}
       onPress={() => openTab('/in-lounge')}
-      className="-my-2 -mr-3"
+      className="-my-2 px-0"
     />
   );
 
@@ -56,7 +55,13 @@ export const LastAdmissions = memo(function LastAdmissions({ className }: { clas
       {visits.map((visit) => (
         <AdmissionRow key={visit.id} visit={visit} />
       ))}
-      {visits.length === 0 && <NoAdmissions />}
+      {visits.length === 0 ? (
+        <NoAdmissions />
+      ) : (
+        isWide && (
+          <View style={{ flexGrow: missingRowCount, height: missingRowCount * MIN_ROW_HEIGHT }} />
+        )
+      )}
     </Section>
   );
 });
@@ -64,8 +69,7 @@ export const LastAdmissions = memo(function LastAdmissions({ className }: { clas
 function NoAdmissions() {
   const { t } = useTranslation('desk');
   const hasSynced = useAppSelector(selectHasSynced);
-  const isOnline = useAppSelector(selectIsOnline);
-  const hasDownloadFailure = useAppSelector(selectHasDownloadFailure);
+  const isFirstSyncRunning = useAppSelector(selectIsFirstSyncRunning);
 
   if (hasSynced) {
     return (
@@ -77,13 +81,14 @@ function NoAdmissions() {
       />
     );
   }
-  if (isOnline && !hasDownloadFailure) return <ListSkeleton rowCount={ROW_COUNT} />;
+  if (isFirstSyncRunning) return <ListSkeleton />;
   return <EmptyState icon={CloudOff} tone="neutral" title={t('lastAdmissions.unavailableTitle')} />;
 }
 
 function AdmissionRow({ visit }: { visit: DeskVisit }) {
   const { t } = useTranslation(['desk', 'common']);
   const { formatTime } = useFormatters();
+  const { isWide } = useLayout();
   const router = useRouter();
   const partner = useAppSelector((state) => selectPartnersById(state)[visit.partnerId ?? '']);
   const guestCount = visit.guestsFree + visit.guestsPaid;
@@ -116,7 +121,7 @@ function AdmissionRow({ visit }: { visit: DeskVisit }) {
       }
       // A pending visit has no record on the server to open yet.
       onPress={visit.isPending ? undefined : () => router.push(`/visits/${visit.id}`)}
-      className="min-h-[68px]"
+      className={isWide ? 'min-h-14 grow py-1.5' : 'min-h-[68px]'}
     />
   );
 }

@@ -4,24 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getDepartureTime } from '@/domain/flight-rules';
-import { getOccupancyLevel } from '@/domain/occupancy';
 import { getPartySize } from '@/domain/party-rules';
 import { Badge, Card, Stat, Text } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n';
 import { useLayout } from '@/shared/lib/use-layout';
 import { selectOpenVisits, useAppSelector, useNow, useOccupancy } from '@/store';
 
+import { getOccupancyTone } from '../lib/occupancy-tone';
 import { useAdmissionsToday } from '../lib/use-admissions-today';
 import { OccupancyGauge } from './occupancy-gauge';
 
-export const LEVEL_TONES = { normal: 'success', busy: 'warning', full: 'danger' } as const;
 const LEAVING_SOON_MINUTES = 30;
 
 export const OccupancySummary = memo(function OccupancySummary() {
   const { t } = useTranslation('desk');
   const { isTablet } = useLayout();
   const { occupied, capacity } = useOccupancy();
-  const tone = LEVEL_TONES[getOccupancyLevel(occupied, capacity)];
+  const tone = getOccupancyTone(occupied, capacity);
   const seatsFree = capacity - occupied;
   const fullLabel =
     seatsFree < 0 ? t('occupancy.over', { count: -seatsFree }) : t('occupancy.full');
@@ -54,7 +53,7 @@ export const OccupancySummary = memo(function OccupancySummary() {
     );
   }
   return (
-    <Card className="flex-row items-center gap-8 px-7 pb-3 pt-5">
+    <Card className="flex-row items-center gap-6 px-6 pb-3 pt-5">
       {gauge}
       <View className="flex-1 gap-3 pb-2">
         <View className="flex-row flex-wrap items-center justify-between gap-2">{heading}</View>
@@ -81,12 +80,17 @@ function DailyFigures() {
     .reduce((total, visit) => total + getPartySize(visit), 0);
 
   return (
-    <View className="flex-row flex-wrap justify-between gap-3">
-      <Stat label={t('occupancy.admittedToday')} value={formatNumber(admissions.length)} />
+    <View className="flex-row items-end justify-between gap-3">
+      <Stat
+        label={t('occupancy.admittedToday')}
+        value={formatNumber(admissions.length)}
+        className="shrink"
+      />
       <Stat label={t('occupancy.guests')} value={formatNumber(guestCount)} />
       <Stat
         label={t('occupancy.leavingSoon', { minutes: LEAVING_SOON_MINUTES })}
         value={formatNumber(leavingCount)}
+        className="shrink"
       />
     </View>
   );

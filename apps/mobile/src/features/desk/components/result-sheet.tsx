@@ -1,23 +1,16 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getCabinClass } from '@/domain/cabins';
-import { hasListedTier } from '@/domain/contract-rules';
 import type { AccessDocument } from '@/domain/types';
 import type { Visit } from '@/shared/api';
 import { Banner } from '@/shared/components/ui';
-import { useFormatters } from '@/shared/i18n';
-import { joinDetails } from '@/shared/lib/join-details';
 import { useLayout } from '@/shared/lib/use-layout';
 
-import { describeReason } from '../lib/describe-reason';
-import { type Admission, useAdmission } from '../lib/use-admission';
+import { useAdmission } from '../lib/use-admission';
 import { useVerdictFeedback } from '../lib/use-feedback';
+import { useVerdict } from '../lib/use-verdict';
 import { DeskSheet } from './desk-sheet';
 import { DocumentCard } from './document-card';
 import { OverrideDialog } from './override-dialog';
@@ -28,49 +21,18 @@ import { VerdictBand } from './verdict-band';
 type ResultSheetProps = {
   document: AccessDocument;
   source: Visit['source'];
-  waitingCount?: number;
+  /** Says what became of a scan that arrived while this result was open. */
+  scanNotice?: string;
   onDecided: () => void;
   onDismiss: () => void;
   onUseCardOrVoucher: (pass: AccessDocument) => void;
 };
 
-function useVerdict({ assessment, outcome, reasons, rejection }: Admission) {
-  const { t } = useTranslation(['desk', 'common']);
-  const format = useFormatters();
-  if (outcome === 'refuse') {
-    const subtitle = assessment.evaluation.canReenter
-      ? t('result.unlessReturning')
-      : t('result.reasonCount', { count: reasons.length });
-    return { kind: 'error', icon: CircleX, title: t('result.refuse'), subtitle } as const;
-  }
-  if (outcome === 'loungeFull') {
-    const subtitle = describeReason('loungeFull', assessment, rejection, { t, format });
-    return {
-      kind: 'warning',
-      icon: Users,
-      title: t('reasons.loungeFull.title'),
-      subtitle,
-    } as const;
-  }
-  const { document, contract, evaluation } = assessment;
-  const count = evaluation.guestAllowance;
-  const tierBasis =
-    contract && hasListedTier(document, contract) && t('result.tierBasis', { tier: document.tier });
-  const cabinBasis =
-    document.cabin &&
-    t('result.cabinBasis', { cabin: t(`cabins.${getCabinClass(document.cabin)}`) });
-  const subtitle = joinDetails(
-    tierBasis || cabinBasis || t(`common:docTypes.${document.docType}`),
-    count > 0 ? t('result.allowance', { count }) : t('result.noAllowance'),
-  );
-  return { kind: 'success', icon: CircleCheck, title: t('result.admit'), subtitle } as const;
-}
-
 /** The Validation Result of one document. Mount it with a new `key` for each customer. */
 export function ResultSheet({
   document,
   source,
-  waitingCount = 0,
+  scanNotice,
   onDecided,
   onDismiss,
   onUseCardOrVoucher,
@@ -98,13 +60,7 @@ export function ResultSheet({
       {admission.failure ? (
         <Banner tone="danger" title={t('failures.notAdmitted')} message={admission.failure} />
       ) : null}
-      {waitingCount > 0 && (
-        <Banner
-          tone="accent"
-          icon={ScanLine}
-          message={t('result.waiting', { count: waitingCount })}
-        />
-      )}
+      {scanNotice ? <Banner tone="accent" icon={ScanLine} message={scanNotice} /> : null}
       <ResultActions
         admission={admission}
         onOverride={() => setIsOverrideOpen(true)}

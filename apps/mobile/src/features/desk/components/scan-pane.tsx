@@ -1,21 +1,11 @@
 import Camera from 'lucide-react-native/icons/camera';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useTranslation } from 'react-i18next';
 
 import { useBluetoothReader } from '@/features/readers/lib/reader-context';
 import { SegmentedControl } from '@/shared/components/ui';
 import { useLayout } from '@/shared/lib/use-layout';
-import { useOpenTab } from '@/shared/lib/use-open-tab';
-import {
-  selectHasDownloadFailure,
-  selectIsOnline,
-  selectSettings,
-  settingsChanged,
-  useAppDispatch,
-  useAppSelector,
-} from '@/store';
+import { selectSettings, settingsChanged, useAppDispatch, useAppSelector } from '@/store';
 
 import { CameraScanner } from './camera-scanner';
 import { ViewfinderMessage, ViewfinderToolbar } from './viewfinder';
@@ -39,7 +29,7 @@ export function ScanPane({ isCameraRunning, onCameraScan }: ScanPaneProps) {
       ]}
       value={scanMode}
       onChange={(mode) => dispatch(settingsChanged({ scanMode: mode }))}
-      className="shrink"
+      className={isTablet ? 'shrink' : 'max-w-52 flex-1'}
     />
   );
 
@@ -62,23 +52,5 @@ export function ScanPane({ isCameraRunning, onCameraScan }: ScanPaneProps) {
         message={t('scan.hint')}
       />
     </>
-  );
-}
-
-/** Replaces the scanner until the first sync, because an empty cache would refuse everyone. */
-export function NotSyncedPane() {
-  const { t } = useTranslation('desk');
-  const isOnline = useAppSelector(selectIsOnline);
-  const hasDownloadFailure = useAppSelector(selectHasDownloadFailure);
-  const openTab = useOpenTab();
-  const isLoading = isOnline && !hasDownloadFailure;
-  const failureMessage = t(isOnline ? 'notSynced.failedMessage' : 'notSynced.message');
-  return (
-    <ViewfinderMessage
-      icon={isLoading ? CloudDownload : CloudOff}
-      title={t(isLoading ? 'notSynced.loadingTitle' : 'notSynced.title')}
-      message={isLoading ? t('notSynced.loadingMessage') : failureMessage}
-      action={{ label: t('notSynced.action'), onPress: () => openTab('/sync') }}
-    />
   );
 }

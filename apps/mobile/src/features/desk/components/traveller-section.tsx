@@ -3,8 +3,10 @@ import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DateField, FieldRow, TextField } from '@/shared/components/form';
+import { DateField, TextField } from '@/shared/components/form';
 import { Button, Section } from '@/shared/components/ui';
+import { mergeClasses } from '@/shared/lib/merge-classes';
+import { useLayout } from '@/shared/lib/use-layout';
 
 import { MAX_NAME_LENGTH } from '../lib/manual-entry-schema';
 import type { ManualEntryValues } from '../lib/manual-entry-values';
@@ -19,10 +21,17 @@ type TravellerSectionProps = {
   control: Control<ManualEntryValues>;
   onOpenCamera: () => void;
   onNameSubmit: () => void;
+  onSubmit: () => void;
 };
 
-export function TravellerSection({ control, onOpenCamera, onNameSubmit }: TravellerSectionProps) {
+export function TravellerSection({
+  control,
+  onOpenCamera,
+  onNameSubmit,
+  onSubmit,
+}: TravellerSectionProps) {
   const { t } = useTranslation('desk');
+  const { isTablet } = useLayout();
   const isPass = useWatch({ control, name: 'docType' }) === 'boardingPass';
   return (
     <Section
@@ -45,25 +54,37 @@ export function TravellerSection({ control, onOpenCamera, onNameSubmit }: Travel
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
+          enterKeyHint={isPass ? 'next' : 'go'}
           onSubmitEditing={onNameSubmit}
         />
-        <FieldRow>
-          <TextField
-            {...CODE_INPUT}
+        <View className={isTablet ? 'flex-row gap-4' : 'gap-4'}>
+          <View className={mergeClasses('flex-row gap-4', isTablet && 'flex-1')}>
+            <TextField
+              {...CODE_INPUT}
+              control={control}
+              name="flightNo"
+              label={t(isPass ? 'manualEntry.flightNo' : 'manualEntry.optionalFlightNo')}
+              maxLength={10}
+              enterKeyHint="go"
+              onSubmitEditing={() => onSubmit()}
+              className="flex-1"
+            />
+            <TextField
+              {...CODE_INPUT}
+              control={control}
+              name="fromAirport"
+              label={t('manualEntry.fromAirport')}
+              maxLength={3}
+              className="w-32"
+            />
+          </View>
+          <DateField
             control={control}
-            name="flightNo"
-            label={t(isPass ? 'manualEntry.flightNo' : 'manualEntry.optionalFlightNo')}
-            maxLength={10}
+            name="flightDate"
+            label={t('manualEntry.flightDate')}
+            className={isTablet ? 'w-64' : undefined}
           />
-          <DateField control={control} name="flightDate" label={t('manualEntry.flightDate')} />
-          <TextField
-            {...CODE_INPUT}
-            control={control}
-            name="fromAirport"
-            label={t('manualEntry.fromAirport')}
-            maxLength={3}
-          />
-        </FieldRow>
+        </View>
       </View>
     </Section>
   );

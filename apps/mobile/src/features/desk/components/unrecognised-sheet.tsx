@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/shared/components/ui';
 
 import { useVerdictFeedback } from '../lib/use-feedback';
+import { ActionBar } from './action-bar';
 import { DeskSheet } from './desk-sheet';
-import { ActionBar } from './result-actions';
 import { VerdictBand } from './verdict-band';
 
 type UnrecognisedSheetProps = {

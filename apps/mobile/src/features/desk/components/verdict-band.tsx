@@ -9,9 +9,9 @@ import { useLayout } from '@/shared/lib/use-layout';
 import type { FeedbackKind } from '@/shared/platform';
 
 const BACKGROUNDS: Record<FeedbackKind, string> = {
-  success: 'bg-admit',
-  warning: 'bg-caution',
-  error: 'bg-refuse',
+  success: 'bg-success',
+  warning: 'bg-warning',
+  error: 'bg-danger',
 };
 /** A longer title is set smaller on a phone. */
 const SHORT_TITLE_LENGTH = 8;
@@ -36,25 +36,25 @@ export function VerdictBand({ kind, icon, title, subtitle, isLocked, onClose }: 
     >
       <View
         style={styles.inert}
-        className="mb-2 h-[5px] w-11 self-center rounded-full bg-white/50"
+        className="mb-2 h-[5px] w-11 self-center rounded-full bg-on-status/50"
       />
       <View className="flex-row items-center gap-3" style={styles.passThrough}>
         <View style={styles.inert}>
-          <Icon icon={icon} color="white" size={56} />
+          <Icon icon={icon} color="onStatus" size={isTablet ? 56 : 48} />
         </View>
         <View style={styles.inert} className="flex-1">
           <Text
             role="heading"
             variant={isTablet || title.length <= SHORT_TITLE_LENGTH ? 'display' : 'figure'}
-            color="white"
+            color="onStatus"
           >
             {title}
           </Text>
-          <Text color="white">{subtitle}</Text>
+          <Text color="onStatus">{subtitle}</Text>
         </View>
         <IconButton
           icon={X}
-          variant="overlay"
+          variant="onStatus"
           label={t('result.close')}
           isDisabled={isLocked}
           onPress={onClose}

@@ -47,7 +47,7 @@ export function AimingFrame({ hint }: { hint: string }) {
     `translate(${width} ${height}) scale(-1 -1)`,
   ];
   return (
-    <View className="grow items-center justify-center gap-3 px-3 pb-5">
+    <View className="grow items-center justify-center gap-3 px-3 pb-5 pt-4">
       <View aria-hidden>
         <Svg width={width} height={height} fill="none" strokeLinecap="round">
           {reflections.map((transform) => (
@@ -76,7 +76,7 @@ type ViewfinderMessageProps = { icon: LucideIcon; title: string; message: string
 export function ViewfinderMessage({ icon, title, message, action }: ViewfinderMessageProps) {
   const { isTablet } = useLayout();
   return (
-    <View className="grow items-center justify-center gap-1 px-6 pb-6 pt-2">
+    <View className="grow items-center justify-center gap-1 px-6 py-5">
       <View className={mergeClasses('mb-2 rounded-full bg-white/10', isTablet ? 'p-6' : 'p-3')}>
         <Icon icon={icon} color="scanLine" size={isTablet ? 48 : 28} strokeWidth={1.75} />
       </View>
@@ -96,7 +96,7 @@ export function ViewfinderToolbar({
   children,
 }: PropsWithChildren<{ leading?: ReactNode }>) {
   return (
-    <View className="flex-row items-center gap-2 p-4">
+    <View className="flex-row items-center gap-2 px-4 pt-4">
       <View className="flex-1 flex-row">{leading}</View>
       {children}
     </View>

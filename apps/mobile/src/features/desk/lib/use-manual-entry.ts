@@ -39,6 +39,7 @@ export function useManualEntry() {
   const [document, setDocument] = useState<AccessDocument | null>(null);
   const [scannedPass, setScannedPass] = useState(initialDraft);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [hasIgnoredScan, setHasIgnoredScan] = useState(false);
 
   const form = useForm<ManualEntryValues>({
     resolver: zodResolver(createManualEntrySchema(t, partners)),
@@ -71,6 +72,7 @@ export function useManualEntry() {
     if (scan.kind === 'empty') return;
     if (document) {
       giveFeedback('warning');
+      setHasIgnoredScan(true);
     } else if (scan.kind === 'document' || scan.kind === 'incomplete') {
       fillInFromScan(scan.kind === 'document' ? scan.document : scan.draft);
     } else {
@@ -79,23 +81,31 @@ export function useManualEntry() {
     }
   }
 
+  const submit = form.handleSubmit((values) => {
+    Keyboard.dismiss();
+    setHasIgnoredScan(false);
+    setDocument(addPassDetails(toDocument(values, partners, today), scannedPass));
+  });
+
+  /** A wedge reader types into the name field while that field has the focus. */
+  function handleNameSubmit() {
+    const scan = classifyScan(form.getValues('customerName'));
+    if (scan.kind === 'document') fillInFromScan(scan.document);
+    else if (scan.kind === 'paymentCard') form.setValue('customerName', '');
+    else if (form.getValues('docType') === 'boardingPass') form.setFocus('flightNo');
+    else if (scan.kind === 'unrecognised') void submit();
+  }
+
   return {
     form,
     today,
     document,
+    hasIgnoredScan,
     isCameraOpen,
     setIsCameraOpen,
     handleScan,
-    /** A wedge reader types into the name field while that field has the focus. */
-    handleNameSubmit: () => {
-      const scan = classifyScan(form.getValues('customerName'));
-      if (scan.kind === 'document') fillInFromScan(scan.document);
-      if (scan.kind === 'paymentCard') form.setValue('customerName', '');
-    },
-    submit: form.handleSubmit((values) => {
-      Keyboard.dismiss();
-      setDocument(addPassDetails(toDocument(values, partners, today), scannedPass));
-    }),
+    handleNameSubmit,
+    submit,
     closeResult: () => setDocument(null),
     enterCardOrVoucher: (pass: AccessDocument) => {
       setDocument(null);

@@ -9,11 +9,13 @@ import { joinDetails } from '@/shared/lib/join-details';
 import { useLayout } from '@/shared/lib/use-layout';
 import { useLounge } from '@/store';
 
+import { DeskColumns } from '../components/desk-columns';
 import { DeskHeaderActions } from '../components/desk-header-actions';
 import { LastAdmissions } from '../components/last-admissions';
+import { NotSyncedPane } from '../components/not-synced-pane';
 import { OccupancySummary } from '../components/occupancy-summary';
 import { ResultSheet } from '../components/result-sheet';
-import { NotSyncedPane, ScanPane } from '../components/scan-pane';
+import { ScanPane } from '../components/scan-pane';
 import { UnrecognisedSheet } from '../components/unrecognised-sheet';
 import { Viewfinder } from '../components/viewfinder';
 import { useFrontDesk } from '../lib/use-front-desk';
@@ -24,7 +26,33 @@ export function DeskScreen() {
   const { isTablet, isWide } = useLayout();
   const lounge = useLounge();
   const desk = useFrontDesk();
-  const { current } = desk;
+  const { current, waitingCount } = desk;
+  const stackedHeight = isTablet ? 'min-h-[360px]' : 'min-h-[268px]';
+
+  const scanner = (
+    <>
+      <DisconnectBanner />
+      <Viewfinder className={isWide ? 'grow' : stackedHeight}>
+        {desk.hasSynced ? (
+          <ScanPane
+            isCameraRunning={desk.isFocused}
+            onCameraScan={(text) => desk.handleScan(text, 'camera')}
+          />
+        ) : (
+          <NotSyncedPane />
+        )}
+      </Viewfinder>
+      <Button
+        variant="tonal"
+        size={isTablet ? 'large' : 'medium'}
+        icon={Keyboard}
+        label={t('enterManually')}
+        isDisabled={!desk.hasSynced}
+        onPress={desk.openManualEntry}
+      />
+      {desk.hasSynced && <OccupancySummary />}
+    </>
+  );
 
   return (
     <View className="flex-1">
@@ -32,32 +60,9 @@ export function DeskScreen() {
         title={lounge.name}
         subtitle={isTablet ? joinDetails(lounge.airportIata, lounge.terminal) : undefined}
         actions={<DeskHeaderActions />}
+        layout="fixed"
       >
-        <View className={isWide ? 'grow flex-row gap-6' : 'grow gap-5'}>
-          <View className={isWide ? 'flex-[1.36] gap-4' : 'gap-3'}>
-            <DisconnectBanner />
-            <Viewfinder className={isTablet ? 'min-h-[360px] grow' : 'min-h-[268px]'}>
-              {desk.hasSynced ? (
-                <ScanPane
-                  isCameraRunning={desk.isFocused}
-                  onCameraScan={(text) => desk.handleScan(text, 'camera')}
-                />
-              ) : (
-                <NotSyncedPane />
-              )}
-            </Viewfinder>
-            <Button
-              variant="tonal"
-              size={isTablet ? 'large' : 'medium'}
-              icon={Keyboard}
-              label={t('enterManually')}
-              isDisabled={!desk.hasSynced}
-              onPress={desk.openManualEntry}
-            />
-            {desk.hasSynced && <OccupancySummary />}
-          </View>
-          <LastAdmissions className={isWide ? 'flex-1' : 'grow'} />
-        </View>
+        <DeskColumns scanner={scanner} admissions={<LastAdmissions className="grow" />} />
       </Screen>
       <ReaderInput isEnabled={desk.isFocused} onScan={desk.handleScan} />
       {current?.scan.kind === 'document' && (
@@ -65,7 +70,7 @@ export function DeskScreen() {
           key={current.id}
           document={current.scan.document}
           source={current.source}
-          waitingCount={desk.waitingCount}
+          scanNotice={waitingCount > 0 ? t('result.waiting', { count: waitingCount }) : undefined}
           onDecided={desk.closeResult}
           onDismiss={desk.closeResult}
           onUseCardOrVoucher={desk.enterCardOrVoucher}

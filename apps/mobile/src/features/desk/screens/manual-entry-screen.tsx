@@ -44,6 +44,7 @@ export function ManualEntryScreen() {
           control={entry.form.control}
           onOpenCamera={() => entry.setIsCameraOpen(true)}
           onNameSubmit={entry.handleNameSubmit}
+          onSubmit={entry.submit}
         />
       </Screen>
       <ReaderInput isEnabled={isFocused} onScan={entry.handleScan} />
@@ -60,6 +61,7 @@ export function ManualEntryScreen() {
         <ResultSheet
           document={entry.document}
           source="manual"
+          scanNotice={entry.hasIgnoredScan ? t('manualEntry.scanIgnored') : undefined}
           onDecided={entry.returnToDesk}
           onDismiss={entry.closeResult}
           onUseCardOrVoucher={entry.enterCardOrVoucher}

@@ -13,10 +13,11 @@ const VARIANT_STYLES = {
   tonal: { background: 'bg-accent-tint', color: 'accent' },
   neutral: { background: 'bg-control', color: 'ink' },
   ghost: { background: 'bg-transparent', color: 'accent' },
-  success: { background: 'bg-admit', color: 'white' },
-  danger: { background: 'bg-refuse', color: 'white' },
+  success: { background: 'bg-success', color: 'onStatus' },
+  danger: { background: 'bg-danger', color: 'onStatus' },
   dangerTonal: { background: 'bg-danger-tint', color: 'danger' },
   overlay: { background: 'bg-white/15', color: 'white' },
+  onStatus: { background: 'bg-on-status/15', color: 'onStatus' },
 } satisfies Record<string, { background: string; color: ColorName }>;
 
 export type ButtonVariant = keyof typeof VARIANT_STYLES;
