@@ -7,7 +7,8 @@ import { useOpenTab } from '@/shared/lib/use-open-tab';
 import { selectReviewCount, useAppSelector } from '@/store';
 
 import type { Destination } from '../lib/destinations';
-import { useActiveDestinationName, useDestinations } from '../lib/use-destinations';
+import { useActiveItemName, useDestinations } from '../lib/use-destinations';
+import { NavigationLabel } from './navigation-label';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -34,45 +35,41 @@ function NavigationItem({
       aria-selected={isActive}
       aria-label={reviewCount > 0 ? t('labelWithReviewCount', { label, reviewCount }) : label}
       onPress={onPress}
-      className={mergeClasses('items-center gap-0.5 py-1.5 active:opacity-60', className)}
+      className={mergeClasses(
+        'items-center justify-center gap-0.5 py-1 active:opacity-60',
+        className,
+      )}
     >
       <View
         className={mergeClasses(
-          'h-[38px] w-[52px] items-center justify-center rounded-full',
+          'h-9 w-[52px] items-center justify-center rounded-full',
           isActive ? 'bg-accent-tint' : 'bg-transparent',
         )}
       >
         <Icon icon={destination.icon} color={isActive ? 'accent' : 'muted'} size={22} />
         {reviewCount > 0 && (
-          <View className="absolute -top-0.5 left-[30px] h-5 min-w-5 items-center justify-center rounded-full bg-refuse px-1">
-            <Text variant="micro" color="white" allowFontScaling={false}>
+          <View className="absolute -top-0.5 left-[30px] h-5 min-w-5 items-center justify-center rounded-full bg-danger px-1">
+            <Text variant="micro" color="onStatus" allowFontScaling={false}>
               {reviewCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : reviewCount}
             </Text>
           </View>
         )}
       </View>
-      <Text
-        variant="micro"
-        color={isActive ? 'ink' : 'muted'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
-      >
-        {label}
-      </Text>
+      <NavigationLabel label={label} isActive={isActive} />
     </Pressable>
   );
 }
 
 export function NavigationItems({ isHorizontal = false }: { isHorizontal?: boolean }) {
   const { barDestinations, overflowDestinations } = useDestinations();
-  const activeName = useActiveDestinationName(barDestinations);
+  const activeName = useActiveItemName();
   const reviewCount = useAppSelector(selectReviewCount);
   const openTab = useOpenTab();
   const isReviewInMore = overflowDestinations.some(({ name }) => name === 'review');
   const badgedName = isReviewInMore ? 'more' : 'review';
 
   return (
-    <View role="tablist" className={isHorizontal ? 'flex-row' : undefined}>
+    <View role="tablist" className={isHorizontal ? 'flex-row' : 'grow'}>
       {barDestinations.map((destination) => (
         <NavigationItem
           key={destination.name}
@@ -80,7 +77,7 @@ export function NavigationItems({ isHorizontal = false }: { isHorizontal?: boole
           isActive={destination.name === activeName}
           reviewCount={destination.name === badgedName ? reviewCount : 0}
           onPress={() => openTab(`/${destination.name}`)}
-          className={isHorizontal ? 'flex-1' : undefined}
+          className={isHorizontal ? 'min-h-[68px] flex-1' : 'max-h-[68px] grow'}
         />
       ))}
     </View>

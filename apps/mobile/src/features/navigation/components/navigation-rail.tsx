@@ -3,10 +3,13 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Avatar, Logo } from '@/shared/components/ui';
+import { mergeClasses } from '@/shared/lib/merge-classes';
 import { useOpenTab } from '@/shared/lib/use-open-tab';
 import { selectUser, useAppSelector } from '@/store';
 
+import { useActiveItemName } from '../lib/use-destinations';
 import { NavigationItems } from './navigation-items';
+import { NavigationLabel } from './navigation-label';
 
 const MARGIN = 16;
 
@@ -15,6 +18,7 @@ export function NavigationRail() {
   const insets = useSafeAreaInsets();
   const name = useAppSelector(selectUser)?.name ?? '';
   const openTab = useOpenTab();
+  const isSettingsActive = useActiveItemName() === 'settings';
 
   return (
     <View
@@ -25,11 +29,12 @@ export function NavigationRail() {
         marginBottom: Math.max(insets.bottom, MARGIN),
       }}
     >
-      <View className="items-center pb-4 pt-5">
+      <View className="items-center pb-3 pt-5">
         <Logo />
       </View>
       <ScrollView
         showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ flexGrow: 1 }}
         alwaysBounceVertical={false}
         // By default a tap only blurs the focused input, and the wedge input refocuses at once.
         keyboardShouldPersistTaps="handled"
@@ -40,9 +45,17 @@ export function NavigationRail() {
         role="button"
         aria-label={t('account', { name })}
         onPress={() => openTab('/settings')}
-        className="items-center pb-5 pt-2 active:opacity-60"
+        className="items-center pb-5 active:opacity-60"
       >
-        <Avatar name={name} />
+        <View
+          className={mergeClasses(
+            'rounded-full border-2',
+            isSettingsActive ? 'border-accent' : 'border-transparent',
+          )}
+        >
+          <Avatar name={name} />
+        </View>
+        <NavigationLabel label={t('destinations.settings.label')} isActive={isSettingsActive} />
       </Pressable>
     </View>
   );

@@ -9,6 +9,7 @@ import { selectLounge, useAppSelector } from '@/store';
 
 import { DESTINATIONS, MORE_DESTINATION } from '../lib/destinations';
 import { useDestinations } from '../lib/use-destinations';
+import { CrashScreen } from '../screens/crash-screen';
 import { AccessGuard } from './access-guard';
 import { TabBar } from './tab-bar';
 
@@ -17,7 +18,7 @@ function TabScene({ routeName, children }: PropsWithChildren<{ routeName: string
   const { isTablet } = useLayout();
   const isFocused = useIsFocused();
   const loungeId = useAppSelector((state) => selectLounge(state)?.id);
-  const isTopLevel = useDestinations().barDestinations.some(({ name }) => name === routeName);
+  const isTopLevel = useDestinations().overflowDestinations.every(({ name }) => name !== routeName);
   const placement = useMemo(
     () => ({ isTopLevel, isAboveTabBar: !isTablet }),
     [isTopLevel, isTablet],
@@ -40,6 +41,8 @@ export function TabsLayout() {
   return (
     <Tabs
       backBehavior="history"
+      // A tab that fails to render leaves the navigation and the other tabs usable.
+      unstable_screenErrorBoundary={CrashScreen}
       screenOptions={{ headerShown: false }}
       // On tablets the signed-in layout shows the rail, which also stays beside pushed screens.
       tabBar={() => (isTablet ? null : <TabBar />)}

@@ -25,7 +25,7 @@ export type Destination = {
   name: keyof typeof navigation.destinations;
   icon: LucideIcon;
   access: Access;
-  /** The section of the More screen. Destinations of the `device` group appear only there. */
+  /** The section of the More screen. */
   group: keyof typeof navigation.groups;
 };
 

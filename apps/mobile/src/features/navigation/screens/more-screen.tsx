@@ -1,5 +1,5 @@
+import { Redirect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Badge, IconTile, ListRow, Screen, Section } from '@/shared/components/ui';
 import { useLayout } from '@/shared/lib/use-layout';
@@ -24,7 +24,7 @@ function DestinationRow({ name, icon }: Destination) {
       leading={<IconTile icon={icon} size={isTablet ? 48 : 40} />}
       trailing={hasBadge && <Badge tone="danger" label={String(reviewCount)} />}
       hasChevron
-      className={isTablet ? 'min-h-[88px] grow rounded-card border bg-surface px-5' : undefined}
+      className={isTablet ? 'min-h-20' : undefined}
       onPress={() => openTab(`/${name}`)}
     />
   );
@@ -33,24 +33,20 @@ function DestinationRow({ name, icon }: Destination) {
 export function MoreScreen() {
   const { t } = useTranslation('navigation');
   const lounge = useAppSelector(selectLounge);
-  const { isTablet, isWide } = useLayout();
   const { overflowDestinations } = useDestinations();
-  const cellClasses = isWide ? 'w-1/3 p-1.5' : 'w-1/2 p-1.5';
 
+  // Rotating a phone can bring in the rail, which may have room for every destination.
+  if (overflowDestinations.length === 0) return <Redirect href="/settings" />;
   return (
-    <Screen title={t('destinations.more.title')} subtitle={lounge?.name}>
+    <Screen title={t('destinations.more.title')} subtitle={lounge?.name} layout="form">
       {GROUPS.map((group) => {
         const destinations = overflowDestinations.filter((item) => item.group === group);
         if (destinations.length === 0) return null;
         return (
           <Section key={group} title={t(`groups.${group}`)}>
-            <View className={isTablet ? '-m-1.5 mt-0 flex-row flex-wrap' : undefined}>
-              {destinations.map((destination) => (
-                <View key={destination.name} className={isTablet ? cellClasses : undefined}>
-                  <DestinationRow {...destination} />
-                </View>
-              ))}
-            </View>
+            {destinations.map((destination) => (
+              <DestinationRow key={destination.name} {...destination} />
+            ))}
           </Section>
         );
       })}

@@ -56,7 +56,7 @@ export const navigation = {
       description: 'Who changed what, and when',
     },
     'accepted-partners': {
-      label: 'Accepted',
+      label: 'We accept',
       title: 'Who we accept',
       description: 'Partners and their documents',
     },
@@ -87,7 +87,7 @@ export const navigation = {
     device: 'This device',
   },
   labelWithReviewCount: '{{label}}, {{reviewCount}} flagged',
-  account: 'Account: {{name}}',
+  account: 'Settings, signed in as {{name}}',
   notFound: {
     title: 'This screen does not exist',
     message: 'The link may be out of date.',

@@ -89,7 +89,7 @@ export const navigation: typeof english = {
     device: 'Este dispositivo',
   },
   labelWithReviewCount: '{{label}}, {{reviewCount}} por revisar',
-  account: 'Cuenta: {{name}}',
+  account: 'Ajustes, sesión de {{name}}',
   notFound: {
     title: 'Esta pantalla no existe',
     message: 'Puede que el enlace esté desactualizado.',
