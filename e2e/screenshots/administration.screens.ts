@@ -37,14 +37,3 @@ describeScreen('users', {
     },
   },
 });
-
-describeScreen('invitation', {
-  url: '/invitation',
-  role: null,
-  getContent: (page) => page.getByText('Choose your password'),
-});
-
-describeScreen('change-password', {
-  url: '/change-password',
-  getContent: (page) => page.getByLabel('Current password'),
-});

@@ -42,7 +42,7 @@ describeScreen('desk', {
       arrange: ({ page }) => page.route('**/lounges/*/visits', () => undefined),
       getContent: findText('Getting this lounge ready'),
     },
-    'not-synced': {
+    error: {
       scenario: 'basic',
       arrange: ({ server }) => server.setFaults({ refusalStatus: 503, pathPrefix: '/sync' }),
       getContent: findText('This device has not synced yet'),
@@ -54,13 +54,9 @@ describeScreen('result', {
   url: '/desk',
   scenario: 'basic',
   role: 'agent',
-  act: scanAndPress(buildBoardingPass()),
+  act: scanAndPress(buildBoardingPass(), 'Increase Free guests'),
   getContent: findText('Stay until'),
   states: {
-    admit: {
-      act: scanAndPress(buildBoardingPass(), 'Increase Free guests'),
-      getContent: findText('Stay until'),
-    },
     guests: {
       act: scanAndPress(
         buildBoardingPass(),
@@ -85,6 +81,19 @@ describeScreen('result', {
       act: scanAndPress(REFUSED_PASS, 'Ask a supervisor'),
       getContent: findText('Approve and admit'),
     },
+    error: {
+      arrange: ({ server }) =>
+        server.setFaults({ method: 'POST', pathPrefix: '/visits', refusalStatus: 422 }),
+      act: scanAndPress(buildBoardingPass(), 'Admit customer'),
+      getContent: findText('No one was admitted'),
+    },
+    waiting: {
+      act: async ({ tablet }) => {
+        await tablet.presentScan(buildBoardingPass());
+        await tablet.presentScan(REFUSED_PASS);
+      },
+      getContent: findText('Another scan is waiting'),
+    },
     voucher: {
       act: async ({ page, tablet }) => {
         await tablet.presentScan('HALOMULTI');
@@ -108,6 +117,14 @@ describeScreen('manual-entry', {
     invalid: {
       act: ({ page }) => page.getByRole('button', { name: 'Check access' }).click(),
       getContent: findText('Fill in this field'),
+    },
+    card: {
+      act: ({ page }) => page.getByRole('radio', { name: 'Loyalty card' }).click(),
+      getContent: findText('Card number'),
+    },
+    error: {
+      arrange: ({ server }) => server.setFaults({ refusalStatus: 503, pathPrefix: '/sync' }),
+      getContent: (page) => page.getByRole('status').getByText('This device has not synced yet'),
     },
     camera: {
       act: ({ page }) => page.getByRole('button', { name: 'Scan pass' }).click(),

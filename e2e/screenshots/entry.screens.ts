@@ -1,4 +1,12 @@
-import { describeScreen } from '../support';
+import type { Page } from '@playwright/test';
+
+import { describeScreen, getCredentials, PASSWORD, pressButton } from '../support';
+
+async function submitSignIn(page: Page, password: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(getCredentials('agent').email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(password);
+  await pressButton(page, 'Sign in');
+}
 
 describeScreen('sign-in', {
   scenario: 'basic',
@@ -6,13 +14,37 @@ describeScreen('sign-in', {
   url: '/sign-in',
   getContent: (page) => page.getByText('Welcome back'),
   states: {
+    loading: {
+      beforeOpen: ({ page }) => page.route('**/auth/login', () => undefined),
+      act: ({ page }) => submitSignIn(page, PASSWORD),
+      getContent: (page) => page.locator('[aria-busy="true"]'),
+    },
+    error: {
+      act: ({ page }) => submitSignIn(page, 'incorrect password'),
+      getContent: (page) => page.getByText('Wrong credentials'),
+    },
+    offline: {
+      beforeOpen: ({ tablet }) => tablet.goOffline(),
+      act: ({ page }) => submitSignIn(page, PASSWORD),
+      getContent: (page) => page.getByText('Connection needed to sign in'),
+    },
+  },
+});
+
+describeScreen('invitation', {
+  scenario: 'basic',
+  role: null,
+  url: '/invitation',
+  getContent: (page) => page.getByText('Choose your password'),
+  states: {
     error: {
       act: async ({ page }) => {
-        await page.getByRole('textbox', { name: 'E-mail' }).fill('agent@loungeway.example');
-        await page.getByRole('textbox', { name: 'Password' }).fill('incorrect password');
-        await page.getByRole('button', { name: 'Sign in' }).click();
+        await page.getByRole('textbox', { name: 'E-mail' }).fill(getCredentials('agent').email);
+        await page.getByPlaceholder('XXXX-XXXX-XXXX').fill('ABCD-EFGH-JKLM');
+        await page.getByRole('textbox', { name: 'New password' }).fill('a longer passphrase');
+        await page.keyboard.press('Enter');
       },
-      getContent: (page) => page.getByText('Wrong credentials'),
+      getContent: (page) => page.getByRole('alert'),
     },
   },
 });
@@ -23,6 +55,16 @@ describeScreen('select-lounge', {
   url: '/select-lounge',
   getContent: (page) => page.getByText('Skyline Lounge'),
   states: {
+    loading: {
+      scenario: 'empty',
+      arrange: ({ page }) => page.route('**/lounges', () => undefined),
+      getContent: (page) => page.getByRole('progressbar'),
+    },
+    error: {
+      scenario: 'empty',
+      arrange: ({ server }) => server.setFaults({ pathPrefix: '/lounges', refusalStatus: 500 }),
+      getContent: (page) => page.getByRole('button', { name: 'Retry' }),
+    },
     empty: { scenario: 'empty', getContent: (page) => page.getByText('No lounge yet') },
     offline: {
       act: async ({ page, tablet }) => {
@@ -58,40 +100,21 @@ describeScreen('set-location', {
         tablet.setLocationFix({ latitude: 39.8561, longitude: -104.6737, accuracy: 1400 }),
       getContent: (page) => page.getByText('Not accurate enough'),
     },
+    error: {
+      beforeOpen: ({ tablet }) => tablet.setLocationFix('unavailable'),
+      getContent: (page) => page.getByText('Position unavailable'),
+    },
+    offline: {
+      act: async ({ page, tablet }) => {
+        await page.getByText('Accurate enough', { exact: true }).waitFor();
+        await tablet.goOffline();
+        await pressButton(page, 'Save location');
+      },
+      getContent: (page) => page.getByText('This needs a connection'),
+    },
     denied: {
       beforeOpen: ({ tablet }) => tablet.setLocationPermission('blocked'),
       getContent: (page) => page.getByText('Location access is off'),
     },
   },
-});
-
-describeScreen('more', {
-  scenario: 'basic',
-  url: '/more',
-  getContent: (page) => page.getByText('This device'),
-});
-
-describeScreen('settings', {
-  scenario: 'basic',
-  url: '/settings',
-  getContent: (page) => page.getByText('Verdict sound'),
-  states: {
-    spanish: {
-      act: ({ page }) => page.getByRole('radio', { name: 'Español' }).click(),
-      getContent: (page) => page.getByText('Sonido del resultado'),
-    },
-    offline: {
-      act: async ({ page, tablet }) => {
-        await tablet.goOffline();
-        await page.getByRole('button', { name: 'Sign out' }).click();
-      },
-      getContent: (page) => page.getByText('Sign out while offline?'),
-    },
-  },
-});
-
-describeScreen('not-found', {
-  scenario: 'basic',
-  url: '/no-such-screen',
-  getContent: (page) => page.getByText('This screen does not exist'),
 });

@@ -16,7 +16,11 @@ describeScreen('sync', {
   url: '/sync',
   getContent: (page) => page.getByText('Up to date'),
   states: {
-    'never-synced': {
+    loading: {
+      arrange: ({ page }) => page.route('**/lounges/*/visits', () => undefined),
+      getContent: (page) => page.getByText('Last sync'),
+    },
+    error: {
       arrange: ({ server }) => server.setFaults({ pathPrefix: '/sync', refusalStatus: 500 }),
       getContent: (page) => page.getByText('Not synced yet'),
     },

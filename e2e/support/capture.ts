@@ -102,11 +102,11 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 async function waitUntilLayoutStable(page: Page): Promise<void> {
   await page.evaluate(async () => {
     const requiredStableSamples = 3;
-    const maxSamples = 30;
+    const maxSamples = 40;
     let previousLayout = '';
     let stableSamples = 0;
     for (let index = 0; index < maxSamples && stableSamples < requiredStableSamples; index += 1) {
-      await new Promise((resolve) => setTimeout(resolve, 70));
+      await new Promise((resolve) => setTimeout(resolve, 50));
       const layout = Array.from(document.querySelectorAll('[dir]'), (textElement) => {
         const { x, y } = textElement.getBoundingClientRect();
         return `${x},${y}`;
