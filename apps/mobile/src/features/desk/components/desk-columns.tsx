@@ -3,6 +3,8 @@ import { ScrollView, View } from 'react-native';
 
 import { useLayout } from '@/shared/lib/use-layout';
 
+const SCANNER_FLEX = 1.36;
+
 function Column({ flex, children }: PropsWithChildren<{ flex: number }>) {
   const { gutter } = useLayout();
   return (
@@ -23,18 +25,14 @@ type DeskColumnsProps = { scanner: ReactNode; admissions: ReactNode };
 /** Side by side, each column scrolls by itself, so that a long list never moves the scanner. */
 export function DeskColumns({ scanner, admissions }: DeskColumnsProps) {
   const { isWide } = useLayout();
-  if (!isWide) {
-    return (
-      <Column flex={1}>
-        {scanner}
-        {admissions}
-      </Column>
-    );
-  }
+  // The scanner keeps its position in the tree, so that rotating does not restart the camera.
   return (
     <View className="flex-1 flex-row gap-6">
-      <Column flex={1.36}>{scanner}</Column>
-      <Column flex={1}>{admissions}</Column>
+      <Column flex={SCANNER_FLEX}>
+        {scanner}
+        {!isWide && admissions}
+      </Column>
+      {isWide && <Column flex={1}>{admissions}</Column>}
     </View>
   );
 }

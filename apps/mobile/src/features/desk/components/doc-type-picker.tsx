@@ -27,7 +27,7 @@ export function DocTypePicker({ value, onChange }: DocTypePickerProps) {
     <View
       role="radiogroup"
       aria-label={t('manualEntry.docType')}
-      className={mergeClasses('flex-row', isTablet ? 'gap-3' : 'gap-1.5')}
+      className={mergeClasses('flex-row', isTablet ? 'gap-3' : 'gap-1')}
     >
       {DOC_TYPES.map((docType) => {
         const isSelected = docType === value;

@@ -40,7 +40,7 @@ function checkDocument(values: ManualEntryValues, partners: readonly PartnerFact
     errors.customerName = t('common:validation.required');
   } else if (/\d{4}/.test(values.customerName)) {
     // A reader typed a barcode or a card track into the field.
-    errors.customerName = t('common:validation.invalid');
+    errors.customerName = t('manualEntry.errors.name');
   }
   const needsCabin = values.cabin !== '' || values.tier === '';
   if (values.docType === 'boardingPass' && needsCabin && !/^[A-Z]$/i.test(values.cabin)) {

@@ -63,6 +63,15 @@ test('shows an error beside each missing field', async () => {
   expect(screen.getByText(/Enter the airline code and number/)).toBeOnTheScreen();
 });
 
+test('explains that a name takes no numbers', async () => {
+  await renderManualEntry();
+  typeText('Customer name', 'Mei Q36481');
+
+  await pressControl('Check access');
+
+  expect(await screen.findByText('Enter the name without numbers')).toBeOnTheScreen();
+});
+
 test('keeps the typed values when the result is closed without a decision', async () => {
   await renderManualEntry();
   await typePass();

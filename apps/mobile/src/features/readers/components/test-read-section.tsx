@@ -12,7 +12,7 @@ export function TestReadSection({ read, className }: TestReadSectionProps) {
   const { t } = useTranslation('readers');
   return (
     <Section title={t('test.title')} className={className}>
-      <Card className="mt-1 grow">
+      <Card className={read ? 'mt-1' : 'mt-1 grow'}>
         {read ? (
           <TestReadResult read={read} />
         ) : (

@@ -25,41 +25,30 @@ export function DevicesScreen() {
   const testRead = useTestRead();
   const refreshProps = usePullToRefresh(loungeDevices.query.refetch);
 
-  const readerSection = (
-    <Section title={t('bluetoothReader')}>
-      <Card className="mb-3 mt-1">
-        {pairedReader ? (
-          <PairedReaderPanel
-            reader={pairedReader}
-            access={access}
-            onForget={loungeDevices.forgetPairedReader}
-          />
-        ) : (
-          <PairingPanel access={access} />
-        )}
-      </Card>
-      <Banner icon={Keyboard} message={t('wedgeHint')} />
-    </Section>
-  );
-
   return (
     <View className="flex-1">
       <Screen title={t('title')} {...refreshProps}>
-        {isWide ? (
-          <View className="grow flex-row gap-6">
-            <View className="flex-1 gap-6">
-              {readerSection}
-              <LoungeDeviceList {...loungeDevices} />
-            </View>
-            <TestReadSection read={testRead.read} className="flex-1" />
-          </View>
-        ) : (
-          <>
-            {readerSection}
-            <TestReadSection read={testRead.read} className="grow" />
+        <View className="grow flex-row gap-6">
+          <View className="flex-1 gap-6">
+            <Section title={t('bluetoothReader')}>
+              <Card className="mb-3 mt-1">
+                {pairedReader ? (
+                  <PairedReaderPanel
+                    reader={pairedReader}
+                    access={access}
+                    onForget={loungeDevices.forgetPairedReader}
+                  />
+                ) : (
+                  <PairingPanel access={access} />
+                )}
+              </Card>
+              <Banner icon={Keyboard} message={t('wedgeHint')} />
+            </Section>
+            {!isWide && <TestReadSection read={testRead.read} />}
             <LoungeDeviceList {...loungeDevices} />
-          </>
-        )}
+          </View>
+          {isWide && <TestReadSection read={testRead.read} className="flex-1" />}
+        </View>
       </Screen>
       <ReaderInput isEnabled={testRead.isListening} onScan={testRead.handleScan} />
     </View>

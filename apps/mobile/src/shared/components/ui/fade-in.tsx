@@ -1,17 +1,12 @@
 import { type PropsWithChildren, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 const FADE_DURATION_MS = 150;
 
-/** A layer over its parent that fades in when it mounts, unless the user has reduced motion. */
+/** A layer over its parent that fades in when it mounts. Reduced motion skips the fade. */
 export function FadeIn({ children }: PropsWithChildren) {
-  const opacity = useSharedValue(useReducedMotion() ? 1 : 0);
+  const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => opacity.set(withTiming(1, { duration: FADE_DURATION_MS })), [opacity]);

@@ -231,8 +231,9 @@ export const desk = {
     errors: {
       partner: 'Choose a partner',
       docNumber: 'Use letters and digits only',
+      name: 'Enter the name without numbers',
       lastDigits: 'Enter the last four digits',
-      flightNo: 'Enter the airline code and number, such as A7 412',
+      flightNo: 'Enter the airline code and number, such as A7\u00a0412',
       airport: 'Enter three letters, such as LHR',
       cabin: 'Choose a cabin, or enter its letter from the pass',
     },
