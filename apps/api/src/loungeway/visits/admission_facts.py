@@ -150,7 +150,7 @@ async def load_admission_facts(
         partners=partners,
         contracts=contracts,
         voucher=voucher,
-        flight=_rewind_flight(flight, at) if flight and is_past else flight,
+        flight=_undo_later_departure(flight, at) if flight and is_past else flight,
         prior_visits=[PriorVisit(**values) for values in _list_values(rows, PRIOR_VISIT_COLUMNS)],
         occupancy=rows[0]["occupancy"],
     )
@@ -211,7 +211,7 @@ def _list_values(rows: Sequence[RowMapping], columns: list[Column[Any]]) -> list
     return [record for record in records if any(value is not None for value in record.values())]
 
 
-def _rewind_flight(flight: FlightFacts, at: datetime) -> FlightFacts:
+def _undo_later_departure(flight: FlightFacts, at: datetime) -> FlightFacts:
     """Undo a departure after `at`: a visit is often uploaded after its flight has left."""
     if flight.status == FlightState.DEPARTED and flight.departure_time > at:
         return replace(flight, status=FlightState.SCHEDULED)
