@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { createVisit, expect, test } from './support';
+import { createVisit, expect, getButton, test } from './support';
 import type { TestServer } from './support/test-server';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 function createIneligibleVisit(server: TestServer, customerName: string) {
   const document = { customerName, docNumber: customerName.slice(0, 6), cabin: 'Y' };
@@ -77,3 +75,19 @@ test('an admin voids a duplicate, which stays on record unbilled', async ({
   );
   expect(await getBilledAmount(server)).toBe('40.00');
 });
+
+for (const lounge of ['Harbour Lounge', null]) {
+  test(`a statement opens Review in the flagged visit's lounge from ${lounge ?? 'no lounge'}`, async ({
+    page,
+    tablet,
+    server,
+  }) => {
+    await createIneligibleVisit(server, 'TANAKA/MEI');
+    await tablet.signIn('admin', lounge);
+    await tablet.navigateTo(`/billing/${await server.findId('partners', 'Aurora Air')}`);
+
+    await getButton(page, 'Switch lounge').click();
+
+    await expect(getButton(page, 'Accept Mei Tanaka')).toBeVisible();
+  });
+}

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { describeScreen } from '../support';
+import { createVisit, describeScreen } from '../support';
 import type { TestServer } from '../support/test-server';
 
 function getMonthUrl(month: string) {
@@ -66,6 +66,11 @@ describeScreen('adjustment', {
   getContent: (page) => page.getByLabel('Amount (GBP)'),
   requestPath: '/visits',
   states: {
+    empty: {
+      scenario: 'basic',
+      url: async (server) => `/billing/adjustment?visitId=${(await createVisit(server)).id}`,
+      getContent: (page) => page.getByText('Not on a closed statement'),
+    },
     invalid: {
       act: ({ page }) => page.getByRole('button', { name: 'Add credit' }).click(),
       getContent: (page) => page.getByText(/Enter an amount above zero/),

@@ -172,6 +172,11 @@ describeScreen('flight-import', {
   url: '/flights/import',
   getContent: createTextLocator('Column headings'),
   states: {
+    offline: {
+      act: ({ tablet }) => tablet.goOffline(),
+      getContent: createTextLocator(/Reconnect/),
+    },
+    problems: buildChosenFileState('Flight,Date\nA7 412,13 May 2027', /problems? found/),
     ready: buildChosenFileState(
       'Flight,Date,STD,ETD,Gate,To\nA7 412,13 May 2027,16:45,,B32,JFK\nM4 88,13 May 2027,17:10,17:55,A4,DXB',
       'First rows',

@@ -52,6 +52,18 @@ describeScreen('visit', {
     refused: { url: findVisitUrl("verdict = 'refused'") },
     flagged: { url: findVisitUrl('flagged') },
     locked: { url: findVisitUrl("billing_month = '2027-03'") },
+    'not-assigned': {
+      scenario: 'basic',
+      lounge: 'Harbour Lounge',
+      async arrange({ server }) {
+        await createVisit(server);
+        await server.queryRows('DELETE FROM lounge_assignments WHERE lounge_id = $1', [
+          await server.findId('lounges', 'Skyline Lounge'),
+        ]);
+      },
+      url: findVisitUrl('true'),
+      getContent: (page) => page.getByText('No access'),
+    },
     correction: {
       act: ({ page }) => getButton(page, 'Correct visit').click(),
       getContent: (page) => page.getByText(/allowed$/),

@@ -8,12 +8,12 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 
 /** Lucide equivalents of the Material icons that the date and time pickers request by name. */
 const ICONS_BY_NAME: Record<string, LucideIcon> = {
-  'chevron-down': ChevronDown,
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
-  'chevron-up': ChevronUp,
   'clock-outline': Clock,
   'keyboard-outline': Keyboard,
+  'menu-down': ChevronDown,
+  'menu-up': ChevronUp,
 };
 
 type PaperIconProps = { name: string; color?: string; size: number };

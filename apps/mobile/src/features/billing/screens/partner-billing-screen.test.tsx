@@ -161,6 +161,17 @@ describe('closing', () => {
   });
 });
 
+describe('the review banner', () => {
+  test('leads to Users when the admin is not assigned to the lounge', async () => {
+    const flaggedLounges = [{ loungeId: 'harbour', loungeName: 'Harbour Lounge', flaggedCount: 2 }];
+    await renderMonth(createBillingServer(buildPartnerMonth({ flaggedLounges })));
+
+    await pressControl('Open Users');
+
+    expect(screen).toHavePathname('/users');
+  });
+});
+
 describe('exporting', () => {
   const bytes = Uint8Array.of(1, 2, 3);
 

@@ -4,7 +4,13 @@ import { useState } from 'react';
 import { type Lounge, useListLoungesQuery } from '@/shared/api';
 import { useLayout } from '@/shared/lib/use-layout';
 import { useOpenTab } from '@/shared/lib/use-open-tab';
-import { loungeSelected, selectLounge, useAppDispatch, useAppSelector } from '@/store';
+import {
+  loungeSelected,
+  selectAssignedLounges,
+  selectLounge,
+  useAppDispatch,
+  useAppSelector,
+} from '@/store';
 
 import type { SetupStep } from './setup-steps';
 
@@ -13,7 +19,8 @@ export function useLoungesScreen() {
   const openTab = useOpenTab();
   const dispatch = useAppDispatch();
   const { isWide } = useLayout();
-  const hasDeskLounge = useAppSelector(selectLounge) !== null;
+  const deskLounge = useAppSelector(selectLounge);
+  const assignedLounges = useAppSelector(selectAssignedLounges);
   const query = useListLoungesQuery();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   // Separate from the selection, whose default is lost when a rotation removes the detail pane.
@@ -40,6 +47,13 @@ export function useLoungesScreen() {
     openTab('/desk');
   }
 
+  function openFlights() {
+    const lounge = deskLounge ?? assignedLounges.find(({ lat }) => lat !== null);
+    if (!lounge) return router.push('/select-lounge');
+    if (!deskLounge) dispatch(loungeSelected(lounge));
+    openTab('/flights');
+  }
+
   function finishForm(savedLounge: Lounge) {
     setFormTarget(null);
     if (isWide) setSelectedId(savedLounge.id);
@@ -51,7 +65,7 @@ export function useLoungesScreen() {
     hasPartner: () => router.push('/partners/new'),
     hasContract: () => router.push('/contracts/new'),
     hasStaff: () => setIsInviting(true),
-    hasFlights: () => (hasDeskLounge ? openTab('/flights') : router.push('/select-lounge')),
+    hasFlights: openFlights,
   };
 
   return {

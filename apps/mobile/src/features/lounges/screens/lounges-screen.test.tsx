@@ -16,7 +16,7 @@ function renderLounges(doneStepCount = SETUP_STEPS.length) {
   server.on('GET /setup-status', Object.fromEntries(status));
   server.on('GET /time-zones', ['America/New_York', 'Europe/London']);
   server.on('POST /lounges', ({ body }) => buildLounge(body));
-  return renderScreen(<LoungesScreen />, { server });
+  return renderScreen(<LoungesScreen />, { server, hasLounge: false });
 }
 
 async function submitNewLounge(capacity) {
@@ -63,6 +63,14 @@ test('the staff step opens the invitation form', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Invite staff' }));
 
   expect(screen.getByRole('button', { name: 'Send invitation' })).toBeOnTheScreen();
+});
+
+test('the flights step opens Flights while no lounge is selected', async () => {
+  await renderLounges(5);
+
+  await pressControl('Add flights');
+
+  expect(screen).toHavePathname('/flights');
 });
 
 test('the checklist is hidden once every step is done', async () => {

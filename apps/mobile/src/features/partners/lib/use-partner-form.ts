@@ -48,9 +48,13 @@ export function usePartnerForm(partner: PartnerOverview | undefined) {
           : createPartner({ partnerInput })
       ).unwrap();
       allowLeaving();
-      showSnackbar({ message: t('form.saved', { name: saved.name }) });
-      if (partner) goBack();
-      else router.replace(`/partners/${saved.id}`);
+      if (partner) {
+        showSnackbar({ message: t('form.saved', { name: saved.name }) });
+        goBack();
+      } else {
+        // No snackbar: on a phone it would cover the next screen's "Add contract" button.
+        router.replace(`/partners/${saved.id}`);
+      }
     } catch (error) {
       if (await mergeConflict(error)) return;
       showServerError(error, { messages: t('form.serverErrors', { returnObjects: true }) });

@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { ReviewList } from '@/shared/api';
 import {
@@ -68,16 +69,18 @@ function SelectionBar({ review }: { review: Review }) {
   const { t } = useTranslation('review');
   const visits = review.selectedVisits;
   return (
-    <>
-      <LabelWithHint
-        label={t('bulk.selected', { count: visits.length })}
-        hint={review.hasExcludedVisits ? t('bulk.excluded') : undefined}
-      />
+    <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2">
+      <View className="min-w-44 flex-1 flex-row">
+        <LabelWithHint
+          label={t('bulk.selected', { count: visits.length })}
+          hint={review.hasExcludedVisits ? t('bulk.excluded') : undefined}
+        />
+      </View>
       <Button
         label={t('bulk.action', { count: visits.length })}
         onPress={() => review.setDialog({ kind: 'acceptSelected', visits })}
       />
-    </>
+    </View>
   );
 }
 

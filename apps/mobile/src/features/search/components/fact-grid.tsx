@@ -13,7 +13,11 @@ export function FactGrid({ title, facts }: { title: string; facts: Fact[] }) {
       <View className="flex-row flex-wrap gap-y-3">
         {facts.map(([label, value]) =>
           value ? (
-            <View key={label} accessible className={isTablet ? 'w-1/3 pr-3' : 'w-1/2 pr-3'}>
+            <View
+              key={label}
+              accessible
+              className={isTablet ? 'w-1/3 pr-3' : 'min-w-[50%] max-w-full pr-3'}
+            >
               <Text variant="caption" color="muted">
                 {label}
               </Text>

@@ -39,12 +39,8 @@ export function SearchResultRow({ result, today, ...rowProps }: SearchResultRowP
         isOtherLounge ? result.loungeName : null,
       )}
       leading={<PartnerMark partner={result.partner} />}
-      trailing={
-        <>
-          <ExceptionBadge result={result} />
-          <DayAndTime instant={result.checkInAt} today={today} timeZone={result.timezone} />
-        </>
-      }
+      badge={<ExceptionBadge result={result} />}
+      trailing={<DayAndTime instant={result.checkInAt} today={today} timeZone={result.timezone} />}
       {...rowProps}
     />
   );

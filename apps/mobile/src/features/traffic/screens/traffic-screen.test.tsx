@@ -1,13 +1,16 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays } from '@/domain/local-time';
 import type { TrafficReport } from '@/shared/api';
 import { buildLounge, createFakeServer } from '@/store/testing';
 import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
+import { setWindowWidth, WINDOW_WIDTHS } from '@/testing/set-window-width';
 
 import { buildHours, buildTrafficReport } from '../testing/builders';
 import { TrafficScreen } from './traffic-screen';
+
+beforeEach(() => setWindowWidth(WINDOW_WIDTHS.phone));
 
 async function renderTraffic(overrides: Partial<TrafficReport> = {}) {
   const lounges = [buildLounge({ timezone: 'UTC' })];
@@ -83,4 +86,13 @@ test('an empty day offers the day before', async () => {
   await pressControl('See the day before');
 
   await waitFor(() => expect(getLastDay()).toBe(addDays(today, -1)));
+});
+
+test('the day picker stays open after a rotation', async () => {
+  await renderTraffic();
+  await pressControl(/choose a day$/);
+
+  await act(async () => setWindowWidth(WINDOW_WIDTHS.landscape));
+
+  expect(screen.getByText('Choose a date')).toBeOnTheScreen();
 });

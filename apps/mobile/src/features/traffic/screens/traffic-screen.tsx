@@ -1,4 +1,5 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@/domain/local-time';
@@ -18,8 +19,18 @@ export function TrafficScreen() {
   const { t } = useTranslation('traffic');
   const { isTablet } = useLayout();
   const { lounge, day, today, query, refreshProps, selectDay } = useTraffic();
+  // Kept here because rotating a phone moves the switcher into the header, which remounts it.
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isToday = day === today;
-  const daySwitcher = <DaySwitcher day={day} today={today} onChange={selectDay} />;
+  const daySwitcher = (
+    <DaySwitcher
+      day={day}
+      today={today}
+      onChange={selectDay}
+      isPickerOpen={isPickerOpen}
+      setIsPickerOpen={setIsPickerOpen}
+    />
+  );
 
   return (
     <Screen

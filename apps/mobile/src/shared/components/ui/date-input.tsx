@@ -44,10 +44,11 @@ export function DatePickerDialog({
   const { t } = useTranslation('common');
   const locale = usePickerLocale();
   const paperTheme = useTheme();
-  // The calendar draws its month title in `onSurfaceVariant` at 70% opacity.
+  // The calendar draws its month title in `titleSmall` and `onSurfaceVariant`, at 70% opacity.
   const calendarTheme = {
     ...paperTheme,
     colors: { ...paperTheme.colors, onSurfaceVariant: paperTheme.colors.onSurface },
+    fonts: { ...paperTheme.fonts, titleSmall: paperTheme.fonts.titleMedium },
   };
   return (
     <Dialog

@@ -35,6 +35,7 @@ export const billing = {
     flaggedTitle_one: '{{count}} visit awaits review',
     flaggedTitle_other: '{{count}} visits await review',
     flaggedMessage: 'At {{lounges}}. Not in the amount; review before closing.',
+    flaggedUnassigned: 'At {{lounges}}. To review there, add the lounge to your account.',
     review: 'Review',
     subtotals: 'By lounge and contract',
     visitsAtRate: '{{visits}} × {{rate}}',

@@ -37,6 +37,7 @@ export const billing: typeof english = {
     flaggedTitle_one: '{{count}} visita pendiente de revisión',
     flaggedTitle_other: '{{count}} visitas pendientes de revisión',
     flaggedMessage: 'En {{lounges}}. El importe no incluye lo pendiente; revísalo antes de cerrar.',
+    flaggedUnassigned: 'En {{lounges}}. Para revisar allí, añade la sala a tu cuenta.',
     review: 'Revisar',
     subtotals: 'Por sala y contrato',
     visitsAtRate: '{{visits}} × {{rate}}',
