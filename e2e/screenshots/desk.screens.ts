@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { admitCustomers, buildBoardingPass, createVisit, describeScreen } from '../support';
+import { expectSyncStatus } from '../support/desk-actions';
 import type { Tablet } from '../support/tablet';
 
 const REFUSED_PASS = buildBoardingPass({
@@ -86,6 +87,14 @@ describeScreen('result', {
         server.setFaults({ method: 'POST', pathPrefix: '/visits', refusalStatus: 422 }),
       act: scanAndPress(buildBoardingPass(), 'Admit customer'),
       getContent: findText('No one was admitted'),
+    },
+    offline: {
+      beforeOpen: async ({ page, tablet }) => {
+        await expectSyncStatus(page, 'Synced');
+        await tablet.goOffline();
+      },
+      act: scanAndPress(REFUSED_PASS, 'Ask a supervisor'),
+      getContent: findText('Approval needs a connection'),
     },
     waiting: {
       act: async ({ tablet }) => {

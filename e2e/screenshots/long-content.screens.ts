@@ -1,7 +1,7 @@
 /** The screens that show names and amounts, with values near their limits. */
 import type { Page } from '@playwright/test';
 
-import { createVisit, describeScreen, type TestServer } from '../support';
+import { buildBoardingPass, createVisit, describeScreen, type TestServer } from '../support';
 
 const PARTNER_NAME = 'Aurora Intercontinental Airways and Regional Affiliates';
 const CONTRACT_NAME = 'Business and premium leisure, northern winter season 2027 to 2028';
@@ -68,3 +68,24 @@ describeLongContent('partners', '/partners', /northern winter/);
 describeLongContent('contract-editor', getContractUrl, /a visit$/);
 describeLongContent('users', '/users', /Etxeberria/);
 describeLongContent('lounges', '/lounges', /Panoramic/);
+
+describeScreen('desk-long-content', {
+  scenario: 'basic',
+  role: 'agent',
+  arrange: async ({ server }) => {
+    await arrangeLongContent({ server });
+    await server.queryRows("UPDATE lounges SET name = $1 WHERE name = 'Skyline Lounge'", [
+      'Skyline Lounge and Observation Terrace, Satellite Concourse B',
+    ]);
+  },
+  getContent: (page) => page.getByText(/Maximiliana/),
+  states: {
+    result: {
+      act: ({ tablet }) =>
+        tablet.presentScan(buildBoardingPass({ customerName: CUSTOMER_NAME, docNumber: 'W3N8RT' })),
+      getContent: (page) => page.getByText(/northern winter/),
+    },
+    'select-lounge': { lounge: null, getContent: (page) => page.getByText(/Observation Terrace/) },
+    settings: { url: '/settings', getContent: (page) => page.getByText('Verdict sound') },
+  },
+});

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { FormError, PasswordField, TextField } from '@/shared/components/form';
+import { EmailField, FormError, PasswordField } from '@/shared/components/form';
 import { Banner, Button, Text } from '@/shared/components/ui';
 import { selectSessionEndReason, useAppSelector } from '@/store';
 
@@ -20,14 +20,11 @@ export function SignInScreen() {
       {sessionEndReason && !isSubmitted && (
         <Banner tone="warning" message={t(`sessionEnded.${sessionEndReason}`)} />
       )}
-      <TextField
+      <EmailField
         control={form.control}
         name="email"
         label={t('signIn.email')}
-        inputMode="email"
-        autoCapitalize="none"
         autoComplete="username"
-        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}

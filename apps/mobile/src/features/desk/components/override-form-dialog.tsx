@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChipsField, PasswordField, TextField } from '@/shared/components/form';
+import { ChipsField, EmailField, PasswordField, TextField } from '@/shared/components/form';
 import { Banner, FormDialog } from '@/shared/components/ui';
 import { selectIsOnline, useAppSelector } from '@/store';
 
@@ -72,14 +72,11 @@ export function OverrideFormDialog({
       )}
       {needsApproval && (
         <>
-          <TextField
+          <EmailField
             control={control}
             name="email"
             label={t('override.email')}
-            inputMode="email"
-            autoCapitalize="none"
             autoComplete="off"
-            autoCorrect={false}
           />
           <PasswordField
             control={control}

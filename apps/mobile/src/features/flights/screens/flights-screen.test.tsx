@@ -34,27 +34,27 @@ async function changeGate(gate: string) {
   await pressControl('Save');
 }
 
-it('lists only the flights of customers in the lounge', async () => {
+test('lists only the flights of customers in the lounge', async () => {
   await renderFlights();
 
   expect(await screen.findByText('A7 412 · JFK')).toBeOnTheScreen();
   expect(screen.queryByText('S9 204 · MAD')).toBeNull();
 });
 
-it('shows a delay as its length', async () => {
+test('shows a delay as its length', async () => {
   const estimated = new Date(Date.parse(FLIGHT.sched) + 45 * 60_000).toISOString();
   await renderFlights({ flights: [{ ...FLIGHT, status: 'delayed', estimated }] });
 
   expect(await screen.findByText('+45 min')).toBeOnTheScreen();
 });
 
-it('shows "Status unknown" for a flight that the server does not know', async () => {
+test('shows "Status unknown" for a flight that the server does not know', async () => {
   await renderFlights({ flights: [] });
 
   expect(await screen.findByText('Status unknown')).toBeOnTheScreen();
 });
 
-it('shows "Status unknown" once the statuses could not be refreshed for 15 minutes', async () => {
+test('shows "Status unknown" once the statuses could not be refreshed for 15 minutes', async () => {
   const server = createFakeServer({
     flights: [FLIGHT],
     visits: [buildVisit()],
@@ -67,7 +67,7 @@ it('shows "Status unknown" once the statuses could not be refreshed for 15 minut
   expect(screen.getByText(/^Times and gates were last updated/)).toBeOnTheScreen();
 });
 
-it('widens a search without a match to all departures', async () => {
+test('widens a search without a match to all departures', async () => {
   await renderFlights();
   fireEvent.changeText(screen.getByLabelText('Flight or destination'), 'MAD');
 
@@ -76,7 +76,7 @@ it('widens a search without a match to all departures', async () => {
   expect(await screen.findByText('S9 204 · MAD')).toBeOnTheScreen();
 });
 
-it('leads from an empty board to all departures', async () => {
+test('leads from an empty board to all departures', async () => {
   await renderFlights({ visits: [] });
 
   await pressControl('See all departures');
@@ -84,7 +84,7 @@ it('leads from an empty board to all departures', async () => {
   expect(await screen.findByText('S9 204 · MAD')).toBeOnTheScreen();
 });
 
-it('highlights successive changes that arrive live', async () => {
+test('highlights successive changes that arrive live', async () => {
   const server = await renderFlights();
   await screen.findByText('Gate B32');
   const moved = { ...FLIGHT, gate: 'C7', fetchedAt: getInstantFromNow(0) };
@@ -97,7 +97,7 @@ it('highlights successive changes that arrive live', async () => {
   expect(await screen.findByText('New gate · New status')).toBeOnTheScreen();
 });
 
-it('lists a flight’s customers for a boarding call', async () => {
+test('lists a flight’s customers for a boarding call', async () => {
   await renderFlights();
 
   await pressControl(/A7 412/);
@@ -106,7 +106,7 @@ it('lists a flight’s customers for a boarding call', async () => {
   expect(screen.getByText('Seat 4A · +1 guest')).toBeOnTheScreen();
 });
 
-it('offers an agent no way to change flights', async () => {
+test('offers an agent no way to change flights', async () => {
   await renderFlights();
 
   await pressControl(/A7 412/);
@@ -116,7 +116,7 @@ it('offers an agent no way to change flights', async () => {
   expect(screen.queryByLabelText('Add flight', { includeHiddenElements: true })).toBeNull();
 });
 
-it('shows a supervisor’s edit on the board', async () => {
+test('shows a supervisor’s edit on the board', async () => {
   await renderFlights({ role: 'supervisor' });
 
   await changeGate('c7');
@@ -124,7 +124,7 @@ it('shows a supervisor’s edit on the board', async () => {
   expect(await screen.findByText('Gate C7')).toBeOnTheScreen();
 });
 
-it('keeps the form when the edit fails', async () => {
+test('keeps the form when the edit fails', async () => {
   const server = await renderFlights({ role: 'supervisor' });
   server.on(SET_FLIGHT_ROUTE, () => errorResponse(500, 'internalError'));
 
@@ -135,7 +135,7 @@ it('keeps the form when the edit fails', async () => {
   expect(screen.getByLabelText('Gate')).toHaveDisplayValue('C7');
 });
 
-it('refuses an invalid flight number', async () => {
+test('refuses an invalid flight number', async () => {
   await renderFlights({ role: 'supervisor' });
 
   await pressControl('Add flight');
@@ -145,7 +145,7 @@ it('refuses an invalid flight number', async () => {
   expect(await screen.findByText(/^Enter the airline code and number/)).toBeOnTheScreen();
 });
 
-it('opens the schedule import', async () => {
+test('opens the schedule import', async () => {
   await renderFlights({ role: 'supervisor' });
 
   await pressControl('Import schedule');

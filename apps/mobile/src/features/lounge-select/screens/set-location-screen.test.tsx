@@ -74,7 +74,7 @@ test('explains that location services are off', async () => {
   expect(await screen.findByText('Position unavailable')).toBeOnTheScreen();
 });
 
-test('a save without a connection says so', async () => {
+test('a save without a connection shows the offline error', async () => {
   const { server } = await renderSetLocation();
   const saveButton = await findSaveButton();
   server.setOffline(true);

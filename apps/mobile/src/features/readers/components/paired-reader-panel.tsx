@@ -10,7 +10,7 @@ import { useNow } from '@/store';
 import { type PairedReader, useBluetoothReader } from '../lib/reader-context';
 import { STATUS_APPEARANCES } from '../lib/status-appearances';
 import type { BluetoothAccess } from '../lib/use-bluetooth-access';
-import { ObstacleNotice } from './obstacle-notice';
+import { AccessErrorNotice } from './access-error-notice';
 
 type PairedReaderPanelProps = {
   reader: PairedReader;
@@ -50,12 +50,12 @@ export function PairedReaderPanel({ reader, access, onForget }: PairedReaderPane
           value={capitalize(formatAge(status === 'connected' ? now : lastSeen, now))}
         />
       </View>
-      {isDisconnected && access.obstacle && (
-        <ObstacleNotice obstacle={access.obstacle} onRequestPermission={reconnectWithPermission} />
+      {isDisconnected && access.error && (
+        <AccessErrorNotice error={access.error} onRequestPermission={reconnectWithPermission} />
       )}
       <View className="flex-row flex-wrap justify-end gap-2">
         <Button variant="dangerTonal" label={t('forget.action')} onPress={onForget} />
-        {isDisconnected && !access.obstacle && (
+        {isDisconnected && !access.error && (
           <Button
             icon={RotateCw}
             label={t('paired.reconnect')}

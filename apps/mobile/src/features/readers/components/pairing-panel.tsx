@@ -13,7 +13,7 @@ import { useColors } from '@/shared/theme';
 import { useBluetoothReader } from '../lib/reader-context';
 import type { BluetoothAccess } from '../lib/use-bluetooth-access';
 import { useDeviceScan } from '../lib/use-device-scan';
-import { ObstacleNotice } from './obstacle-notice';
+import { AccessErrorNotice } from './access-error-notice';
 
 const STRONG_SIGNAL_DBM = -70;
 
@@ -70,8 +70,8 @@ export function PairingPanel({ access }: { access: BluetoothAccess }) {
     pairReader(device);
   }
 
-  if (access.obstacle) {
-    return <ObstacleNotice obstacle={access.obstacle} onRequestPermission={searchForReaders} />;
+  if (access.error) {
+    return <AccessErrorNotice error={access.error} onRequestPermission={searchForReaders} />;
   }
   if (!isScanning && devices.length === 0) {
     return (

@@ -44,14 +44,14 @@ export function ReaderProvider({ children }: PropsWithChildren) {
   const device = storedReader ?? candidate;
   const activeBleId = loungeId ? device?.bleId : undefined;
 
-  const recordSighting = useEffectEvent((newStatus: ReaderStatus) => {
+  const recordConnectionChange = useEffectEvent((newStatus: ReaderStatus) => {
     if (!device || !loungeId) return;
     const deviceInput = { bleId: device.bleId, name: device.name };
     const lastSeen = dispatch(getNow()).toISOString();
     dispatch(settingsChanged({ pairedReader: { ...deviceInput, lastSeen } }));
     setCandidate(null);
     setStatus(newStatus);
-    // The reader works without the server. After a failure, the next sighting registers it.
+    // The reader works without the server. After a failure, the next change registers it.
     void saveDevice({ loungeId, deviceInput });
   });
 
@@ -66,8 +66,8 @@ export function ReaderProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     if (!activeBleId) return undefined;
     const connection = openReaderConnection(bluetooth, activeBleId, {
-      onConnect: () => recordSighting('connected'),
-      onDisconnect: () => recordSighting('disconnected'),
+      onConnect: () => recordConnectionChange('connected'),
+      onDisconnect: () => recordConnectionChange('disconnected'),
       onFailure: (error) => handleFailure(error),
       onRead: (text) => readListeners.forEach((listener) => listener(text)),
     });

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 
 import { type RadioState, usePermission, usePlatform } from '@/shared/platform';
 
-export type BluetoothObstacle = 'denied' | 'blocked' | 'off' | 'unsupported';
+export type BluetoothAccessError = 'denied' | 'blocked' | 'off' | 'unsupported';
 
-const RADIO_OBSTACLES: Record<RadioState, BluetoothObstacle | null> = {
+const RADIO_ERRORS: Record<RadioState, BluetoothAccessError | null> = {
   on: null,
   off: 'off',
   unauthorized: 'blocked',
@@ -25,7 +25,7 @@ export function useBluetoothAccess() {
 
   const isRefused = status === 'denied' || status === 'blocked';
   return {
-    obstacle: isRefused ? status : radioState && RADIO_OBSTACLES[radioState],
+    error: isRefused ? status : radioState && RADIO_ERRORS[radioState],
     isReady: isGranted && radioState === 'on',
     requestPermission,
   };

@@ -33,7 +33,7 @@ async function pairReader() {
   await screen.findByText('Connected');
 }
 
-it('registers a paired reader with the server', async () => {
+test('registers a paired reader with the server', async () => {
   const { server } = await renderDevices();
 
   await pairReader();
@@ -45,7 +45,7 @@ it('registers a paired reader with the server', async () => {
   );
 });
 
-it('pairs a reader while the server is unreachable', async () => {
+test('pairs a reader while the server is unreachable', async () => {
   const { server, bluetooth } = await renderDevices();
   server.setOffline(true);
 
@@ -54,7 +54,7 @@ it('pairs a reader while the server is unreachable', async () => {
   expect(bluetooth.isConnected(READER.bleId)).toBe(true);
 });
 
-it('does not pair a device that is not a reader', async () => {
+test('does not pair a device that is not a reader', async () => {
   await renderDevices();
 
   await pressControl('Search for readers');
@@ -64,7 +64,7 @@ it('does not pair a device that is not a reader', async () => {
   expect(screen.queryByText('Forget reader')).toBeNull();
 });
 
-it('says so when a search finds nothing', async () => {
+test('shows the empty state when a search finds no device', async () => {
   const { bluetooth } = await renderDevices();
   [READER.bleId, 'other'].forEach(bluetooth.removeDevice);
 
@@ -74,7 +74,7 @@ it('says so when a search finds nothing', async () => {
   expect(await screen.findByText('No readers found')).toBeOnTheScreen();
 });
 
-it('opens the system settings when the permission is blocked', async () => {
+test('opens the system settings when the permission is blocked', async () => {
   const device = createFakeDevice();
   device.setBluetoothPermission('blocked');
   await renderDevices({ device });
@@ -84,7 +84,7 @@ it('opens the system settings when the permission is blocked', async () => {
   expect(device.systemState.openSettingsCount).toBe(1);
 });
 
-it('offers the search once the radio is turned on', async () => {
+test('offers the search once the radio is turned on', async () => {
   const device = createFakeDevice();
   device.bluetooth.setRadioState('off');
   await renderDevices({ device });
@@ -95,7 +95,7 @@ it('offers the search once the radio is turned on', async () => {
   expect(screen.getByText('Search for readers')).toBeOnTheScreen();
 });
 
-it('reconnects on request', async () => {
+test('reconnects on request', async () => {
   const { bluetooth } = await renderDevices();
   await pairReader();
   await act(async () => bluetooth.removeDevice(READER.bleId));
@@ -106,7 +106,7 @@ it('reconnects on request', async () => {
   expect(await screen.findByText('Connected')).toBeOnTheScreen();
 });
 
-it('disconnects and unregisters a forgotten reader', async () => {
+test('disconnects and unregisters a forgotten reader', async () => {
   const { server, bluetooth } = await renderDevices();
   await pairReader();
 
@@ -117,14 +117,14 @@ it('disconnects and unregisters a forgotten reader', async () => {
   expect(bluetooth.isConnected(READER.bleId)).toBe(false);
 });
 
-it('lists the readers of other desks with when they were last seen', async () => {
+test('lists the readers of other desks with when they were last seen', async () => {
   const lastSeen = getInstantFromNow(-5.5);
   await renderDevices({ registrations: [{ id: 'd2', bleId: 'b2', name: 'Desk 2', lastSeen }] });
 
   expect(await screen.findByText('Last seen 5 min ago')).toBeOnTheScreen();
 });
 
-it('shows what a Bluetooth reader sent and how it was understood', async () => {
+test('shows what a Bluetooth reader sent and how it was understood', async () => {
   const { bluetooth } = await renderDevices();
   await pairReader();
 
@@ -134,7 +134,7 @@ it('shows what a Bluetooth reader sent and how it was understood', async () => {
   expect(screen.getByText('Isabel Ferreira')).toBeOnTheScreen();
 });
 
-it('hides a payment card swiped through a wedge reader', async () => {
+test('hides a payment card swiped through a wedge reader', async () => {
   await renderDevices();
 
   await scanWithWedge('%B4111111111111111^DOE/JANE^2905101?');
@@ -143,7 +143,7 @@ it('hides a payment card swiped through a wedge reader', async () => {
   expect(screen.queryByText(/4111|DOE/)).toBeNull();
 });
 
-it('opens the device’s settings while Bluetooth is off', async () => {
+test('opens the device’s settings while Bluetooth is off', async () => {
   const device = createFakeDevice();
   device.bluetooth.setRadioState('off');
   await renderDevices({ device });

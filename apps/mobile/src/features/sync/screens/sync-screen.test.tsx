@@ -40,14 +40,14 @@ async function rejectAdmission(role?: Role) {
   return { server, stopRejecting };
 }
 
-it('lists a write made offline, and counts it in the indicator', async () => {
+test('lists a write made offline, and counts it in the indicator', async () => {
   await admitOffline();
 
   expect(screen.getByText(/^Admission · A7 412/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Sync: Offline · 1 pending' })).toBeOnTheScreen();
 });
 
-it('withholds the customer of a write for a lounge that the user is not assigned to', async () => {
+test('withholds the customer of a write for a lounge that the user is not assigned to', async () => {
   const { device, server } = await admitOffline();
   server.on('POST /visits', errorResponse(403, 'loungeNotAssigned'));
   server.data.user = { ...server.data.user, loungeIds: [] };
@@ -58,7 +58,7 @@ it('withholds the customer of a write for a lounge that the user is not assigned
   expect(screen.queryByText('Isabel Ferreira')).toBeNull();
 });
 
-it('is up to date once the connection is back', async () => {
+test('is up to date once the connection is back', async () => {
   const { device } = await admitOffline();
 
   act(() => device.setOnline(true));
@@ -67,7 +67,7 @@ it('is up to date once the connection is back', async () => {
   expect(screen.getByText('Nothing waiting')).toBeOnTheScreen();
 });
 
-it('opens from the indicator', async () => {
+test('opens from the indicator', async () => {
   await renderScreen(<SyncIndicator />);
 
   fireEvent.press(await screen.findByRole('button', { name: 'Sync: Synced' }));
@@ -75,7 +75,7 @@ it('opens from the indicator', async () => {
   await waitFor(() => expect(routerScreen).toHavePathname('/sync'));
 });
 
-it('says that it cannot sync when the first download fails', async () => {
+test('says that it cannot sync when the first download fails', async () => {
   const server = createFakeServer();
   server.on('GET /sync', errorResponse(500, 'internalError'));
 
@@ -84,7 +84,7 @@ it('says that it cannot sync when the first download fails', async () => {
   expect(await screen.findByRole('button', { name: 'Sync: Can’t sync' })).toBeOnTheScreen();
 });
 
-it('says that it cannot sync when a later download fails', async () => {
+test('says that it cannot sync when a later download fails', async () => {
   const { server } = await renderScreen(<SyncIndicator />);
   server.on('GET /sync', errorResponse(500, 'internalError'));
 
@@ -93,7 +93,7 @@ it('says that it cannot sync when a later download fails', async () => {
   expect(await screen.findByRole('button', { name: 'Sync: Can’t sync' })).toBeOnTheScreen();
 });
 
-it('reports a write that the device could not save', async () => {
+test('reports a write that the device could not save', async () => {
   const { dependencies } = await renderScreen(<SyncScreenWithDesk />);
   jest.spyOn(dependencies.storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
 
@@ -102,7 +102,7 @@ it('reports a write that the device could not save', async () => {
   expect(await screen.findByText('This device can’t save')).toBeOnTheScreen();
 });
 
-it('lets a supervisor discard an unreadable write', async () => {
+test('lets a supervisor discard an unreadable write', async () => {
   const server = createFakeServer({ role: 'supervisor' });
   const storedValues = { [`${QUEUE_KEY_PREFIX}damaged`]: '{"version":1,"da' };
   await renderScreen(<SyncScreen />, { server, storedValues });
@@ -115,13 +115,13 @@ it('lets a supervisor discard an unreadable write', async () => {
 });
 
 describe('a rejected write', () => {
-  it('is explained in plain words', async () => {
+  test('is explained in plain words', async () => {
     await rejectAdmission();
 
     expect(screen.getByText(/^The billing month of this visit is closed/)).toBeOnTheScreen();
   });
 
-  it('is sent again by Retry', async () => {
+  test('is sent again by Retry', async () => {
     const { server, stopRejecting } = await rejectAdmission();
     stopRejecting();
 
@@ -131,13 +131,13 @@ describe('a rejected write', () => {
     expect(server.data.visits).toHaveLength(1);
   });
 
-  it('cannot be discarded by an agent', async () => {
+  test('cannot be discarded by an agent', async () => {
     await rejectAdmission('agent');
 
     expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
   });
 
-  it('is discarded by a supervisor after a confirmation', async () => {
+  test('is discarded by a supervisor after a confirmation', async () => {
     await rejectAdmission('supervisor');
     fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
     await screen.findByText(/will never be recorded or billed/);

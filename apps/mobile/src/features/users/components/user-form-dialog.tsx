@@ -2,7 +2,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Lounge, User } from '@/shared/api';
-import { ChipsField, MultiChipsField, OnlineFormDialog, TextField } from '@/shared/components/form';
+import {
+  ChipsField,
+  EmailField,
+  MultiChipsField,
+  OnlineFormDialog,
+  TextField,
+} from '@/shared/components/form';
 
 import { ROLES, useUserForm } from '../lib/use-user-form';
 
@@ -35,14 +41,7 @@ export function UserFormDialog({ user, lounges, onSaved, onClose }: UserFormDial
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <TextField
-        control={control}
-        name="email"
-        label={t('form.email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <EmailField control={control} name="email" label={t('form.email')} />
       <ChipsField
         control={control}
         name="role"

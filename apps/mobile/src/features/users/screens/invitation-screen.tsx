@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { EntryLayout } from '@/features/auth/components/entry-layout';
-import { FormError, PasswordField, TextField } from '@/shared/components/form';
+import { EmailField, FormError, PasswordField, TextField } from '@/shared/components/form';
 import { Button } from '@/shared/components/ui';
 
 import { MIN_PASSWORD_LENGTH } from '../lib/field-schemas';
@@ -16,15 +16,7 @@ export function InvitationScreen() {
 
   return (
     <EntryLayout title={t('invitation.title')} subtitle={t('invitation.subtitle')}>
-      <TextField
-        control={control}
-        name="email"
-        label={t('form.email')}
-        inputMode="email"
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <EmailField control={control} name="email" label={t('form.email')} autoComplete="username" />
       <TextField
         control={control}
         name="code"

@@ -10,7 +10,7 @@ import {
 
 import { hasDeparted, listVisitsInLounge, matchesFilter } from './visit-list';
 
-export type VisitDialog = 'details' | 'addGuest';
+type DialogKind = 'details' | 'addGuest';
 
 export function useInLounge() {
   const now = useNow();
@@ -18,7 +18,7 @@ export function useInLounge() {
   const { isOnline, lastSyncedAt } = useAppSelector(selectSyncStatus);
   const clockOffsetMs = useAppSelector(selectClockOffsetMs);
   const [filter, setFilter] = useState('');
-  const [selection, setSelection] = useState<{ dialog: VisitDialog; visitId: string } | null>(null);
+  const [selection, setSelection] = useState<{ dialog: DialogKind; visitId: string } | null>(null);
 
   const visits = useMemo(() => listVisitsInLounge(unclosedVisits, now), [unclosedVisits, now]);
   const selectedVisit = visits.find(({ id }) => id === selection?.visitId);
@@ -36,7 +36,7 @@ export function useInLounge() {
     departedVisits: visits.filter((visit) => hasDeparted(visit, now)),
     selectedVisit,
     dialog: selection?.dialog,
-    openDialog: (dialog: VisitDialog, visitId: string) => setSelection({ dialog, visitId }),
+    openDialog: (dialog: DialogKind, visitId: string) => setSelection({ dialog, visitId }),
     closeDialog: () => setSelection(null),
   };
 }

@@ -31,7 +31,7 @@ async function chooseAction(customerName: string, action: string) {
   await pressControl(action);
 }
 
-it('lists open visits with their guests, and the occupancy', async () => {
+test('lists open visits with their guests, and the occupancy', async () => {
   const closedVisit = buildVisit({ customerName: 'Mei Tanaka', state: 'closed' });
   await renderInLounge({ visits: [{ ...ISABEL, guestsFree: 1 }, closedVisit] });
 
@@ -40,13 +40,13 @@ it('lists open visits with their guests, and the occupancy', async () => {
   expect(screen.queryByText('Mei Tanaka')).toBeNull();
 });
 
-it('says so when the lounge is empty', async () => {
+test('shows the empty state without open visits', async () => {
   await renderInLounge({ visits: [] });
 
   expect(await screen.findByText('The lounge is empty')).toBeOnTheScreen();
 });
 
-it.each(['tomas', 'vega tom', 's9 0204'])(
+test.each(['tomas', 'vega tom', 's9 0204'])(
   'finds a customer with the filter "%s"',
   async (filter) => {
     await renderInLounge();
@@ -59,7 +59,7 @@ it.each(['tomas', 'vega tom', 's9 0204'])(
 );
 
 describe('checking out', () => {
-  it('works by swiping the row', async () => {
+  test('works by swiping the row', async () => {
     const { server } = await renderInLounge({ visits: [ISABEL] });
     await screen.findByText('Isabel Ferreira');
 
@@ -68,7 +68,7 @@ describe('checking out', () => {
     await waitFor(() => expect(server.data.visits).toMatchObject([{ state: 'closed' }]));
   });
 
-  it('is reversed by Undo', async () => {
+  test('is reversed by Undo', async () => {
     const { server } = await renderInLounge({ visits: [ISABEL] });
     await chooseAction('Isabel Ferreira', 'Check out');
     await screen.findByText('The lounge is empty');
@@ -79,7 +79,7 @@ describe('checking out', () => {
     expect(server.data.visits).toMatchObject([{ state: 'open', revision: 3 }]);
   });
 
-  it('explains an Undo that the server rejects', async () => {
+  test('explains an Undo that the server rejects', async () => {
     const { server } = await renderInLounge();
     server.on(
       'POST /visits/:id/reopen',
@@ -92,7 +92,7 @@ describe('checking out', () => {
     expect(await screen.findByText(/The lounge is full now/)).toBeOnTheScreen();
   });
 
-  it('of all departed explains why a flight that has just left does not count', async () => {
+  test('"Check out all departed" explains that a flight within its 15 minutes is excluded', async () => {
     const flights = [buildFlight({ status: 'departed', sched: getInstantFromNow(-5) })];
     await renderInLounge({ flights });
 
@@ -101,7 +101,7 @@ describe('checking out', () => {
     expect(await screen.findByText(/left over 15 minutes ago/)).toBeOnTheScreen();
   });
 
-  it('of all departed takes only flights that left over 15 minutes ago', async () => {
+  test('"Check out all departed" closes only visits whose flight left over 15 minutes ago', async () => {
     const flights = [
       buildFlight({ status: 'departed', sched: getInstantFromNow(-5) }),
       buildFlight({ flightNo: 'S9204', status: 'departed', sched: getInstantFromNow(-20) }),
@@ -117,7 +117,7 @@ describe('checking out', () => {
 });
 
 describe('adding a guest', () => {
-  it('adds a free guest while the allowance lasts', async () => {
+  test('adds a free guest while the allowance lasts', async () => {
     const { server } = await renderInLounge();
     await chooseAction('Isabel Ferreira', 'Add a guest');
 
@@ -127,7 +127,7 @@ describe('adding a guest', () => {
     expect(server.data.visits[0]).toMatchObject({ guestsFree: 1, guestsPaid: 0 });
   });
 
-  it('adds a paid guest once the allowance is used', async () => {
+  test('adds a paid guest once the allowance is used', async () => {
     const { server } = await renderInLounge({ visits: [{ ...ISABEL, guestsFree: 1 }] });
     await chooseAction('Isabel Ferreira', 'Add a guest');
 
@@ -137,7 +137,7 @@ describe('adding a guest', () => {
     expect(server.data.visits[0]).toMatchObject({ guestsPaid: 1, guestFeeType: 'billedToPartner' });
   });
 
-  it('is disabled above the allowance', async () => {
+  test('is disabled above the allowance', async () => {
     await renderInLounge();
     await chooseAction('Isabel Ferreira', 'Add a guest');
 
@@ -146,7 +146,7 @@ describe('adding a guest', () => {
     expect(screen.getByRole('button', { name: 'Add 2 guests' })).toBeDisabled();
   });
 
-  it('shows as pending while offline', async () => {
+  test('shows as pending while offline', async () => {
     const { device } = await renderInLounge();
     act(() => device.setOnline(false));
     await chooseAction('Isabel Ferreira', 'Add a guest');
@@ -156,7 +156,7 @@ describe('adding a guest', () => {
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
   });
 
-  it('needs a supervisor in a full lounge', async () => {
+  test('needs a supervisor in a full lounge', async () => {
     await renderInLounge({ lounges: [buildLounge({ capacity: 2 })] });
 
     await chooseAction('Isabel Ferreira', 'Add a guest');
@@ -165,7 +165,7 @@ describe('adding a guest', () => {
     expect(screen.getByRole('button', { name: 'Ask a supervisor' })).toBeOnTheScreen();
   });
 
-  it("sends a supervisor's reason for exceeding the capacity", async () => {
+  test("sends a supervisor's reason for exceeding the capacity", async () => {
     const { server } = await renderInLounge({
       role: 'supervisor',
       lounges: [buildLounge({ capacity: 2 })],

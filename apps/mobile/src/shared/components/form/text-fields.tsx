@@ -38,6 +38,12 @@ export function TextField<Values extends FieldValues, Output>({
   );
 }
 
+export function EmailField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+) {
+  return <TextField inputMode="email" autoCapitalize="none" autoCorrect={false} {...props} />;
+}
+
 export function PasswordField<Values extends FieldValues, Output>({
   isNew = false,
   ...fieldProps

@@ -11,7 +11,7 @@ export const readers = {
     title: '{{name}} is disconnected',
     message: 'Reconnecting every 10 seconds.',
   },
-  obstacles: {
+  accessErrors: {
     denied: {
       title: 'Bluetooth access is needed',
       message: 'To find readers, allow nearby devices and precise location.',

@@ -13,7 +13,7 @@ export const readers: typeof english = {
     title: '{{name}} está desconectado',
     message: 'Se reintenta cada 10 segundos.',
   },
-  obstacles: {
+  accessErrors: {
     denied: {
       title: 'Se necesita acceso a Bluetooth',
       message: 'Para buscar lectores, permite los dispositivos cercanos y la ubicación precisa.',
