@@ -18,7 +18,7 @@ import { Portal } from 'react-native-paper';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useModalRegistration } from '@/shared/components/ui';
+import { useDismissSnackbar, useModalRegistration } from '@/shared/components/ui';
 import { useLayout } from '@/shared/lib/use-layout';
 import { backdropColor, radii, useColors } from '@/shared/theme';
 
@@ -83,6 +83,7 @@ export function DeskSheet({
 }: DeskSheetProps) {
   const { width, height } = useWindowDimensions();
   const { isTablet, gutter } = useLayout();
+  const dismissSnackbar = useDismissSnackbar();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -95,6 +96,8 @@ export function DeskSheet({
   const sideMargin = isTablet ? Math.max(TABLET_MARGIN, (width - MAX_WIDTH) / 2) : 0;
 
   useModalRegistration();
+  // A notice about the previous customer would cover this one's details or buttons.
+  useEffect(() => dismissSnackbar(), [dismissSnackbar]);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       if (!isLocked) onClose();

@@ -19,7 +19,9 @@ import { TierChips } from './tier-chips';
 
 type FormProps = { form: UseFormReturn<ManualEntryValues> };
 
-export function DocumentSection({ form, today }: FormProps & { today: string }) {
+type DocumentSectionProps = FormProps & { today: string; onNumberSubmit: () => void };
+
+export function DocumentSection({ form, today, onNumberSubmit }: DocumentSectionProps) {
   const { t } = useTranslation('desk');
   const lounge = useLounge();
   const partners = useAppSelector(selectPartners);
@@ -67,7 +69,12 @@ export function DocumentSection({ form, today }: FormProps & { today: string }) 
           error={fieldState.error?.message}
           onChange={changePartner}
         />
-        <NumberField form={form} docType={docType} isMasked={isPaymentCard(docType, partner)} />
+        <NumberField
+          form={form}
+          docType={docType}
+          isMasked={isPaymentCard(docType, partner)}
+          onSubmit={onNumberSubmit}
+        />
       </FieldRow>
       {docType === 'boardingPass' && <CabinFields control={control} />}
       {tiers.length > 0 && (
@@ -83,11 +90,9 @@ export function DocumentSection({ form, today }: FormProps & { today: string }) 
   );
 }
 
-function NumberField({
-  form,
-  docType,
-  isMasked,
-}: FormProps & { docType: DocType; isMasked: boolean }) {
+type NumberFieldProps = FormProps & { docType: DocType; isMasked: boolean; onSubmit: () => void };
+
+function NumberField({ form, docType, isMasked, onSubmit }: NumberFieldProps) {
   const { t } = useTranslation('desk');
   const {
     field: { ref, value, onChange, onBlur },
@@ -108,6 +113,8 @@ function NumberField({
       value={value}
       onChangeText={changeText}
       onBlur={onBlur}
+      // A swiped card ends in Enter too, and its last digits are not those of the card number.
+      onSubmitEditing={isMasked ? undefined : onSubmit}
       inputMode={isMasked ? 'numeric' : 'text'}
       maxLength={MAX_DOC_NUMBER_LENGTH}
       autoCapitalize="characters"

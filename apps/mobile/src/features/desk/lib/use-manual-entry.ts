@@ -87,6 +87,11 @@ export function useManualEntry() {
     setDocument(addPassDetails(toDocument(values, partners, today), scannedPass));
   });
 
+  function handleNumberSubmit() {
+    if (form.getValues('customerName') === '') form.setFocus('customerName');
+    else void submit();
+  }
+
   /** A wedge reader types into the name field while that field has the focus. */
   function handleNameSubmit() {
     const scan = classifyScan(form.getValues('customerName'));
@@ -104,6 +109,7 @@ export function useManualEntry() {
     isCameraOpen,
     setIsCameraOpen,
     handleScan,
+    handleNumberSubmit,
     handleNameSubmit,
     submit,
     closeResult: () => setDocument(null),

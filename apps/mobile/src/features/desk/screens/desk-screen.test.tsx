@@ -60,6 +60,17 @@ test('ignores the camera’s repeated reads of a pass that is still in view', as
   expect(screen.queryByText('Isabel Ferreira')).toBeNull();
 });
 
+test('dismisses the previous customer’s notice when a result opens', async () => {
+  await renderDesk();
+  await scanWithWedge(ECONOMY_PASS);
+  await pressControl('Refuse');
+  await screen.findByText(/^Refusal recorded/);
+
+  await scanWithWedge(BUSINESS_PASS);
+
+  expect(screen.queryByText(/^Refusal recorded/)).toBeNull();
+});
+
 test('keeps the screen awake', async () => {
   const { device } = await renderDesk();
 

@@ -108,6 +108,15 @@ test('checks a voucher when the name is submitted from the keyboard', async () =
   expect(await findVerdict('Admit')).toBeOnTheScreen();
 });
 
+test('checks a voucher when its code is submitted after the name', async () => {
+  await renderManualEntry('?docType=voucher&customerName=Mei', VOUCHER_POLICY);
+  typeText('Voucher code', 'HALO42');
+
+  await act(async () => fireEvent(screen.getByLabelText('Voucher code'), 'submitEditing'));
+
+  expect(await findVerdict('Admit')).toBeOnTheScreen();
+});
+
 test('completes a voucher with the name and flight of a pass from a reader', async () => {
   await renderManualEntry(VOUCHER_QUERY, VOUCHER_POLICY);
 

@@ -39,7 +39,11 @@ export function ManualEntryScreen() {
         {!hasSynced && (
           <Banner tone="warning" title={t('notSynced.title')} message={t('notSynced.message')} />
         )}
-        <DocumentSection form={entry.form} today={entry.today} />
+        <DocumentSection
+          form={entry.form}
+          today={entry.today}
+          onNumberSubmit={entry.handleNumberSubmit}
+        />
         <TravellerSection
           control={entry.form.control}
           onOpenCamera={() => entry.setIsCameraOpen(true)}

@@ -68,6 +68,16 @@ describe('checking out', () => {
     await waitFor(() => expect(server.data.visits).toMatchObject([{ state: 'closed' }]));
   });
 
+  test('clears a filter that matched only that customer', async () => {
+    await renderInLounge();
+    fireEvent.changeText(await screen.findByLabelText('Name or flight'), 'vega');
+
+    await chooseAction('Tomás Vega', 'Check out');
+
+    await screen.findByText('Tomás Vega checked out');
+    expect(screen.getByText('Isabel Ferreira')).toBeOnTheScreen();
+  });
+
   test('is reversed by Undo', async () => {
     const { server } = await renderInLounge({ visits: [ISABEL] });
     await chooseAction('Isabel Ferreira', 'Check out');

@@ -14,6 +14,7 @@ import {
   useSnackbar,
 } from '@/shared/components/ui';
 import { useLayout } from '@/shared/lib/use-layout';
+import type { OpenVisit } from '@/store';
 
 import { AddGuestDialog } from '../components/add-guest-dialog';
 import { EmptyLounge } from '../components/empty-lounge';
@@ -32,6 +33,12 @@ export function InLoungeScreen() {
   const lounge = useInLounge();
   const { departedVisits, dialog, filter, lastSyncedAt, matchingVisits, selectedVisit } = lounge;
   const hasDepartedVisits = departedVisits.length > 0;
+
+  async function checkOutOne(visit: OpenVisit) {
+    // The filter was typed to find this customer, and would otherwise leave an empty list.
+    if (matchingVisits.length === 1) lounge.setFilter('');
+    await checkOut([visit]);
+  }
 
   // A row can read "Departed" before it counts, so the button explains instead of being disabled.
   function checkOutDeparted() {
@@ -76,7 +83,7 @@ export function InLoungeScreen() {
                 visit={visit}
                 onPress={() => lounge.openDialog('details', visit.id)}
                 onAddGuest={() => lounge.openDialog('addGuest', visit.id)}
-                onCheckOut={() => checkOut([visit])}
+                onCheckOut={() => checkOutOne(visit)}
               />
             )}
             onRefresh={startSync}
@@ -98,7 +105,7 @@ export function InLoungeScreen() {
         <VisitDialog
           visit={selectedVisit}
           onAddGuest={() => lounge.openDialog('addGuest', selectedVisit.id)}
-          onCheckOut={() => void checkOut([selectedVisit])}
+          onCheckOut={() => void checkOutOne(selectedVisit)}
           onClose={lounge.closeDialog}
         />
       )}

@@ -25,7 +25,7 @@ export { ScreenPlacementContext } from './screen-placement';
 export { SegmentedControl } from './segmented-control';
 export { Select, type SelectProps } from './select';
 export { FormSkeleton, HeadingSkeleton, ListSkeleton, Skeleton } from './skeleton';
-export { SnackbarProvider, useSnackbar } from './snackbar';
+export { SnackbarProvider, useDismissSnackbar, useSnackbar } from './snackbar';
 export { Stat } from './stat';
 export { EmptyState, ErrorState } from './states';
 export { Stepper, type StepperProps } from './stepper';

@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren, useCallback, useContext, useState } from 'react';
+import { createContext, type PropsWithChildren, useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Snackbar } from 'react-native-paper';
 
@@ -7,25 +7,30 @@ import { radii } from '@/shared/theme';
 
 const DURATION_MS = 4000;
 const UNDO_DURATION_MS = 8000;
-/** Clears the tab bar and the footers of forms and sheets, so that Undo never covers a button. */
+/** Clears the tab bar and the footers of forms, so that Undo never covers a button. */
 const BOTTOM_CLEARANCE = 96;
 
 type SnackbarOptions = { message: string; onUndo?: () => void };
 type ShowSnackbar = (options: SnackbarOptions) => void;
+type SnackbarControls = { showSnackbar: ShowSnackbar; dismissSnackbar: () => void };
 
-const SnackbarContext = createContext<ShowSnackbar | null>(null);
+const SnackbarContext = createContext<SnackbarControls | null>(null);
 
 export function SnackbarProvider({ children }: PropsWithChildren) {
   const { t } = useTranslation('common');
   const [notice, setNotice] = useState<(SnackbarOptions & { id: number }) | null>(null);
-  const showSnackbar = useCallback<ShowSnackbar>(
-    (options) => setNotice((previous) => ({ ...options, id: (previous?.id ?? 0) + 1 })),
+  const controls = useMemo<SnackbarControls>(
+    () => ({
+      showSnackbar: (options) =>
+        setNotice((previous) => ({ ...options, id: (previous?.id ?? 0) + 1 })),
+      dismissSnackbar: () => setNotice(null),
+    }),
     [],
   );
   useVoiceOverAnnouncement(notice?.message);
 
   return (
-    <SnackbarContext value={showSnackbar}>
+    <SnackbarContext value={controls}>
       {children}
       {notice && (
         <Snackbar
@@ -46,8 +51,16 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
   );
 }
 
+function useSnackbarControls(): SnackbarControls {
+  const controls = useContext(SnackbarContext);
+  if (!controls) throw new Error('The snackbar hooks require a SnackbarProvider ancestor.');
+  return controls;
+}
+
 export function useSnackbar(): ShowSnackbar {
-  const showSnackbar = useContext(SnackbarContext);
-  if (!showSnackbar) throw new Error('useSnackbar requires a SnackbarProvider ancestor.');
-  return showSnackbar;
+  return useSnackbarControls().showSnackbar;
+}
+
+export function useDismissSnackbar(): () => void {
+  return useSnackbarControls().dismissSnackbar;
 }
