@@ -53,7 +53,7 @@ test('saving a location stores the fix with a 500 m radius and unlocks the desk'
 
 test('switching lounge opens the desk of the other lounge', async ({ page, tablet }) => {
   await tablet.signIn('agent');
-  await page.getByRole('button', { name: /^Account/ }).click();
+  await page.getByRole('button', { name: /^Settings/ }).click();
   await page.getByRole('button', { name: 'Switch lounge' }).click();
 
   await page.getByRole('button', { name: 'Harbour Lounge' }).click();
