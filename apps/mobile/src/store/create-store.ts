@@ -16,6 +16,12 @@ import { createTokenStore } from './session/token-store';
 import { startSync } from './sync/start-sync';
 import type { AppStore, StateAccess, ThunkServices } from './types';
 
+/** One frame. */
+const BATCH_DELAY_MS = 16;
+/** Each render reads every visit and queued write, so one per frame would slow a long drain. */
+const DRAIN_BATCH_DELAY_MS = 100;
+const LONG_QUEUE_WRITE_COUNT = 20;
+
 export interface StoreRuntime {
   store: AppStore;
   /** Loads the persisted state, then starts persistence and synchronization. */
@@ -75,7 +81,15 @@ export function createAppStore(dependencies: StoreDependencies): StoreRuntime {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(api.middleware),
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers({ autoBatch: { type: 'callback', queueNotification } }),
   });
+
+  /** Schedules the rendering and persisting of batched actions. */
+  function queueNotification(notify: () => void): void {
+    const isDraining = store.getState().queue.writes.length > LONG_QUEUE_WRITE_COUNT;
+    clock.startTimer(notify, isDraining ? DRAIN_BATCH_DELAY_MS : BATCH_DELAY_MS);
+  }
 
   let isStopped = false;
   let stopFunctions: (() => void)[] = [];

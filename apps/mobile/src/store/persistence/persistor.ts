@@ -13,6 +13,8 @@ export interface Persistor {
   start: (storedEntries: StateEntries) => void;
   /** Writes the entries that changed. A failed entry is written again with the next change. */
   flush: () => Promise<void>;
+  /** Calls `callback` after the next flush, which every notification of the store starts. */
+  afterNextFlush: (callback: () => void) => void;
   stop: () => void;
 }
 
@@ -20,6 +22,7 @@ export function createPersistor(storage: KeyValueStorage, stateAccess: StateAcce
   const { dispatch, getState } = stateAccess;
   let storedEntries: StateEntries = new Map();
   let lastAttemptedState: RootState | null = null;
+  const flushCallbacks: (() => void)[] = [];
   let lastFlush = Promise.resolve();
   let isFlushScheduled = false;
   let isActive = false;
@@ -40,10 +43,14 @@ export function createPersistor(storage: KeyValueStorage, stateAccess: StateAcce
 
   async function writeChanges(): Promise<void> {
     isFlushScheduled = false;
+    if (!isActive) return;
     const state = getState();
-    if (!isActive || (lastAttemptedState && !hasPersistedChange(lastAttemptedState, state))) return;
-    lastAttemptedState = state;
-    await attemptStorageOperation(dispatch, 'cache', () => writeEntries(getStateEntries(state)));
+    const callbacks = flushCallbacks.splice(0);
+    if (!lastAttemptedState || hasPersistedChange(lastAttemptedState, state)) {
+      lastAttemptedState = state;
+      await attemptStorageOperation(dispatch, 'cache', () => writeEntries(getStateEntries(state)));
+    }
+    callbacks.forEach((callback) => callback());
   }
 
   function flush(): Promise<void> {
@@ -61,6 +68,7 @@ export function createPersistor(storage: KeyValueStorage, stateAccess: StateAcce
       void flush();
     },
     flush,
+    afterNextFlush: (callback) => void flushCallbacks.push(callback),
     stop: () => {
       isActive = false;
     },

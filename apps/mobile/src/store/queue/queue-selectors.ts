@@ -6,7 +6,7 @@ import type { QueuedWrite } from './queued-write';
 
 type WriteGroups = Record<'effective' | 'pending' | 'rejected' | 'unconfirmed', QueuedWrite[]>;
 
-/** One pass for all groups, because it runs in every frame while a long queue drains. */
+/** One pass for all groups, because it runs for every render while a long queue drains. */
 function groupWrites(writes: QueuedWrite[]): WriteGroups {
   const groups: WriteGroups = { effective: [], pending: [], rejected: [], unconfirmed: [] };
   for (const write of writes) {

@@ -49,7 +49,7 @@ export const queueSlice = createSlice({
     writeUpdated: (state, { payload: write }: PayloadAction<QueuedWrite>) => {
       replaceWrite(state, write.id, [write]);
     },
-    /** Batched, so that draining a long queue renders at most once in a frame. */
+    /** Batched, so that draining a long queue does not render once per write. */
     writeStored: {
       prepare: prepareAutoBatched<StoredWrite>(),
       reducer: (state, { payload }: PayloadAction<StoredWrite>) => {

@@ -13,6 +13,7 @@ import {
 import type { FakeServer } from '../testing';
 import {
   advanceTime,
+  createDeferred,
   installStoreHarness,
   RETRY_WAIT_MS,
   setUpTablet,
@@ -64,6 +65,35 @@ it('sends each queued write once and in order after a restart', async () => {
 
   expect(listSentNumbers(server)).toEqual(['FIRST', 'SECOND', 'THIRD']);
   expect(tablet.select(selectSyncStatus).pendingCount).toBe(0);
+});
+
+describe('a long queue', () => {
+  const DOC_NUMBERS = Array.from({ length: 30 }, (_, index) => `PNR${index}`);
+
+  it('leaves no write in storage once it is sent', async () => {
+    const { listQueueKeys, reconnect } = await queueAdmissions(DOC_NUMBERS);
+
+    await reconnect(RETRY_WAIT_MS);
+
+    expect(listQueueKeys()).toEqual([]);
+  });
+
+  it('loses no visit to a restart between an upload and the saving of the cache', async () => {
+    const { server, tablet, reconnect } = await queueAdmissions(DOC_NUMBERS);
+    server.on('GET /lounges/:loungeId/visits', () => createDeferred().promise);
+    server.on('POST /visits', (request) =>
+      request.body.document.docNumber === 'PNR25'
+        ? createDeferred().promise
+        : server.defaultRoutes['POST /visits']?.(request),
+    );
+    await reconnect();
+
+    tablet.kill();
+    tablet.setNetwork(false);
+    await tablet.restart();
+
+    expect(tablet.select(selectVisits)).toHaveLength(DOC_NUMBERS.length);
+  });
 });
 
 it('sends the queue when the server comes back while the network stayed up', async () => {

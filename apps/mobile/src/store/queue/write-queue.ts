@@ -92,7 +92,9 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
     dispatch(writeStored({ writeId, visit, isCached }));
     reportOutcome(writeId, { status: 'stored', visit });
     // The cache is written first, so that a restart finds the visit in at least one of the two.
-    void persistor.flush().then(() => queueStorage.remove(writeId));
+    persistor.afterNextFlush(() => void queueStorage.remove(writeId));
+    // While more writes follow, they share one flush.
+    if (!selectNextWrite(getState())) void persistor.flush();
   }
 
   /** A 500 counts against a write only while the server is otherwise healthy. */
