@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { getAdapter } from 'axios';
 
 import type { Lounge } from '@/shared/api';
-import { systemClock } from '@/store/dependencies';
+import { systemClock } from '@/store/system-dependencies';
 import { loungeSelected } from '@/store/lounges/lounges-slice';
 import { signIn } from '@/store/session/session-thunks';
 import { listDeliveryViolations } from '@/store/testing/delivery-check';

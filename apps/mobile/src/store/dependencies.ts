@@ -38,19 +38,3 @@ export interface StoreDependencies {
   generateId: () => string;
   httpAdapter?: AxiosAdapter;
 }
-
-export const systemClock: Clock = {
-  getDeviceTimeMs: () => Date.now(),
-  startTimer: (callback, delayMs) => {
-    const timerId = setTimeout(callback, delayMs);
-    return () => clearTimeout(timerId);
-  },
-};
-
-export function createWebSocket(url: string, handlers: SocketHandlers): Socket {
-  const socket = new WebSocket(url);
-  socket.onopen = () => handlers.onOpen();
-  socket.onmessage = (event) => handlers.onMessage(String(event.data));
-  socket.onclose = (event) => handlers.onClose(event.code);
-  return socket;
-}

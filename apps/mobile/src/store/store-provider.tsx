@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
 import { createAppStore } from './create-store';
-import { createWebSocket, systemClock } from './dependencies';
 import type { StoreDependencies } from './dependencies';
+import { createWebSocket, systemClock } from './system-dependencies';
 import type { AppStore } from './types';
 
 const defaultDependencies = {

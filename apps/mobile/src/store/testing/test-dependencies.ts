@@ -1,4 +1,3 @@
-import { systemClock } from '../dependencies';
 import type { StoreDependencies } from '../dependencies';
 import { flightsDownloaded } from '../flights/flights-slice';
 import { loungeSelected } from '../lounges/lounges-slice';
@@ -9,6 +8,7 @@ import { rootReducer } from '../root-reducer';
 import type { RootState } from '../root-reducer';
 import { sessionStarted } from '../session/session-slice';
 import { REFRESH_TOKEN_KEY } from '../session/token-store';
+import { systemClock } from '../system-dependencies';
 import { visitsDownloaded } from '../visits/visits-slice';
 import { generateTestId } from './builders';
 import { buildSyncPage } from './fake-server';
