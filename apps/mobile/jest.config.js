@@ -51,6 +51,8 @@ function createPlatformProject(platform) {
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: {
       ...SOURCE_ALIAS,
+      // expo-router imports this for a toolbar that the app does not use, and it loads slowly.
+      '^@expo/ui/jetpack-compose$': '<rootDir>/src/testing/empty-module.ts',
       // Metro bundles this source too. The CommonJS build breaks the capture of worklet closures.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^react-native-gesture-handler/ReanimatedSwipeable$': `${gestureHandlerDirectory}/src/components/ReanimatedSwipeable`,
