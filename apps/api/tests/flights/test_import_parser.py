@@ -84,10 +84,18 @@ def test_a_flight_may_repeat_only_on_another_day():
     assert (issue.code, issue.row_number, issue.other_row_number) == ("duplicateRow", 4, 2)
 
 
-def test_later_row_settles_the_date_order():
-    parsed = parse_rows("A7412,5/6/2027,20:05\nA7412,5/13/2027,20:05")
+def test_later_rows_settle_the_date_order():
+    parsed = parse_rows("A7412,5/6/2027,20:05\nA7412,5/13/2027,20:05\nA7414,5/13/2027,21:05")
 
-    assert [row.date.day for row in parsed.rows] == [6, 13]
+    assert [row.date.day for row in parsed.rows] == [6, 13, 13]
+
+
+def test_one_mistyped_date_does_not_swap_the_day_and_month_of_the_others():
+    parsed = parse_rows("A7412,01/02/2027,20:05\nA7412,01/13/2027,20:05")
+
+    assert [(issue.code, issue.row_number) for issue in parsed.issue_log.issues] == [
+        ("ambiguousDate", 2)
+    ]
 
 
 def test_reads_an_airport_code_after_the_citys_name():

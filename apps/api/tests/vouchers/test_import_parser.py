@@ -73,10 +73,12 @@ def test_reads_a_use_count_with_a_space_between_thousands():
 
 
 def test_another_date_column_settles_the_date_order():
-    assert parse_first_row(f"{HEADER}HALO1;03/04/2027;31/12/2027;1").valid_from == date(2027, 4, 3)
+    content = f"{HEADER}HALO1;03/04/2027;31/12/2027;1\nHALO2;03/04/2027;31/12/2027;1"
+
+    assert parse_first_row(content).valid_from == date(2027, 4, 3)
 
 
 def test_date_in_an_ignored_column_does_not_settle_the_date_order():
-    content = "code,expiry,exported\nHALO1,03/04/2027,12/31/2026"
+    content = "code,expiry,exported\nHALO1,03/04/2027,12/31/2026\nHALO2,2027-04-03,12/31/2026"
 
     assert list_issues(content) == [("ambiguousDate", 2, "validTo")]

@@ -68,7 +68,7 @@ def parse_schedule(
     content: str, date_order: DateOrder | None, airport: str, timezone: str
 ) -> ParsedSchedule:
     table = Table(content, COLUMNS, MAX_ROW_COUNT)
-    date_order = date_order or infer_date_order(table.collect_cells("date"))
+    date_order = date_order or infer_date_order(table.count_cells("date"))
     schedule_rows = []
     for row in table.read_rows():
         if row.read_optional("from", _parse_airport) not in (None, airport):

@@ -72,7 +72,7 @@ def parse_voucher_file(
     content: str, date_order: DateOrder | None, today: date
 ) -> ParsedVoucherFile:
     table = Table(content, COLUMNS, MAX_ROW_COUNT)
-    date_order = date_order or infer_date_order(table.collect_cells("validFrom", "validTo"))
+    date_order = date_order or infer_date_order(table.count_cells("validFrom", "validTo"))
     sample_rows: list[VoucherImportRow] = []
     # Records are serialized one by one: a list of them would take more memory than their JSON.
     records_json = io.BytesIO()

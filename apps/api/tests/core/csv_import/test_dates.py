@@ -1,3 +1,4 @@
+from collections import Counter
 from datetime import date
 
 import pytest
@@ -72,17 +73,17 @@ def test_rejects_text_that_names_no_single_day(text):
     ("text", "expected"),
     [("25/03/2027", DateOrder.DAY_FIRST), ("3/25/2027 12:00 AM", DateOrder.MONTH_FIRST)],
 )
-def test_one_unambiguous_date_proves_the_order(text, expected):
-    assert infer_date_order(["03/04/2027", "2027-01-15", "", text]) == expected
+def test_two_unambiguous_cells_prove_the_order(text, expected):
+    assert infer_date_order(Counter(["03/04/2027", "2027-01-15", "", text, text])) == expected
 
 
 @pytest.mark.parametrize(
     "texts",
     [
         pytest.param(["03/04/2027", "2027-01-15"], id="no evidence"),
-        pytest.param(["25/03/2027", "03/25/2027"], id="contradiction"),
-        pytest.param(["27/03/15"], id="the year may come first"),
+        pytest.param(["25/03/2027", "26/03/2027", "03/25/2027"], id="contradiction"),
+        pytest.param(["27/03/15", "27/03/16"], id="the year may come first"),
     ],
 )
 def test_order_stays_unknown_without_proof(texts):
-    assert infer_date_order(texts) is None
+    assert infer_date_order(Counter(texts)) is None

@@ -1,5 +1,5 @@
 import re
-from collections.abc import Iterable
+from collections import Counter
 from datetime import date
 from enum import StrEnum
 from functools import lru_cache
@@ -40,6 +40,8 @@ _YEAR_LAST_PATTERN = re.compile(r"(\d{1,2})[-/.](\d{1,2})[-/.]" + _YEAR)
 # so it doesn't match.
 _LOCAL_TIME_SUFFIX = re.compile(r"[t ]\d{1,2}:\d{2}(:\d{2}(\.\d+)?)?( ?[ap]m)?$")
 _SERIAL_PATTERN = re.compile(r"\d{5}([.,]\d+)?")
+# A single cell may be a typing error, which would swap the day and month of all the others.
+_MIN_PROOF_COUNT = 2
 
 
 class DateOrder(StrEnum):
@@ -62,15 +64,18 @@ def parse_date(text: str, date_order: DateOrder | None) -> date:
     raise InvalidCellError(ImportIssueCode.INVALID_DATE)
 
 
-def infer_date_order(texts: Iterable[str]) -> DateOrder | None:
-    """Return the order that a cell such as `25/03/2027` proves, unless another contradicts it."""
-    proven_orders = set()
-    for text in texts:
+def infer_date_order(cell_counts: Counter[str]) -> DateOrder | None:
+    """Return the order that cells such as `25/03/2027` prove, unless another contradicts it."""
+    proof_counts: Counter[DateOrder] = Counter()
+    for text, cell_count in cell_counts.items():
         date_text = _remove_time(text)
         possible_orders = [order for order in DateOrder if _list_readings(date_text, order)]
         if len(possible_orders) == 1 and len(_list_readings(date_text, None)) == 1:
-            proven_orders.add(possible_orders[0])
-    return proven_orders.pop() if len(proven_orders) == 1 else None
+            proof_counts[possible_orders[0]] += cell_count
+    if len(proof_counts) != 1:
+        return None
+    [(order, proof_count)] = proof_counts.items()
+    return order if proof_count >= _MIN_PROOF_COUNT else None
 
 
 def _remove_time(text: str) -> str:

@@ -1,6 +1,7 @@
 import csv
 import io
 import unicodedata
+from collections import Counter
 from collections.abc import Callable, Hashable, Iterator, Sequence
 from contextlib import suppress
 from typing import TypeVar
@@ -85,15 +86,19 @@ class Table:
         if self.row_count == 0 and self.issue_log.issue_count == 0:
             self.issue_log.add_issue(ImportIssueCode.NO_ROWS)
 
-    def collect_cells(self, *column_names: str) -> set[str]:
-        """Return the distinct cells of these columns. `read_rows` reports a malformed row."""
-        cells: set[str] = set()
+    def count_cells(self, *column_names: str) -> Counter[str]:
+        """Count each distinct cell of these columns. `read_rows` reports a malformed row."""
+        cell_counts: Counter[str] = Counter()
         if header := self._header:
             indexes = [i for i, name in enumerate(header.column_names) if name in column_names]
             with suppress(csv.Error):
-                for record in self._create_reader(header):
-                    cells.update(record[index] for index in indexes if index < len(record))
-        return set(map(_normalize_cell, cells))
+                cell_counts.update(
+                    _normalize_cell(record[index])
+                    for record in self._create_reader(header)
+                    for index in indexes
+                    if index < len(record)
+                )
+        return cell_counts
 
     def check_unique(self, row: Row, column: str, key: Hashable) -> None:
         """Log an issue on `column` if an earlier row had the same `key`."""
