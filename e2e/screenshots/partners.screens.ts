@@ -30,6 +30,14 @@ describeScreen('accepted-partners', {
   url: '/accepted-partners',
   getContent: createTextLocator('Any valid voucher'),
   states: {
+    loading: {
+      arrange: ({ server }) => server.setFaults({ pathPrefix: '/sync', delayMs: 120_000 }),
+      getContent: (page) => page.getByRole('heading', { name: 'Who we accept' }),
+    },
+    error: {
+      arrange: ({ server }) => server.setFaults({ pathPrefix: '/sync', refusalStatus: 500 }),
+      getContent: (page) => page.getByRole('button', { name: 'Retry' }),
+    },
     offline: {
       act: ({ tablet }) => tablet.goOffline(),
       getContent: createTextLocator(/Last updated/),
@@ -167,6 +175,9 @@ describeScreen('voucher-import', {
   },
 });
 
+const FLIGHT_CSV =
+  'Flight,Date,STD,ETD,Gate,To\nA7 412,13 May 2027,16:45,,B32,JFK\nM4 88,13 May 2027,17:10,17:55,A4,DXB';
+
 describeScreen('flight-import', {
   role: 'supervisor',
   url: '/flights/import',
@@ -176,10 +187,17 @@ describeScreen('flight-import', {
       act: ({ tablet }) => tablet.goOffline(),
       getContent: createTextLocator(/Reconnect/),
     },
+    loading: {
+      ...buildChosenFileState(FLIGHT_CSV, /Checking/),
+      beforeOpen: ({ server }) =>
+        server.setFaults({ pathPrefix: '/lounges', method: 'POST', delayMs: 120_000 }),
+    },
+    error: {
+      ...buildChosenFileState(FLIGHT_CSV, 'Retry'),
+      beforeOpen: ({ server }) =>
+        server.setFaults({ pathPrefix: '/lounges', method: 'POST', refusalStatus: 500 }),
+    },
     problems: buildChosenFileState('Flight,Date\nA7 412,13 May 2027', /problems? found/),
-    ready: buildChosenFileState(
-      'Flight,Date,STD,ETD,Gate,To\nA7 412,13 May 2027,16:45,,B32,JFK\nM4 88,13 May 2027,17:10,17:55,A4,DXB',
-      'First rows',
-    ),
+    ready: buildChosenFileState(FLIGHT_CSV, 'First rows'),
   },
 });

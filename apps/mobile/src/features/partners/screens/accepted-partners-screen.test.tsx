@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildContract, buildPartner, createFakeServer } from '@/store/testing';
+import { buildContract, buildPartner, createFakeServer, errorResponse } from '@/store/testing';
 import { renderScreen } from '@/testing/render-screen';
 
 import { AcceptedPartnersScreen } from './accepted-partners-screen';
@@ -37,4 +37,13 @@ test.each([
   await renderPolicy(contract, partner);
 
   expect(await screen.findByText('No contract applies today')).toBeOnTheScreen();
+});
+
+test('offers Retry when the first download fails', async () => {
+  const server = createFakeServer();
+  server.on('GET /sync', () => errorResponse(500, 'internalError'));
+
+  await renderScreen(<AcceptedPartnersScreen />, { server, hasSynced: false });
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });

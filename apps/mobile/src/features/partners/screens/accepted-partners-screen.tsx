@@ -1,8 +1,8 @@
 import Handshake from 'lucide-react-native/icons/handshake';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FirstSyncState } from '@/features/sync/components/first-sync-state';
 import { EmptyState, OfflineBanner } from '@/shared/components/ui';
 import { usePullToRefresh } from '@/shared/lib/use-refresh';
 import {
@@ -58,15 +58,10 @@ export function AcceptedPartnersScreen() {
       onSearchTextChange={setSearchText}
     >
       {hasSynced && !isOnline && <OfflineBanner updatedAt={lastSyncedAt} />}
-      {hasSynced && <AcceptedPartnerGrid searchText={searchText} />}
-      {!hasSynced && isOnline && <CardGridSkeleton />}
-      {!hasSynced && !isOnline && (
-        <EmptyState
-          icon={WifiOff}
-          tone="warning"
-          title={t('accepted.notSynced')}
-          message={t('accepted.notSyncedHint')}
-        />
+      {hasSynced ? (
+        <AcceptedPartnerGrid searchText={searchText} />
+      ) : (
+        <FirstSyncState skeleton={<CardGridSkeleton />} />
       )}
     </PartnerGridScreen>
   );

@@ -1,5 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ListSkeleton } from '@/shared/components/ui';
@@ -9,12 +10,12 @@ import { selectIsFirstSyncRunning } from '../lib/sync-state';
 import { useSyncNow } from '../lib/use-sync-now';
 
 /** Replaces a list of cached data until the first sync has succeeded. */
-export function FirstSyncState() {
+export function FirstSyncState({ skeleton = <ListSkeleton /> }: { skeleton?: ReactNode }) {
   const { t } = useTranslation(['sync', 'common']);
   const { isSyncing, startSync } = useSyncNow();
   const isFirstSyncRunning = useAppSelector(selectIsFirstSyncRunning);
 
-  if (isFirstSyncRunning) return <ListSkeleton />;
+  if (isFirstSyncRunning) return skeleton;
   return (
     <EmptyState
       icon={CloudOff}

@@ -40,8 +40,6 @@ export const partners = {
     nextDay: 'Also tomorrow’s flights before {{time}}',
     empty: 'No contract applies today',
     emptyHint: 'Partners appear here once an administrator activates a contract for this lounge.',
-    notSynced: 'Not downloaded yet',
-    notSyncedHint: 'Connect once, and this list will work offline too.',
   },
   detail: {
     title: 'Partner',
@@ -155,7 +153,7 @@ export const partners = {
     guestAllowance: 'Free guests',
     guestAllowanceHint: 'Per customer',
     maxStay: 'Maximum stay in hours',
-    nextDayCutoff: 'Admit tomorrow’s flights until',
+    nextDayCutoff: 'Next-day flights until',
     nextDayCutoffHint: 'For night departures. Alliances use 05:00 or 06:00.',
     noCutoff: 'Today’s flights only',
     price: 'Price',

@@ -44,8 +44,6 @@ export const partners: typeof english = {
     empty: 'Hoy no rige ningún contrato',
     emptyHint:
       'Los socios aparecen aquí cuando un administrador activa un contrato para esta sala.',
-    notSynced: 'Aún sin descargar',
-    notSyncedHint: 'Conéctate una vez y esta lista funcionará también sin conexión.',
   },
   detail: {
     title: 'Socio',
@@ -160,7 +158,7 @@ export const partners: typeof english = {
     guestAllowance: 'Invitados gratis',
     guestAllowanceHint: 'Por cliente',
     maxStay: 'Estancia máxima en horas',
-    nextDayCutoff: 'Admitir vuelos de mañana hasta',
+    nextDayCutoff: 'Vuelos de mañana hasta',
     nextDayCutoffHint: 'Para salidas nocturnas. Las alianzas usan las 05:00 o las 06:00.',
     noCutoff: 'Solo vuelos de hoy',
     price: 'Precio',
