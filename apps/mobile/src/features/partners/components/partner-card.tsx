@@ -51,7 +51,7 @@ export function PartnerCard({ partner, today }: PartnerCardProps) {
       <View className="grow">
         {contracts.slice(0, MAX_LISTED_CONTRACT_COUNT).map((contract) => (
           <View key={contract.id} className="flex-row gap-3 border-t border-divider py-2.5">
-            <Text variant="label" numberOfLines={1} className="flex-1">
+            <Text variant="label" numberOfLines={2} className="flex-1">
               {contract.name}
             </Text>
             <Text color="muted" isTabular>

@@ -55,7 +55,7 @@ export function ListRow({
       {leading}
       <View className="flex-1 gap-0.5">
         <View className="flex-row gap-1">
-          <Text variant="label" numberOfLines={1} className="shrink">
+          <Text variant="label" numberOfLines={2} className="shrink">
             {title}
           </Text>
           {titleSuffix ? <Text variant="label">{titleSuffix}</Text> : null}
