@@ -1,6 +1,11 @@
-/* global jest */
+/* global afterEach, jest */
+
+// Registered first. The library's own cleanup waits a task, in which a render that is still
+// scheduled would commit outside `act`.
+afterEach(() => cleanup());
+
 require('expo-router/testing-library');
-const { configure } = require('@testing-library/react-native');
+const { cleanup, configure } = require('@testing-library/react-native');
 
 // expo-router replaces Reanimated with a mock that lacks what the bottom sheet needs.
 jest.dontMock('react-native-reanimated');
