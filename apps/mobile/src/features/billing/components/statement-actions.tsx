@@ -25,6 +25,7 @@ export function StatementActions({ partnerMonth, statement }: StatementActionsPr
   const status = closedAt
     ? t('statement.closedBy', { date: formatDate(closedAt), name: closedByName })
     : !hasEnded && t('statement.notEnded', { month: formatMonth(month) });
+  const hasSeveralFinalStatements = state === 'closed' && partnerMonth.statements.length > 1;
 
   return (
     <View className="gap-2 border-t border-divider py-3">
@@ -50,7 +51,11 @@ export function StatementActions({ partnerMonth, statement }: StatementActionsPr
           <Button
             variant={state === 'open' ? 'neutral' : 'primary'}
             icon={isTablet ? FileText : undefined}
-            label={t('export.pdf')}
+            label={
+              hasSeveralFinalStatements
+                ? t('export.currencyPdf', { currency: statement.currency })
+                : t('export.pdf')
+            }
             isBusy={isExporting}
             onPress={sharePdf}
             className="shrink grow"

@@ -59,6 +59,7 @@ export const billing = {
   },
   export: {
     pdf: 'Export PDF',
+    currencyPdf: 'Export PDF ({{currency}})',
     csv: 'Export CSV',
     print: 'Print',
     more: 'More ways to export',

@@ -61,6 +61,7 @@ export const billing: typeof english = {
   },
   export: {
     pdf: 'Exportar PDF',
+    currencyPdf: 'Exportar PDF ({{currency}})',
     csv: 'Exportar CSV',
     print: 'Imprimir',
     more: 'Más formas de exportar',
