@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { errorResponse } from '@/store/testing';
+import { createDeferred } from '@/store/testing/store-harness';
 import { pressControl } from '@/testing/press-control';
 import { renderScreen } from '@/testing/render-screen';
 
@@ -93,6 +94,23 @@ describe('a line item', () => {
     await renderMonth(server);
 
     expect(await screen.findByText('Henrik Lund')).toBeOnTheScreen();
+  });
+
+  test('on a further page does not load while another screen covers the list', async () => {
+    const server = createBillingServer();
+    const secondPage = createDeferred<object>();
+    server.on(LINES_ROUTE, ({ query }) =>
+      query.cursor ? secondPage.promise : { items: [buildLine()], nextCursor: 'page-2' },
+    );
+    await renderMonth(server);
+    await waitFor(() => expect(server.getRequests(LINES_ROUTE)).toHaveLength(2));
+
+    await userEvent.press(await screen.findByText('Isabel Ferreira'));
+    const nextLine = buildLine({ visitId: 'visit-2', customerName: 'LUND/HENRIK MR' });
+    secondPage.resolve({ items: [nextLine], nextCursor: 'page-3' });
+
+    await screen.findByText('Henrik Lund', { includeHiddenElements: true });
+    expect(server.getRequests(LINES_ROUTE)).toHaveLength(2);
   });
 
   test('that failed to load appears after Retry', async () => {
@@ -195,6 +213,13 @@ describe('exporting', () => {
     await waitFor(() =>
       expect(device.sharedFiles).toEqual([{ name, mimeType: 'application/pdf', bytes }]),
     );
+  });
+
+  test('names the currency of the PDF when a closed month has several', async () => {
+    const { statements } = TWO_CURRENCIES;
+    await renderMonth(createBillingServer({ ...buildClosedMonth(), statements }));
+
+    expect(await screen.findByRole('button', { name: 'Export PDF (GBP)' })).toBeOnTheScreen();
   });
 
   test('prints the PDF', async () => {

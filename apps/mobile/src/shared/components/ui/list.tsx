@@ -1,10 +1,17 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 
 import { ListSkeleton } from './skeleton';
 
 type ListProps<Item> = FlashListProps<Item> & { isRefreshing?: boolean; isLoadingMore?: boolean };
 
-export function List<Item>({ isRefreshing = false, isLoadingMore, ...props }: ListProps<Item>) {
+export function List<Item>({
+  isRefreshing = false,
+  isLoadingMore,
+  onEndReached,
+  ...props
+}: ListProps<Item>) {
+  const isFocused = useIsFocused();
   return (
     <FlashList
       refreshing={isRefreshing}
@@ -14,6 +21,8 @@ export function List<Item>({ isRefreshing = false, isLoadingMore, ...props }: Li
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: 16 }}
       ListFooterComponent={isLoadingMore ? <ListSkeleton rowCount={2} /> : null}
+      // The rows of a hidden screen can measure 0, so its list would load every page.
+      onEndReached={isFocused ? onEndReached : undefined}
       {...props}
     />
   );
