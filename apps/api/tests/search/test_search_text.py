@@ -62,6 +62,12 @@ async def test_text_without_a_letter_or_digit_matches_nothing(create_visit, sear
     assert await search_ids(query="...") == []
 
 
+async def test_a_code_with_leading_zeros_does_not_match_a_longer_code(create_visit, search_ids):
+    await create_visit(doc_number="RV2JLH")
+
+    assert await search_ids(query="RV0002") == []
+
+
 async def test_every_word_must_match(create_visit, search_ids):
     await create_visit(customer_name="Marta Nowak")
 

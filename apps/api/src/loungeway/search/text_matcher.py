@@ -44,7 +44,8 @@ class TextMatcher:
         has_all_words = and_(*(self._match_word(visits, word) for word in term.words))
         if term.flight_no is None or implies_words(f" {term.flight_no}", term.words):
             return has_all_words
-        return or_(has_all_words, match_text(visits, f" {term.flight_no}"))
+        # The flight is the last word of `search_text`.
+        return or_(has_all_words, visits.c.search_text.endswith(f" {term.flight_no}"))
 
     def _match_word(self, visits: FromClause, word: str) -> ColumnElement[bool]:
         partner_ids = [
