@@ -81,7 +81,14 @@ function NoAdmissions() {
       />
     );
   }
-  if (isFirstSyncRunning) return <ListSkeleton />;
+  if (isFirstSyncRunning) {
+    // The skeleton takes only the remaining height, so that it does not make the screen scroll.
+    return (
+      <View className="h-0 grow">
+        <ListSkeleton rowCount={ROW_COUNT} />
+      </View>
+    );
+  }
   return <EmptyState icon={CloudOff} tone="neutral" title={t('lastAdmissions.unavailableTitle')} />;
 }
 

@@ -21,6 +21,8 @@ import {
 
 import { LoungeOption } from './lounge-option';
 
+const STATE_CARD_CLASSES = 'grow-0 rounded-card border border-divider bg-surface';
+
 function MissingLocationNotice({ lounge }: { lounge: Lounge }) {
   const { t } = useTranslation('loungeSelect');
   const router = useRouter();
@@ -49,7 +51,7 @@ function NoLounges({ onRetry }: { onRetry: () => void }) {
       title={t('empty.title')}
       message={t(isAdmin ? 'empty.adminMessage' : 'empty.staffMessage')}
       action={action}
-      className="rounded-card border border-divider bg-surface"
+      className={STATE_CARD_CLASSES}
     />
   );
 }
@@ -83,8 +85,11 @@ export function LoungeList() {
     );
   }
   if (lounges.length === 0) {
-    if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
-    return <NoLounges onRetry={query.refetch} />;
+    return query.error ? (
+      <ErrorState error={query.error} onRetry={query.refetch} className={STATE_CARD_CLASSES} />
+    ) : (
+      <NoLounges onRetry={query.refetch} />
+    );
   }
   return (
     <View className="gap-3">
