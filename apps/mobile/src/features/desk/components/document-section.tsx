@@ -80,6 +80,7 @@ export function DocumentSection({ form, today, onNumberSubmit }: DocumentSection
       {tiers.length > 0 && (
         <FieldFrame label={t('manualEntry.tier')}>
           <TierChips
+            label={t('manualEntry.tier')}
             tiers={tiers}
             value={tier}
             onChange={(value) => setValue('tier', value ?? '', { shouldDirty: true })}

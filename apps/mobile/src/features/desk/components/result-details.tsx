@@ -57,6 +57,7 @@ export function AdmissionTerms({ admission }: { admission: Admission }) {
   const isRefused = admission.outcome === 'refuse';
   const tierChips = evaluation.tierOptions.length > 0 && (
     <TierChips
+      label={t('result.statusCard')}
       tiers={evaluation.tierOptions}
       value={document.tier}
       isDisabled={admission.pendingAction !== null}
@@ -77,7 +78,13 @@ export function AdmissionTerms({ admission }: { admission: Admission }) {
       <View>
         {tierChips && !admission.reasons.includes('duplicate') && (
           <View className="gap-2 pb-1 pt-4">
-            <Text variant="label">{t('result.statusCardQuestion')}</Text>
+            <Text variant="label">
+              {t(
+                document.docType === 'boardingPass'
+                  ? 'result.statusCardQuestion'
+                  : 'result.tierQuestion',
+              )}
+            </Text>
             {tierChips}
           </View>
         )}

@@ -5,6 +5,8 @@ import { ChipGroup } from '@/shared/components/ui';
 const NO_TIER = '';
 
 type TierChipsProps = {
+  /** The accessible name, which matches the label beside the chips. */
+  label: string;
   tiers: readonly string[];
   value: string | null;
   onChange: (tier: string | null) => void;
@@ -17,7 +19,6 @@ export function TierChips({ tiers, value, onChange, ...groupProps }: TierChipsPr
   return (
     <ChipGroup
       {...groupProps}
-      label={t('result.statusCard')}
       options={[
         { value: NO_TIER, label: t('result.noTier') },
         ...tiers.map((tier) => ({ value: tier, label: tier })),

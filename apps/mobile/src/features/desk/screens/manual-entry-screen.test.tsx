@@ -117,6 +117,16 @@ test('checks a voucher when its code is submitted after the name', async () => {
   expect(await findVerdict('Admit')).toBeOnTheScreen();
 });
 
+test('asks for the tier of a card that is refused without one', async () => {
+  const contracts = [buildContract({ docTypes: ['loyaltyCard'], tiers: ['Gold'] })];
+  const query = `?docType=loyaltyCard&partnerId=${PARTNER_ID}&docNumber=60410007&customerName=Mei`;
+  await renderManualEntry(query, { contracts });
+
+  await pressControl('Check access');
+
+  expect(await screen.findByText('Which tier does the card show?')).toBeOnTheScreen();
+});
+
 test('completes a voucher with the name and flight of a pass from a reader', async () => {
   await renderManualEntry(VOUCHER_QUERY, VOUCHER_POLICY);
 

@@ -83,6 +83,7 @@ export const desk = {
     notCheckedOut: 'Not checked out',
     statusCard: 'Status card',
     statusCardQuestion: 'Does the customer hold a status card?',
+    tierQuestion: 'Which tier does the card show?',
     noTier: 'None',
     admitCustomer: 'Admit customer',
     admitParty_one: 'Admit customer + {{count}} guest',

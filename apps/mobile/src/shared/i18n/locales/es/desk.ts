@@ -85,6 +85,7 @@ export const desk: typeof english = {
     notCheckedOut: 'En sala',
     statusCard: 'Tarjeta de nivel',
     statusCardQuestion: '¿Tiene el cliente una tarjeta de nivel?',
+    tierQuestion: '¿Qué nivel indica la tarjeta?',
     noTier: 'Ninguna',
     admitCustomer: 'Admitir al cliente',
     admitParty_one: 'Admitir al cliente + {{count}} invitado',
