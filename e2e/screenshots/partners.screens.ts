@@ -31,7 +31,7 @@ describeScreen('accepted-partners', {
   getContent: createTextLocator('Any valid voucher'),
   states: {
     loading: {
-      arrange: ({ server }) => server.setFaults({ pathPrefix: '/sync', delayMs: 120_000 }),
+      arrange: ({ page }) => page.route('**/lounges/*/visits', () => undefined),
       getContent: (page) => page.getByRole('heading', { name: 'Who we accept' }),
     },
     error: {
