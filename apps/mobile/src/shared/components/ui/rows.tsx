@@ -54,7 +54,7 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row gap-1">
+        <View className="flex-row items-end gap-1">
           <Text variant="label" numberOfLines={2} className="shrink">
             {title}
           </Text>
