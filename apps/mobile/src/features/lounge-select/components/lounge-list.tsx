@@ -8,7 +8,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type Lounge, useListLoungesQuery } from '@/shared/api';
-import { Banner, EmptyState, ErrorState, OfflineBanner, Skeleton } from '@/shared/components/ui';
+import {
+  Banner,
+  EmptyState,
+  ErrorState,
+  OfflineBanner,
+  Skeleton,
+  SkeletonGroup,
+} from '@/shared/components/ui';
 import {
   loungeSelected,
   selectAssignedLounges,
@@ -57,7 +64,6 @@ function NoLounges({ onRetry }: { onRetry: () => void }) {
 }
 
 export function LoungeList() {
-  const { t } = useTranslation('common');
   const router = useRouter();
   const dispatch = useAppDispatch();
   // The query refreshes the persisted list, which is what makes this screen work offline.
@@ -78,10 +84,10 @@ export function LoungeList() {
 
   if (lounges.length === 0 && query.isFetching) {
     return (
-      <View accessible role="progressbar" aria-label={t('loading')} className="gap-3">
+      <SkeletonGroup className="gap-3">
         <Skeleton className="h-20 rounded-card" />
         <Skeleton className="h-20 rounded-card" />
-      </View>
+      </SkeletonGroup>
     );
   }
   if (lounges.length === 0) {

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, HeadingSkeleton, Skeleton } from '@/shared/components/ui';
+import { Card, HeadingSkeleton, Skeleton, SkeletonGroup } from '@/shared/components/ui';
 
 import { CardRow } from './card-row';
 
@@ -23,26 +22,18 @@ function CardSkeleton() {
 }
 
 export function CardGridSkeleton() {
-  const { t } = useTranslation('common');
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      className="flex-1 overflow-hidden"
-    >
+    <SkeletonGroup className="flex-1 overflow-hidden">
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
         <CardRow key={rowIndex} renderCell={() => <CardSkeleton />} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 
 export function PartnerSkeleton() {
-  const { t } = useTranslation('common');
-
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} className="gap-6">
+    <SkeletonGroup className="gap-6">
       <Card className="gap-8">
         <HeadingSkeleton />
         <Skeleton className="h-4" />
@@ -50,6 +41,6 @@ export function PartnerSkeleton() {
       </Card>
       <Skeleton className="my-2 h-5 w-28" />
       <CardRow renderCell={() => <Skeleton className="h-56 rounded-card" />} />
-    </View>
+    </SkeletonGroup>
   );
 }

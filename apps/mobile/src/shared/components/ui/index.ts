@@ -24,7 +24,7 @@ export { Screen } from './screen';
 export { ScreenPlacementContext } from './screen-placement';
 export { SegmentedControl } from './segmented-control';
 export { Select, type SelectProps } from './select';
-export { FormSkeleton, HeadingSkeleton, ListSkeleton, Skeleton } from './skeleton';
+export { FormSkeleton, HeadingSkeleton, ListSkeleton, Skeleton, SkeletonGroup } from './skeleton';
 export { SnackbarProvider, useDismissSnackbar, useSnackbar } from './snackbar';
 export { Stat } from './stat';
 export { EmptyState, ErrorState } from './states';

@@ -10,15 +10,15 @@ export function Skeleton({ className, style }: Pick<ViewProps, 'className' | 'st
   return <View className={mergeClasses('rounded-lg bg-divider/60', className)} style={style} />;
 }
 
-export function ListSkeleton({ rowCount = 8 }: { rowCount?: number }) {
+/** Screen readers announce the blocks inside it as one loading indicator. */
+export function SkeletonGroup(props: Pick<ViewProps, 'children' | 'className'>) {
   const { t } = useTranslation('common');
+  return <View accessible role="progressbar" aria-label={t('loading')} {...props} />;
+}
+
+export function ListSkeleton({ rowCount = 8 }: { rowCount?: number }) {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      className="shrink overflow-hidden"
-    >
+    <SkeletonGroup className="shrink overflow-hidden">
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} className="h-16 flex-row items-center gap-3 border-b border-divider">
           <Skeleton className="h-10 w-10 rounded-mark" />
@@ -31,22 +31,20 @@ export function ListSkeleton({ rowCount = 8 }: { rowCount?: number }) {
           <Skeleton className="h-3.5 w-12" />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 
 export function FormSkeleton({ fieldCount }: { fieldCount: number }) {
-  const { t } = useTranslation('common');
-
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} className="gap-6">
+    <SkeletonGroup className="gap-6">
       {Array.from({ length: fieldCount }, (_, index) => (
         <View key={index} className="gap-2">
           <Skeleton className="h-3 w-24" />
           <Skeleton className="h-[52px] rounded-input" />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 
